@@ -1,0 +1,11 @@
+/** Milliseconds since the Unix epoch. The API carries instants as ISO 8601 strings in UTC. */
+export type Instant = number;
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export function formatIsoInstant(instant: Instant): string {
+  return new Date(instant).toISOString();
+}

@@ -1,0 +1,22 @@
+import type { Instant } from '../domain/time/instant';
+
+export type MediaSource = 'photoCamera' | 'videoCamera' | 'library';
+
+export interface PickedMedia {
+  /** A photo is always a JPEG. */
+  kind: 'photo' | 'video';
+  /** A temporary file; pass it to `FileStore.importFile`. */
+  uri: string;
+  sizeBytes: number;
+  /** The capture time in the file's metadata, when it has one. */
+  takenAt: Instant | null;
+}
+
+export type MediaPickResult =
+  | { status: 'picked'; items: PickedMedia[] }
+  | { status: 'cancelled' }
+  | { status: 'permissionDenied' };
+
+export interface MediaPicker {
+  pickMedia(source: MediaSource): Promise<MediaPickResult>;
+}

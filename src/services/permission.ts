@@ -1,0 +1,2 @@
+/** `denied` can be requested again; `blocked` can be changed only in the system settings. */
+export type PermissionStatus = 'undetermined' | 'granted' | 'denied' | 'blocked';
