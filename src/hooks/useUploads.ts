@@ -1,0 +1,13 @@
+import { useStore } from 'zustand';
+
+import type { Upload, UploadKind } from '../domain/upload/upload';
+import { useRuntime } from './useRuntime';
+
+/** Returns the current account's waiting and failed uploads, oldest first. */
+export function useUploads(): Upload[] {
+  return useStore(useRuntime().uploads.store, (state) => state.uploads);
+}
+
+export function useUpload(kind: UploadKind, subjectId: string): Upload | undefined {
+  return useUploads().find((upload) => upload.kind === kind && upload.subjectId === subjectId);
+}

@@ -1,0 +1,3 @@
+import type { climb as english } from '../en/climb';
+
+export const climb: typeof english = {};

@@ -1,0 +1,3 @@
+import type { notice as english } from '../en/notice';
+
+export const notice: typeof english = {};

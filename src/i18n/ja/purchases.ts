@@ -1,0 +1,3 @@
+import type { purchases as english } from '../en/purchases';
+
+export const purchases: typeof english = {};

@@ -1,0 +1,3 @@
+import type { routeEditor as english } from '../en/routeEditor';
+
+export const routeEditor: typeof english = {};

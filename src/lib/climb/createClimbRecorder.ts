@@ -1,0 +1,7 @@
+import type { Core } from '../runtime/core';
+
+export type ClimbRecorder = ReturnType<typeof createClimbRecorder>;
+
+export function createClimbRecorder(dependencies: Core) {
+  return { dependencies, async start(): Promise<void> {} };
+}
