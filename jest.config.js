@@ -18,7 +18,9 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
 module.exports = {
   preset: 'jest-expo',
   resolver: 'react-native-worklets/jest/resolver',
-  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev', '<rootDir>/scripts'],
+  roots: ['<rootDir>'],
+  testMatch: ['<rootDir>/{src,test,dev,scripts}/**/*.test.{ts,tsx}'],
+  modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dev/.*/dist/'],
   setupFilesAfterEnv: ['<rootDir>/test/setUpJest.ts'],
   testTimeout: 60_000,
   // The app has no shutdown path, so its retry timers outlive the last test.
