@@ -1,0 +1,95 @@
+import { Fragment, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import MapView, { Circle, type MapPressEvent } from 'react-native-maps';
+
+import type { MapViewProps } from '../../services/mapView';
+import { DeviceLine, DeviceMarker, DeviceTileLayer } from './DeviceMapLayers';
+import { getLineKeys } from './getLineKeys';
+import { convertToCamera, convertToCoordinate, convertToLatLng, convertToRegion } from './region';
+
+const CAMERA_ANIMATION_DURATION_MS = 350;
+
+export function DeviceMapView(props: MapViewProps) {
+  const { size, cameraRequest, isInteractive, tileLayers, lines } = props;
+  const mapRef = useRef<MapView>(null);
+  const [isReady, setIsReady] = useState(false);
+  const [initialRegion] = useState(() => convertToRegion(cameraRequest, size));
+  const isAndroid = Platform.OS === 'android';
+  // Apple Maps measures its zoom limits in 512-point tiles.
+  const zoomLimitOffset = isAndroid ? 0 : -1;
+  const lineKeys = getLineKeys(lines);
+
+  const moveCamera = useEffectEvent(() => {
+    const durationMs = cameraRequest.isAnimated ? CAMERA_ANIMATION_DURATION_MS : 0;
+    mapRef.current?.animateToRegion(convertToRegion(cameraRequest, size), durationMs);
+  });
+  useEffect(() => {
+    if (isReady) moveCamera();
+  }, [isReady, cameraRequest]);
+
+  function handlePress({ nativeEvent }: MapPressEvent): void {
+    if (nativeEvent.action !== 'marker-press') {
+      props.onPress(convertToCoordinate(nativeEvent.coordinate));
+    }
+  }
+
+  return (
+    <MapView
+      ref={mapRef}
+      style={StyleSheet.absoluteFill}
+      initialRegion={initialRegion}
+      mapType={isAndroid ? 'none' : 'standard'}
+      userInterfaceStyle="light"
+      minZoomLevel={props.minZoom + zoomLimitOffset}
+      maxZoomLevel={props.maxZoom + zoomLimitOffset}
+      scrollEnabled={isInteractive}
+      zoomEnabled={isInteractive}
+      pointerEvents={isInteractive ? 'auto' : 'none'}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      showsCompass={false}
+      showsPointsOfInterests={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onMapReady={() => setIsReady(true)}
+      onRegionChangeComplete={(region) => props.onCameraChange(convertToCamera(region, size))}
+      // Apple Maps never sets `isGesture` on region events.
+      onPanDrag={props.onPan}
+      onPress={handlePress}
+      onLongPress={({ nativeEvent }) =>
+        props.onLongPress(convertToCoordinate(nativeEvent.coordinate))
+      }
+    >
+      {/* The native maps remember missing tiles. iOS draws overlays in the order of mounting. */}
+      <Fragment key={props.savedTileRevision}>
+        {tileLayers.map((layer, index) => (
+          <DeviceTileLayer key={layer.id} layer={layer} index={index} />
+        ))}
+        {/* Android restores a polyline's first coordinates when its screen regains focus. */}
+        <Fragment key={String(isAndroid && props.isFocused)}>
+          {lines.map((line, index) => (
+            <DeviceLine key={lineKeys[index]} {...line} zIndex={tileLayers.length + 2 * index} />
+          ))}
+          {props.circles.map((circle) => (
+            <Circle
+              key={circle.id}
+              center={convertToLatLng(circle.center)}
+              radius={circle.radiusM}
+              fillColor={circle.fillColor}
+              strokeColor={circle.strokeColor}
+              strokeWidth={1}
+              zIndex={tileLayers.length + 2 * lines.length}
+            />
+          ))}
+        </Fragment>
+      </Fragment>
+      {props.markers.map((marker) => (
+        <DeviceMarker
+          key={marker.id}
+          marker={marker}
+          onUnhandledPress={() => props.onPress(marker.coordinate)}
+        />
+      ))}
+    </MapView>
+  );
+}
