@@ -2,6 +2,8 @@ import type { Coordinate } from '../geo/coordinate';
 import type { PlaceKind } from '../place/placePoint';
 
 export const MAX_ROUTE_POINT_COUNT = 500;
+/** Room for a 20,000-point file and the points that `createRoute` inserts. */
+export const MAX_PATH_POINT_COUNT = 26_000;
 
 export interface PathPoint extends Coordinate {
   /** Height above sea level; null until the elevation service has supplied it. */
@@ -29,7 +31,10 @@ export interface RoutePoint extends Coordinate {
   isOvernightStop: boolean;
 }
 
-/** Plain JSON. `path` starts at the first route point and ends at the last; a draft may be empty. */
+/**
+ * Plain JSON, never mutated: derived figures are cached by object identity. `path` starts at the
+ * first route point and ends at the last; a draft may be empty.
+ */
 export interface Route {
   routePoints: RoutePoint[];
   path: PathPoint[];

@@ -1,0 +1,93 @@
+import type { Coordinate } from '../geo/coordinate';
+import { getElement } from '../geo/getElement';
+import { memoizeByReference } from '../geo/memoizeByReference';
+import { getPathLengthM } from '../geo/pathDistance';
+import { getPathPointAtDistance, hasUntracedSegment } from './path';
+import type { Route, RoutePoint } from './route';
+import { getAscentBetweenM, getDescentBetweenM, getRoutePointDistancesM } from './routeProfile';
+import { getStandardMin } from './standardTime';
+
+export interface RouteTotals {
+  distanceM: number;
+  ascentM: number;
+  descentM: number;
+  standardMin: number;
+}
+
+export interface RouteLeg extends RouteTotals {
+  from: RoutePoint;
+  to: RoutePoint;
+  /** The time that the path gives, in whole minutes. It ignores an overwritten time. */
+  computedStandardMin: number;
+  /** The time from `to` back to `from`. An overwritten time scales it in proportion. */
+  reverseStandardMin: number;
+  /** The position half-way along the leg's path. */
+  midpoint: Coordinate;
+  hasUntracedSegment: boolean;
+}
+
+function roundLegMin(minutes: number): number {
+  return Math.max(1, Math.round(minutes));
+}
+
+function measureLeg(route: Route, from: RoutePoint, to: RoutePoint): RouteLeg {
+  const fromM = getElement(getRoutePointDistancesM(route), from.seq);
+  const toM = getElement(getRoutePointDistancesM(route), to.seq);
+  const distanceM = toM - fromM;
+  const ascentM = getAscentBetweenM(route, fromM, toM);
+  const descentM = getDescentBetweenM(route, fromM, toM);
+  const computedStandardMin = roundLegMin(getStandardMin(distanceM, ascentM, descentM));
+  const timeScale = to.standardMinFromPrev / computedStandardMin;
+  const { lat, lon } = getPathPointAtDistance(route.path, (fromM + toM) / 2);
+  return {
+    from,
+    to,
+    distanceM,
+    ascentM,
+    descentM,
+    standardMin: to.standardMinFromPrev,
+    computedStandardMin,
+    reverseStandardMin: roundLegMin(getStandardMin(distanceM, descentM, ascentM) * timeScale),
+    midpoint: { lat, lon },
+    hasUntracedSegment: hasUntracedSegment(route.path.slice(from.pathIndex + 1, to.pathIndex + 1)),
+  };
+}
+
+/** Returns the legs in order: element `seq` runs from route point `seq` to `seq + 1`. */
+export const getRouteLegs = memoizeByReference((route: Route): RouteLeg[] =>
+  route.routePoints
+    .slice(1)
+    .map((to, index) => measureLeg(route, getElement(route.routePoints, index), to)),
+);
+
+export function getRouteTotals(route: Route): RouteTotals {
+  const legs = getRouteLegs(route);
+  return {
+    distanceM: getPathLengthM(route.path),
+    ascentM: legs.reduce((sum, leg) => sum + leg.ascentM, 0),
+    descentM: legs.reduce((sum, leg) => sum + leg.descentM, 0),
+    standardMin: legs.reduce((sum, leg) => sum + leg.standardMin, 0),
+  };
+}
+
+/**
+ * Returns `route` with each route point's `seq`, position and, unless overwritten, leg time derived
+ * from the path. Call it after any change to `path` or to a `pathIndex`.
+ */
+export function recomputeRoute({ path, routePoints }: Route): Route {
+  const positionedPoints = routePoints.map((routePoint, seq) => {
+    const { lat, lon, elevationM } = getElement(path, routePoint.pathIndex);
+    const pathElevationM = elevationM === null ? null : Math.round(elevationM);
+    return { ...routePoint, seq, lat, lon, elevationM: routePoint.elevationM ?? pathElevationM };
+  });
+  const legs = getRouteLegs({ path, routePoints: positionedPoints });
+  return {
+    path,
+    routePoints: positionedPoints.map((routePoint) => {
+      const leg = legs[routePoint.seq - 1];
+      if (!leg) return { ...routePoint, standardMinFromPrev: 0, isStandardMinOverwritten: false };
+      if (routePoint.isStandardMinOverwritten) return routePoint;
+      return { ...routePoint, standardMinFromPrev: leg.computedStandardMin };
+    }),
+  };
+}
