@@ -1,0 +1,93 @@
+:root {
+  --inset-top: 47px;
+  --inset-bottom: 34px;
+  color-scheme: dark;
+}
+
+/* A short window stands for a phone with a home button. */
+@media (max-height: 700px) {
+  :root {
+    --inset-top: 20px;
+    --inset-bottom: 0px;
+  }
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  overflow: hidden;
+  background: #0d1110;
+}
+
+#root {
+  display: flex;
+}
+
+#root * {
+  scrollbar-width: none;
+}
+
+/* A page cannot set env(safe-area-inset-*), so this overrides the padding that reads them. */
+[style*='env(safe-area-inset-top)'] {
+  padding-top: var(--inset-top) !important;
+  padding-bottom: var(--inset-bottom) !important;
+}
+
+.workbench {
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  gap: 32px;
+  background: radial-gradient(circle at 30% 20%, #232c28, #121615 70%);
+}
+
+.phone-frame {
+  flex: none;
+  width: 390px;
+  height: min(844px, 100vh - 40px);
+  border: 8px solid #000;
+  border-radius: clamp(20px, (100vh - 740px) * 100, 52px);
+  box-shadow:
+    0 0 0 2px #3b4541,
+    0 24px 60px #0009;
+}
+
+.system-backdrop {
+  display: grid;
+  flex: 1;
+  place-items: center;
+  background: #000a;
+}
+
+.system-dialog {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 12px;
+  width: 248px;
+  padding: 20px;
+  border-radius: 20px;
+  background: #2b2d2c;
+  color: #fff;
+  font: 600 16px system-ui;
+}
+
+.system-dialog label {
+  display: grid;
+  grid-column: span 2;
+  gap: 12px;
+}
+
+.system-dialog :is(input, button) {
+  min-height: 44px;
+  padding: 0 12px;
+  border: 0;
+  border-radius: 12px;
+  background: #414442;
+  color: inherit;
+  font: 16px system-ui;
+}

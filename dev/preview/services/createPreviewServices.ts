@@ -1,0 +1,39 @@
+import { openDeviceDatabase } from '../../../src/device/openDeviceDatabase';
+import type { Services } from '../../../src/services/services';
+import { simulatedClock } from '../simulator/simulatedClock';
+import { PreviewDateTimePicker } from './PreviewDateTimePicker';
+import { previewFiles } from './previewFiles';
+import { previewLocation } from './previewLocation';
+import { createPreviewApi, previewConnectivity } from './previewNetwork';
+import { previewNotifications } from './previewNotifications';
+import { previewDocumentPicker, previewMediaPicker } from './previewPickers';
+import {
+  previewAppleSignIn,
+  previewBattery,
+  previewPrinter,
+  previewSystemSettings,
+  previewTokenStore,
+} from './previewSystem';
+
+export function createPreviewServices(): Services {
+  return {
+    api: createPreviewApi(),
+    appleSignIn: previewAppleSignIn,
+    battery: previewBattery,
+    billing: null,
+    clock: simulatedClock,
+    connectivity: previewConnectivity,
+    DateTimePicker: PreviewDateTimePicker,
+    documentPicker: previewDocumentPicker,
+    files: previewFiles,
+    location: previewLocation,
+    MapView: () => null,
+    mediaPicker: previewMediaPicker,
+    notifications: previewNotifications,
+    openDatabase: openDeviceDatabase,
+    printer: previewPrinter,
+    systemSettings: previewSystemSettings,
+    tokenStore: previewTokenStore,
+    wearable: null,
+  };
+}
