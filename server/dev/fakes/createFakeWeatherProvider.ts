@@ -1,0 +1,6 @@
+import type { ProviderDependencies } from '../../src/context';
+import type { WeatherProvider } from '../../src/providers/weather/weatherProvider';
+
+export const createFakeWeatherProvider: (
+  dependencies: ProviderDependencies,
+) => WeatherProvider = () => ({});

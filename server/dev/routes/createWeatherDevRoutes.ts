@@ -1,0 +1,4 @@
+import type { Route } from '../../src/http/route';
+import type { DevContext } from '../devContext';
+
+export const createWeatherDevRoutes: (context: DevContext) => Route[] = () => [];

@@ -1,0 +1,15 @@
+/** Runs an entry point. A failure prints one line and exits with status 1. */
+export async function runCommand(command: () => Promise<void>): Promise<void> {
+  try {
+    await command();
+  } catch (error) {
+    console.error(describeError(error));
+    process.exit(1);
+  }
+}
+
+export function describeError(error: unknown): string {
+  // A refused connection to a host with several addresses has an empty message.
+  if (error instanceof AggregateError) return error.errors.map(describeError).join('; ');
+  return error instanceof Error ? error.message : String(error);
+}

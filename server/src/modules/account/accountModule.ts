@@ -1,0 +1,6 @@
+import type { ModuleDefinition } from '../serverModule';
+
+export const accountModule: ModuleDefinition = {
+  entities: [],
+  create: () => ({ routes: [] }),
+};

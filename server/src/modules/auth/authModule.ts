@@ -1,0 +1,6 @@
+import type { ModuleDefinition } from '../serverModule';
+
+export const authModule: ModuleDefinition = {
+  entities: [],
+  create: () => ({ routes: [] }),
+};

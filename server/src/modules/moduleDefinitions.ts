@@ -1,0 +1,28 @@
+import { accountModule } from './account/accountModule';
+import { authModule } from './auth/authModule';
+import { climbsModule } from './climbs/climbsModule';
+import { healthModule } from './health/healthModule';
+import { liveModule } from './live/liveModule';
+import { noticesModule } from './notices/noticesModule';
+import { placesModule } from './places/placesModule';
+import { plansModule } from './plans/plansModule';
+import { purchasesModule } from './purchases/purchasesModule';
+import { recordsModule } from './records/recordsModule';
+import type { ModuleDefinition } from './serverModule';
+import { tilesModule } from './tiles/tilesModule';
+import { weatherModule } from './weather/weatherModule';
+
+export const MODULE_DEFINITIONS: ModuleDefinition[] = [
+  healthModule,
+  tilesModule,
+  placesModule,
+  authModule,
+  accountModule,
+  plansModule,
+  noticesModule,
+  climbsModule,
+  liveModule,
+  recordsModule,
+  weatherModule,
+  purchasesModule,
+];

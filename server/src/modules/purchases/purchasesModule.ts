@@ -1,0 +1,6 @@
+import type { ModuleDefinition } from '../serverModule';
+
+export const purchasesModule: ModuleDefinition = {
+  entities: [],
+  create: () => ({ routes: [] }),
+};

@@ -1,0 +1,6 @@
+import type { ModuleDefinition } from '../serverModule';
+
+export const recordsModule: ModuleDefinition = {
+  entities: [],
+  create: () => ({ routes: [] }),
+};
