@@ -1,1 +1,4 @@
-export const plan = {};
+export const plan = {
+  untitled: 'Untitled plan',
+  copyTitle: '{{title}} (copy)',
+};

@@ -1,3 +1,6 @@
 import type { plan as english } from '../en/plan';
 
-export const plan: typeof english = {};
+export const plan: typeof english = {
+  untitled: '無題の計画',
+  copyTitle: '{{title}}（コピー）',
+};
