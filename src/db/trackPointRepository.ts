@@ -1,0 +1,63 @@
+import type { TrackPoint } from '../domain/climb/trackPoint';
+import type { Instant } from '../domain/time/instant';
+import type { SqlExecutor } from '../services/sqlConnection';
+
+const TRACK_POINT_COLUMNS = 't, lat, lon, alt_m AS altM, accuracy_m AS accuracyM';
+
+/** Inserts any number of points with one statement, and skips those that are already stored. */
+export async function insertTrackPoints(
+  executor: SqlExecutor,
+  climbId: string,
+  trackPoints: TrackPoint[],
+): Promise<void> {
+  const rows = trackPoints.map(({ t, lat, lon, altM, accuracyM }) => [
+    t,
+    lat,
+    lon,
+    altM,
+    accuracyM,
+  ]);
+  await executor.run(
+    `INSERT INTO track_points (climb_id, t, lat, lon, alt_m, accuracy_m)
+     SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4
+     FROM json_each(?) WHERE true ON CONFLICT DO NOTHING`,
+    [climbId, JSON.stringify(rows)],
+  );
+}
+
+/** Returns the points later than `after`, oldest first. */
+export function listTrackPoints(
+  executor: SqlExecutor,
+  climbId: string,
+  after: Instant = 0,
+): Promise<TrackPoint[]> {
+  return executor.getAll(
+    `SELECT ${TRACK_POINT_COLUMNS} FROM track_points WHERE climb_id = ? AND t > ? ORDER BY t`,
+    [climbId, after],
+  );
+}
+
+export function listUnsentTrackPoints(
+  executor: SqlExecutor,
+  climbId: string,
+  maxPointCount: number,
+): Promise<TrackPoint[]> {
+  return executor.getAll(
+    `SELECT ${TRACK_POINT_COLUMNS} FROM track_points INDEXED BY track_points_not_uploaded
+     WHERE climb_id = ? AND uploaded = 0 ORDER BY t LIMIT ?`,
+    [climbId, maxPointCount],
+  );
+}
+
+/** Marks the points up to and including `through` as stored on the server. */
+export async function markTrackPointsUploaded(
+  executor: SqlExecutor,
+  climbId: string,
+  through: Instant,
+): Promise<void> {
+  await executor.run(
+    `UPDATE track_points INDEXED BY track_points_not_uploaded SET uploaded = 1
+     WHERE climb_id = ? AND uploaded = 0 AND t <= ?`,
+    [climbId, through],
+  );
+}
