@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+
+import { COMPACT_MAX_FONT_SCALE, spacing, type Tone } from '../../constants/theme';
+import { AppText } from './AppText';
+
+export interface Stat {
+  label: string;
+  value: string;
+  unit?: string;
+  tone?: Tone;
+}
+
+export function StatRow({ stats }: { stats: Stat[] }) {
+  return (
+    <View style={styles.row}>
+      {stats.map(({ label, value, unit, tone }) => (
+        <View key={label} accessible>
+          <AppText variant="stat" tone={tone}>
+            {value}
+            {unit ? <AppText variant="caption" tone="secondary">{`\u2009${unit}`}</AppText> : null}
+          </AppText>
+          <AppText variant="label" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.sm,
+    columnGap: spacing.xs,
+  },
+});

@@ -1,0 +1,65 @@
+import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { colors, floatingShadow, iconSizes, radii, spacing } from '../../constants/theme';
+import { hideToast, toastStore } from '../../lib/toast/showToast';
+import { AppText } from './AppText';
+
+const TOAST_KINDS = {
+  success: { icon: CheckCircleIcon, color: colors.primary, durationMs: 3000 },
+  error: { icon: WarningCircleIcon, color: colors.danger, durationMs: 7000 },
+};
+
+/** Shows the current toast at the top, clear of the keyboard and of each screen's main action. */
+export function ToastHost() {
+  const toast = useStore(toastStore, (state) => state.toast);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, TOAST_KINDS[toast.kind].durationMs);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { icon: ToastIcon, color } = TOAST_KINDS[toast.kind];
+  return (
+    <View style={[styles.host, { top: insets.top + spacing.sm }]}>
+      <View role="status" style={styles.toast}>
+        <ToastIcon size={iconSizes.md} color={color} weight="fill" />
+        <AppText variant="control" style={styles.message}>
+          {toast.message}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    left: spacing.page,
+    right: spacing.page,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    ...floatingShadow,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.xl,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceElevated,
+  },
+  message: { flexShrink: 1 },
+});
