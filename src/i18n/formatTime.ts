@@ -1,16 +1,19 @@
 import { tz } from '@date-fns/tz';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { enUS } from 'date-fns/locale/en-US';
 import { ja } from 'date-fns/locale/ja';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS, type Instant } from '../domain/time/instant';
+import {
+  getJapanDayDifference,
+  JAPAN_TIME_ZONE,
+  JAPAN_UTC_OFFSET_MIN,
+} from '../domain/time/japanTime';
 import { i18n } from './i18n';
 import { getLanguage } from './language';
 
-const IN_JAPAN = { in: tz('+09:00') };
-const JAPAN_UTC_OFFSET_MIN = 540;
+const IN_JAPAN = { in: tz(JAPAN_TIME_ZONE) };
 const LOCALES = { en: enUS, ja };
 const RELATIVE_DAY_KEYS = new Map<number, 'yesterday' | 'today' | 'tomorrow'>([
   [-1, 'yesterday'],
@@ -23,7 +26,7 @@ function formatInJapan(instant: Instant, pattern: string): string {
 }
 
 function isSameDayInJapan(first: Instant, second: Instant): boolean {
-  return differenceInCalendarDays(first, second, IN_JAPAN) === 0;
+  return getJapanDayDifference(first, second) === 0;
 }
 
 function formatRange(start: string, end: string): string {
@@ -52,7 +55,7 @@ export function formatFullDate(instant: Instant): string {
 
 /** "Today", "Tomorrow", "Yesterday" or the date, with its year when that differs from `now`'s. */
 export function formatDay(instant: Instant, now: Instant): string {
-  const key = RELATIVE_DAY_KEYS.get(differenceInCalendarDays(instant, now, IN_JAPAN));
+  const key = RELATIVE_DAY_KEYS.get(getJapanDayDifference(now, instant));
   if (key) return i18n.t(`common.time.${key}`);
   return isSameYear(instant, now, IN_JAPAN) ? formatDate(instant) : formatFullDate(instant);
 }
