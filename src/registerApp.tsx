@@ -8,7 +8,7 @@ import { runInBackground } from './lib/runtime/runInBackground';
 import type { Services } from './services/services';
 
 /** Starts the app on `services`. It runs while the entry module loads, with or without a screen. */
-export function registerApp(services: Services): Runtime {
+export function registerApp(services: Services): { runtime: Runtime; startup: Promise<void> } {
   const runtime = createRuntime(services);
   const startup = runtime.start();
   runInBackground('Startup', startup);
@@ -23,5 +23,5 @@ export function registerApp(services: Services): Runtime {
       </RuntimeProvider>
     );
   });
-  return runtime;
+  return { runtime, startup };
 }
