@@ -73,7 +73,13 @@ export async function savePlanNotice(
   await executor.run(
     `UPDATE plans SET notice_state = ?, notice_ref = ?, notice_refusal_reason = ?,
        filed_edited_at = ? WHERE id = ?`,
-    [notice.noticeState, notice.noticeRef, notice.noticeRefusalReason, notice.filedEditedAt, planId],
+    [
+      notice.noticeState,
+      notice.noticeRef,
+      notice.noticeRefusalReason,
+      notice.filedEditedAt,
+      planId,
+    ],
   );
 }
 

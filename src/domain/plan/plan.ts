@@ -5,6 +5,8 @@ import type { Instant } from '../time/instant';
 export const MAX_PLAN_TITLE_LENGTH = 120;
 export const MAX_PLAN_NOTE_LENGTH = 1000;
 export const MAX_MEMBER_COUNT = 100;
+export const MAX_MEMBER_NAME_LENGTH = 60;
+export const MAX_ADDRESS_LENGTH = 200;
 
 export interface Member {
   name: string;

@@ -10,7 +10,11 @@ import {
   listPlanSummaries,
   markPlanActive,
 } from '../../db/planRepository';
-import { getDefaultDescentAt, getDefaultStartAt, moveDatesToTomorrow } from '../../domain/plan/defaultDates';
+import {
+  getDefaultDescentAt,
+  getDefaultStartAt,
+  moveDatesToTomorrow,
+} from '../../domain/plan/defaultDates';
 import {
   MAX_PLAN_TITLE_LENGTH,
   UNFILED_NOTICE,

@@ -1,9 +1,20 @@
-import type { ProviderDependencies } from '../../context';
-import type { Environment } from '../../environment';
+import { z } from 'zod';
+
+import { type Environment, httpUrlSchema, parseEnvironment } from '../../environment';
+import { createHttpNoticeProvider } from './createHttpNoticeProvider';
 import type { NoticeProvider } from './noticeProvider';
 
-/** Returns null when the provider is not configured. */
-export const createNoticeProvider: (
-  environment: Environment,
-  dependencies: ProviderDependencies,
-) => NoticeProvider | null = () => null;
+const TIMEOUT_MS = 8000;
+
+const environmentSchema = z.object({ NOTICE_API_URL: httpUrlSchema, NOTICE_API_KEY: z.string() });
+
+/** Returns null when neither variable is set. */
+export function createNoticeProvider(environment: Environment): NoticeProvider | null {
+  if (!environment.NOTICE_API_URL && !environment.NOTICE_API_KEY) return null;
+  const { NOTICE_API_URL, NOTICE_API_KEY } = parseEnvironment(environmentSchema, environment);
+  return createHttpNoticeProvider({
+    baseUrl: NOTICE_API_URL,
+    apiKey: NOTICE_API_KEY,
+    timeoutMs: TIMEOUT_MS,
+  });
+}

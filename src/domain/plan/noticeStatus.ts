@@ -1,0 +1,38 @@
+import type { Upload } from '../upload/upload';
+import type { PlanNotice, PlanSummary } from './plan';
+
+/** The server's `noticeState`, refined by what the phone has yet to send. */
+export type NoticeStatus =
+  | 'draft'
+  | 'filingQueued'
+  | 'failed'
+  | 'filed'
+  | 'outOfDate'
+  | 'updateQueued'
+  | 'descentQueued'
+  | 'descended';
+
+export type NoticeSubject = PlanNotice & Pick<PlanSummary, 'id' | 'editedAt'>;
+
+export function findNoticeUpload(uploads: Upload[], planId: string): Upload | undefined {
+  return uploads.find(({ kind, subjectId }) => kind === 'notice' && subjectId === planId);
+}
+
+export function getNoticeStatus(plan: NoticeSubject, uploads: Upload[]): NoticeStatus {
+  if (plan.noticeState === 'descended') return 'descended';
+  if (uploads.some(({ kind, subjectId }) => kind === 'descentReport' && subjectId === plan.id)) {
+    return 'descentQueued';
+  }
+  const uploadState = findNoticeUpload(uploads, plan.id)?.state;
+  if (plan.noticeState === 'filed') {
+    if (uploadState === 'pending') return 'updateQueued';
+    return plan.editedAt > (plan.filedEditedAt ?? 0) ? 'outOfDate' : 'filed';
+  }
+  if (uploadState === 'pending') return 'filingQueued';
+  return uploadState === 'failed' ? 'failed' : plan.noticeState;
+}
+
+/** True when the notification system holds, or will get, a filing that awaits a descent report. */
+export function isAwaitingDescent(status: NoticeStatus): boolean {
+  return ['filingQueued', 'filed', 'outOfDate', 'updateQueued'].includes(status);
+}
