@@ -1,1 +1,41 @@
-export const auth = {};
+export const auth = {
+  skip: 'Use the map without signing in',
+  notNow: 'Not now',
+  email: {
+    title: 'Sign in',
+    message: 'An account lets you file notifications, share your position and back up records.',
+    label: 'E-mail address',
+    placeholder: 'you@example.com',
+    invalid: 'Enter an address such as you@example.com.',
+    submit: 'Send me a code',
+    apple: 'Sign in with Apple',
+  },
+  code: {
+    title: 'Check your e-mail',
+    message: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
+    label: '6-digit code',
+    submit: 'Sign in',
+    resend: 'Send a new code',
+    resendLater: 'Send a new code ({{remainingTime}})',
+    resent: 'A new code is on its way',
+    changeEmail: 'Use another address',
+  },
+  name: {
+    title: 'What should we call you?',
+    message: 'Your family sees this name on your share link, and readers on public records.',
+    label: 'Display name',
+    required: 'Enter a name.',
+    tooLong: 'Use at most {{maxLength}} characters.',
+    submit: 'Continue',
+  },
+  errors: {
+    code_invalid: "That code isn't right. Check the newest e-mail and try again.",
+    code_expired: 'That code has expired. Send a new one.',
+    code_attempts_exceeded: 'Too many wrong tries. Send a new code.',
+    apple_credential_invalid: "Apple couldn't confirm the sign-in. Try again, or use your e-mail.",
+  },
+  expired: {
+    title: 'Sign in again',
+    message: 'Sharing and uploads are waiting. Nothing is lost.',
+  },
+};
