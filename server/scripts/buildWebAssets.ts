@@ -1,6 +1,15 @@
-import { mkdir } from 'node:fs/promises';
+import { build } from 'esbuild';
 
-/** Bundles the browser code of the web pages into `outputDirectory`. */
+/** Bundles each file of web/entries into `outputDirectory`, as NAME.js, NAME.css or both. */
 export async function buildWebAssets(outputDirectory: string): Promise<void> {
-  await mkdir(outputDirectory, { recursive: true });
+  await build({
+    entryPoints: ['web/entries/*'],
+    outdir: outputDirectory,
+    bundle: true,
+    minify: true,
+    charset: 'utf8',
+    target: ['chrome100', 'firefox100', 'safari15.4'],
+    // Leaflet's stylesheet refers to images for controls that no page uses.
+    loader: { '.png': 'empty', '.svg': 'copy' },
+  });
 }
