@@ -1,6 +1,11 @@
-import type { ProviderDependencies } from '../../src/context';
-import type { MailProvider } from '../../src/providers/mail/mailProvider';
+import type { Mail, MailProvider } from '../../src/providers/mail/mailProvider';
 
-export const createFakeMailProvider: (
-  dependencies: ProviderDependencies,
-) => MailProvider = () => ({});
+export function createFakeMailProvider(): MailProvider & { sentMails: Mail[] } {
+  const sentMails: Mail[] = [];
+  return {
+    sentMails,
+    async sendMail(mail) {
+      sentMails.push(mail);
+    },
+  };
+}

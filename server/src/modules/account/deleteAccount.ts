@@ -1,0 +1,23 @@
+import type { Context } from '../../context';
+import { requireProvider } from '../../providers/requireProvider';
+import { SignInCode } from '../auth/signInCode.entity';
+import { notifyShareChanged } from '../share/shareChannel';
+import { User } from './user.entity';
+
+/**
+ * Deletes the user and everything that they own. The outside services are called first: when one
+ * is unavailable, the account still exists and the request can be repeated.
+ */
+export async function deleteAccount(context: Context, userId: string): Promise<void> {
+  const { dataSource, providers } = context;
+  const { email, appleRefreshToken } = await dataSource.manager.findOneByOrFail(User, {
+    id: userId,
+  });
+  if (appleRefreshToken) await requireProvider(providers, 'apple').revokeToken(appleRefreshToken);
+
+  await dataSource.transaction(async (manager) => {
+    if (email) await manager.delete(SignInCode, { email });
+    await manager.delete(User, userId);
+    await notifyShareChanged(manager, userId);
+  });
+}

@@ -1,0 +1,6 @@
+import type { ModuleDefinition } from '../serverModule';
+
+export const shareModule: ModuleDefinition = {
+  entities: [],
+  create: () => ({ routes: [] }),
+};
