@@ -5,12 +5,12 @@ import type { Instant } from '../time/instant';
 import { getMaxElevationStepM } from './ascent';
 import { setUntracedFromPrev, subdivideSegment } from './path';
 import type { PathPoint } from './route';
-import { MIN_OVERNIGHT_STOP_MS } from './routeSchedule';
+import { MIN_OVERNIGHT_STOP_MS, STOP_RADIUS_M } from './routeSchedule';
 
-const MIN_POINT_SPACING_M = 20;
+/** Movement below this is indistinguishable from the GPS jitter of a rest. */
+export const MIN_POINT_SPACING_M = 20;
 const ELEVATION_LOOKUP_SPACING_M = 50;
 const MAX_ELEVATION_LOOKUP_POINT_COUNT = 5000;
-const STOP_RADIUS_M = 100;
 
 /** A point of a recorded or drawn line. */
 export interface SourcePoint extends PathPoint {

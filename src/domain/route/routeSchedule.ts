@@ -7,6 +7,8 @@ import { getLateEstimateMin } from './standardTime';
 
 /** A stop longer than this ends the day's stage. */
 export const MIN_OVERNIGHT_STOP_MS = 4 * HOUR_MS;
+/** A climber who stays within this distance of one position is stopped. */
+export const STOP_RADIUS_M = 100;
 
 const MORNING_DEPARTURE_TIME_OF_DAY_MS = 6 * HOUR_MS;
 

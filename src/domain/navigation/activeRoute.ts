@@ -1,0 +1,24 @@
+import { memoizeByReference } from '../geo/memoizeByReference';
+import type { Route } from '../route/route';
+import { reverseRoute, sliceRoute } from '../route/sliceRoute';
+import type { NavigationState } from './navigationState';
+
+const getReturnRouteCache = memoizeByReference<Route, Map<number, Route>>(() => new Map());
+
+/** Returns the way back from `turnM` along `route`. Repeated calls return the same object. */
+export function getReturnRoute(route: Route, turnM: number): Route {
+  const cache = getReturnRouteCache(route);
+  const returnRoute = cache.get(turnM) ?? reverseRoute(sliceRoute(route, 0, turnM));
+  cache.clear();
+  cache.set(turnM, returnRoute);
+  return returnRoute;
+}
+
+/**
+ * Returns the route in force: the planned `route`, or the way back after turning back. A route
+ * with fewer than two points has no leg to follow, and gives null.
+ */
+export function getActiveRoute(route: Route | null, state: NavigationState): Route | null {
+  if (!route || route.routePoints.length < 2) return null;
+  return state.turnBack ? getReturnRoute(route, state.turnBack.plannedProgress.progressM) : route;
+}
