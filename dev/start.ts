@@ -6,7 +6,7 @@ const REPOSITORY_ROOT = path.resolve(__dirname, '..');
 
 const portSchema = z.coerce.number().int().min(1).max(65535);
 
-// The dev server reads its other variables, such as DATABASE_URL and DATA_DIR, itself.
+// The dev server reads its other variables, such as DATABASE_URL and DATA_DIRECTORY, itself.
 const environmentSchema = z.object({
   PORT: portSchema.default(3000),
   PREVIEW_PORT: portSchema.default(8080),
@@ -43,7 +43,7 @@ function createMetroCommand(name: string, options: string): ConcurrentlyCommandI
 const commands: ConcurrentlyCommandInput[] = [
   {
     name: 'server',
-    command: 'npx tsx dev/main.ts',
+    command: 'npm run --silent dev',
     cwd: path.join(REPOSITORY_ROOT, 'server'),
     env: { PORT, HOST: LAN_HOST ? '0.0.0.0' : '127.0.0.1', PUBLIC_URL: apiUrl },
   },

@@ -1,9 +1,29 @@
+import type { Runtime } from '../../src/lib/runtime/createRuntime';
 import { registerApp } from '../../src/registerApp';
+import { renderOverlay } from './frame/renderOverlay';
 import { createPreviewServices } from './services/createPreviewServices';
+import { createMovement } from './simulator/createMovement';
+import { createSimulator, type Simulator } from './simulator/createSimulator';
+import { findFollowedRoute } from './simulator/findFollowedRoute';
 import { synchronizeClock } from './simulator/simulatedClock';
+import { startTicker } from './simulator/startTicker';
+
+declare global {
+  interface Window {
+    /** For the browser tests and the browser's console. */
+    runtime: Runtime;
+    simulator: Simulator;
+  }
+}
 
 export async function startPreview(): Promise<void> {
   await synchronizeClock();
-  const runtime = registerApp(createPreviewServices());
-  Object.assign(window, { runtime });
+  const { runtime, startup } = registerApp(createPreviewServices());
+  await startup;
+
+  const movement = createMovement(() => findFollowedRoute(runtime));
+  window.runtime = runtime;
+  window.simulator = createSimulator(runtime, movement);
+  renderOverlay(runtime);
+  startTicker(movement);
 }

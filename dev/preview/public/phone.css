@@ -91,3 +91,24 @@ body {
   color: inherit;
   font: 16px system-ui;
 }
+
+.status-bar {
+  position: fixed;
+  inset: 0 0 auto;
+  z-index: 100000;
+  display: flex;
+  align-items: center;
+  gap: 6px;
+  height: var(--inset-top);
+  padding: 0 calc(var(--inset-top) * 0.65);
+  color: #fff;
+  font: 600 14px system-ui;
+  /* Dark over the map and light elsewhere, like the status bar styles that the app sets. */
+  mix-blend-mode: difference;
+  pointer-events: none;
+}
+
+.status-bar::before {
+  content: attr(data-time);
+  flex: 1;
+}

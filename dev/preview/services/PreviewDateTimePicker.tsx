@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Modal } from 'react-native';
 
 import type { Instant } from '../../../src/domain/time/instant';
+import { JAPAN_TIME_ZONE } from '../../../src/domain/time/japanTime';
 import type { DateTimePickerProps } from '../../../src/services/dateTimePicker';
 
-const JAPAN_OFFSET = '+09:00';
-
 function formatInputValue(instant: Instant): string {
-  return format(instant, "yyyy-MM-dd'T'HH:mm", { in: tz(JAPAN_OFFSET) });
+  return format(instant, "yyyy-MM-dd'T'HH:mm", { in: tz(JAPAN_TIME_ZONE) });
 }
 
 export function PreviewDateTimePicker(props: DateTimePickerProps) {
@@ -20,7 +19,7 @@ export function PreviewDateTimePicker(props: DateTimePickerProps) {
 
   function handleSubmit(event: FormEvent) {
     event.preventDefault();
-    onConfirm(Date.parse(inputValue + JAPAN_OFFSET));
+    onConfirm(Date.parse(inputValue + JAPAN_TIME_ZONE));
   }
 
   return (

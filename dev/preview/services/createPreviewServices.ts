@@ -1,5 +1,6 @@
 import { openDeviceDatabase } from '../../../src/device/openDeviceDatabase';
 import type { Services } from '../../../src/services/services';
+import { createPreviewMapView } from '../map/PreviewMapView';
 import { simulatedClock } from '../simulator/simulatedClock';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { previewFiles } from './previewFiles';
@@ -27,7 +28,7 @@ export function createPreviewServices(): Services {
     documentPicker: previewDocumentPicker,
     files: previewFiles,
     location: previewLocation,
-    MapView: () => null,
+    MapView: createPreviewMapView(previewFiles),
     mediaPicker: previewMediaPicker,
     notifications: previewNotifications,
     openDatabase: openDeviceDatabase,

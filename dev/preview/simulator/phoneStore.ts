@@ -7,6 +7,7 @@ import type { BatteryStatus } from '../../../src/services/battery';
 import type { PurchaseResult } from '../../../src/services/billing';
 import type { LocalNotification } from '../../../src/services/notifications';
 import type { PermissionStatus } from '../../../src/services/permission';
+import { INITIAL_WALKER, type Walker } from './walker';
 
 export interface TimedNotification extends LocalNotification {
   at: Instant;
@@ -21,6 +22,7 @@ export interface PhoneState {
   /** Replaces EXPO_PUBLIC_API_URL, so one exported preview can be used with several servers. */
   apiUrl: string | null;
   shouldSeedDemoPlans: boolean;
+  hasControlPanel: boolean;
   clockOffsetMs: number;
   isAirplaneModeOn: boolean;
   locationPermission: PermissionStatus;
@@ -33,6 +35,10 @@ export interface PhoneState {
   isLogging: boolean;
   position: SimulatedPosition;
   headingDeg: number;
+  walker: Walker;
+  isWalking: boolean;
+  /** Simulated seconds for each real second, while walking. */
+  timeScale: number;
   freeSpaceBytes: number;
   battery: BatteryStatus;
   purchaseOutcome: PurchaseResult['status'];
@@ -51,6 +57,7 @@ const KAMIKOCHI: SimulatedPosition = { lat: 36.2489, lon: 137.6378, altitudeM: 1
 const INITIAL_STATE: PhoneState = {
   apiUrl: null,
   shouldSeedDemoPlans: true,
+  hasControlPanel: true,
   clockOffsetMs: 0,
   isAirplaneModeOn: false,
   locationPermission: 'granted',
@@ -62,6 +69,9 @@ const INITIAL_STATE: PhoneState = {
   isLogging: false,
   position: KAMIKOCHI,
   headingDeg: 40,
+  walker: INITIAL_WALKER,
+  isWalking: false,
+  timeScale: 60,
   freeSpaceBytes: DEFAULT_FREE_SPACE_BYTES,
   battery: { levelPercent: 86, isPowerSavingOn: false, isOptimizationOn: false },
   purchaseOutcome: 'purchased',
