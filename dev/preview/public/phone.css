@@ -2,6 +2,8 @@
   --inset-top: 47px;
   --inset-bottom: 34px;
   color-scheme: dark;
+  /* The theme pairs a bold font file with a bold weight, which must not embolden it again. */
+  font-synthesis: none;
 }
 
 /* A short window stands for a phone with a home button. */

@@ -48,7 +48,7 @@ export function createMovement(findFollowedRoute: () => Promise<FollowedRoute | 
     const followed = await findFollowedRoute();
     const { routeKey, paceFactor } = phoneStore.getState().walker;
     if (followed && followed.key !== routeKey) {
-      const standardMin = getStandardMinAt(followed.route, followed.progressM);
+      const standardMin = getStandardMinAt(followed.route, followed.getStartDistanceM());
       updateWalker({ ...INITIAL_WALKER, routeKey: followed.key, standardMin, paceFactor });
     }
     return followed?.route ?? null;
