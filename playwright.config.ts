@@ -31,8 +31,7 @@ export default defineConfig({
   webServer: runningPreviewUrl
     ? undefined
     : {
-        command:
-          'npm run export --workspace dev/preview && npx tsx e2e/support/servePreview.ts',
+        command: 'npm run export --workspace dev/preview && npx tsx e2e/support/servePreview.ts',
         cwd: __dirname,
         env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
         port: PREVIEW_PORT,
