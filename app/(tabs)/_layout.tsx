@@ -1,7 +1,17 @@
 import { Tabs } from 'expo-router/js-tabs';
 
+import { SessionExpiredBanner } from '../../src/components/auth/SessionExpiredBanner';
 import { TabBar } from '../../src/components/common/TabBar';
 
 export default function TabsLayout() {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => (
+        <TabBar {...props}>
+          <SessionExpiredBanner />
+        </TabBar>
+      )}
+    />
+  );
 }

@@ -6,7 +6,7 @@ export const ridgePalettes = {
   },
   dawn: {
     sky: ['#42406E', '#9A7080', '#E5AC7E'],
-    ridges: ['#C99A88', '#96707B', '#5D4F63', '#33333F'],
+    ridges: ['#B5867F', '#8A6877', '#5D4F63', '#33333F'],
   },
   dusk: {
     sky: ['#121C33', '#2B3956', '#D39A72'],

@@ -78,6 +78,13 @@ export const typography = {
   display: { ...fonts.bold, ...tabularNumbers, fontSize: 44, lineHeight: 50, letterSpacing: -1 },
   title: { ...fonts.bold, fontSize: 28, lineHeight: 36, letterSpacing: -0.5 },
   stat: { ...fonts.bold, ...tabularNumbers, fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },
+  compactStat: {
+    ...fonts.bold,
+    ...tabularNumbers,
+    fontSize: 19,
+    lineHeight: 26,
+    letterSpacing: -0.3,
+  },
   heading: { ...fonts.bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },
   body: { ...fonts.regular, fontSize: 16, lineHeight: 22 },
   bodyMedium: { ...fonts.medium, fontSize: 16, lineHeight: 22 },

@@ -4,7 +4,7 @@ import { toneColors, typography, type TextVariant, type Tone } from '../../const
 
 const MAX_FONT_SCALE = 2;
 const LARGE_VARIANT_MAX_FONT_SCALE = 1.3;
-const LARGE_VARIANTS: TextVariant[] = ['display', 'title', 'stat'];
+const LARGE_VARIANTS: TextVariant[] = ['display', 'title', 'stat', 'compactStat'];
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;

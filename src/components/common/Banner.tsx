@@ -2,7 +2,7 @@ import type { Icon } from 'phosphor-react-native';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,6 +17,9 @@ const TONE_STYLES = {
   error: { backgroundColor: colors.dangerTint, accentColor: colors.danger },
   danger: { backgroundColor: colors.dangerFill, accentColor: colors.text },
 };
+
+/** True inside the tab bar, where a banner is a strip across the screen. */
+export const IsBannerDockedContext = createContext(false);
 
 interface BannerProps {
   title: string;
@@ -43,9 +46,10 @@ export function Banner({
   children,
 }: BannerProps) {
   const { t } = useTranslation();
+  const isDocked = useContext(IsBannerDockedContext);
   const { backgroundColor, accentColor } = TONE_STYLES[tone];
   return (
-    <View style={[styles.banner, { backgroundColor }]}>
+    <View style={[styles.banner, isDocked && styles.docked, { backgroundColor }]}>
       <View style={styles.row}>
         <BannerIcon
           size={isLarge ? iconSizes.xl : iconSizes.lg}
@@ -54,7 +58,7 @@ export function Banner({
         />
         <View accessible role="alert" aria-live="polite" style={styles.text}>
           <AppText variant={isLarge ? 'heading' : 'control'}>{title}</AppText>
-          {message ? <AppText variant={isLarge ? 'body' : 'caption'}>{message}</AppText> : null}
+          {message ? <AppText variant={isLarge ? 'control' : 'caption'}>{message}</AppText> : null}
         </View>
         {action && (
           <Touchable onPress={() => action.onPress()} style={styles.action}>
@@ -84,6 +88,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radii.lg,
   },
+  docked: { borderRadius: 0, paddingVertical: spacing.sm, gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
   action: {

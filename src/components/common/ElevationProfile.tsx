@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, G, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { colors, spacing, typography } from '../../constants/theme';
+import type { ElevationSample } from '../../domain/route/routeProfile';
 import { formatDistance, formatElevation, formatInteger } from '../../i18n/formatQuantity';
 import { AppText } from './AppText';
-import { layOutProfile, type ProfilePoint } from './elevationProfileLayout';
+import { layOutProfile } from './elevationProfileLayout';
 
 const AXIS_WIDTH = 40;
 /** Room around the plot for the position dot. */
@@ -15,7 +16,7 @@ const AXIS_TEXT_PROPS = { variant: 'small', tone: 'muted', allowFontScaling: fal
 
 interface ElevationProfileProps {
   /** In order of distance. Keep the array's identity stable: the layout is memoised on it. */
-  points: ProfilePoint[];
+  points: ElevationSample[];
   /** The climber's distance along the route, marked with a dot. */
   progressM?: number | null;
   /** A range of distances to emphasise. */

@@ -53,7 +53,7 @@ export const RidgeArtwork = memo(function RidgeArtwork({
     <View aria-hidden style={style}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="none">
         <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2={horizon + 0.06}>
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2={horizon + 0.1}>
             <Stop offset={0} stopColor={sky[0]} />
             <Stop offset={0.62} stopColor={sky[1]} />
             <Stop offset={1} stopColor={sky[2]} />
@@ -66,7 +66,7 @@ export const RidgeArtwork = memo(function RidgeArtwork({
             fill={fill}
             d={buildRidgePath(
               horizon * HEIGHT + (depth * index) / ridges.length,
-              depth * (0.2 - 0.034 * index),
+              depth * (0.32 - 0.062 * index),
               phase + index * 1.9,
             )}
           />

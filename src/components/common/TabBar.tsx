@@ -8,8 +8,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, iconSizes, sizes, spacing, toneColors } from '../../constants/theme';
+import { colors, iconSizes, sizes, toneColors } from '../../constants/theme';
 import { AppText } from './AppText';
+import { IsBannerDockedContext } from './Banner';
 import { Touchable } from './Touchable';
 
 const TABS = [
@@ -21,11 +22,11 @@ const TABS = [
 ] as const;
 
 interface TabBarProps extends BottomTabBarProps {
-  /** Shown above the tabs, on every tab. */
-  banners?: ReactNode;
+  /** Banners, shown above the tabs, on every tab. */
+  children: ReactNode;
 }
 
-export function TabBar({ state, navigation, insets, banners }: TabBarProps) {
+export function TabBar({ state, navigation, insets, children }: TabBarProps) {
   const { t } = useTranslation();
   const selectedName = state.routes[state.index]?.name;
 
@@ -38,7 +39,7 @@ export function TabBar({ state, navigation, insets, banners }: TabBarProps) {
 
   return (
     <View style={[styles.container, { paddingBottom: insets.bottom }]}>
-      <View style={styles.banners}>{banners}</View>
+      <IsBannerDockedContext value>{children}</IsBannerDockedContext>
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ name, icon: TabIcon }) => {
           const isSelected = name === selectedName;
@@ -73,7 +74,6 @@ export function TabBar({ state, navigation, insets, banners }: TabBarProps) {
 
 const styles = StyleSheet.create({
   container: { backgroundColor: colors.background },
-  banners: { paddingHorizontal: spacing.sm },
   tabs: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border },
   tab: {
     flex: 1,

@@ -1,9 +1,7 @@
 import { area, line } from 'd3-shape';
 
-export interface ProfilePoint {
-  distanceM: number;
-  elevationM: number;
-}
+import { interpolateSeries } from '../../domain/geo/series';
+import type { ElevationSample } from '../../domain/route/routeProfile';
 
 const TICK_STEPS_M = [10, 20, 50, 100, 200, 500, 1000, 2000];
 const MAX_TICK_COUNT = 4;
@@ -13,7 +11,7 @@ const MAX_BUCKET_COUNT = 150;
 const VERTICAL_MARGIN = 0.08;
 
 /** Keeps the lowest and highest point of each run of points, so no summit is flattened. */
-function downsamplePoints(points: ProfilePoint[]): ProfilePoint[] {
+function downsamplePoints(points: ElevationSample[]): ElevationSample[] {
   const bucketSize = Math.ceil(points.length / MAX_BUCKET_COUNT);
   const keptPoints = points.slice(0, 1);
   for (let index = 0; index < points.length; index += bucketSize) {
@@ -34,30 +32,26 @@ function listTicks(minM: number, maxM: number): number[] {
 }
 
 /** Lays `points`, at least two and in order of distance, out in a `width` by `height` plot. */
-export function layOutProfile(points: ProfilePoint[], width: number, height: number) {
+export function layOutProfile(points: ElevationSample[], width: number, height: number) {
   const samples = downsamplePoints(points);
+  const distances = samples.map((point) => point.distanceM);
   const elevations = samples.map((point) => point.elevationM);
   const lowestM = Math.min(...elevations);
   const highestM = Math.max(...elevations);
-  const totalDistanceM = Math.max(...samples.map((point) => point.distanceM));
+  const totalDistanceM = Math.max(...distances);
   const spanM = Math.max(highestM - lowestM, MIN_ELEVATION_SPAN_M) * (1 + 2 * VERTICAL_MARGIN);
   const floorM = (lowestM + highestM - spanM) / 2;
 
   const scaleX = (distanceM: number) => (distanceM / Math.max(totalDistanceM, 1)) * width;
   const scaleY = (elevationM: number) => height * (1 - (elevationM - floorM) / spanM);
-  const getX = (point: ProfilePoint) => scaleX(point.distanceM);
-  const getY = (point: ProfilePoint) => scaleY(point.elevationM);
-  const buildArea = area<ProfilePoint>(getX, height, getY);
+  const getX = (point: ElevationSample) => scaleX(point.distanceM);
+  const getY = (point: ElevationSample) => scaleY(point.elevationM);
+  const buildArea = area<ElevationSample>(getX, height, getY);
 
-  function interpolatePoint(distanceM: number): ProfilePoint {
-    const nextIndex = samples.findIndex((point) => point.distanceM > distanceM);
-    const previous = samples.at(nextIndex === -1 ? -1 : Math.max(nextIndex - 1, 0));
-    const next = samples[nextIndex];
-    if (!previous || !next || previous === next) return previous ?? { distanceM, elevationM: 0 };
-    const fraction = (distanceM - previous.distanceM) / (next.distanceM - previous.distanceM);
-    const elevationM = previous.elevationM + fraction * (next.elevationM - previous.elevationM);
-    return { distanceM, elevationM };
-  }
+  const interpolatePoint = (distanceM: number) => ({
+    distanceM,
+    elevationM: interpolateSeries(distances, elevations, distanceM),
+  });
 
   return {
     lowestM,
