@@ -1,0 +1,28 @@
+export const MAX_GPX_POINT_COUNT = 20_000;
+export const MAX_GPX_SIZE_MB = 30;
+
+const MAX_GPX_SIZE_BYTES = MAX_GPX_SIZE_MB * 1024 * 1024;
+
+const MESSAGES_BY_CODE = {
+  unreadable: 'Not a readable GPX file',
+  tooFewPoints: 'The GPX file has fewer than 2 distinct points',
+  tooManyPoints: 'The GPX file has more than 20,000 points',
+  tooLarge: `The GPX file is larger than ${MAX_GPX_SIZE_MB} MB`,
+};
+
+export type GpxErrorCode = keyof typeof MESSAGES_BY_CODE;
+
+export class GpxError extends Error {
+  readonly code: GpxErrorCode;
+
+  constructor(code: GpxErrorCode, options?: ErrorOptions) {
+    super(MESSAGES_BY_CODE[code], options);
+    this.name = 'GpxError';
+    this.code = code;
+  }
+}
+
+/** Throws a GpxError above the size limit. Call it before reading the file. */
+export function assertGpxSize(sizeBytes: number): void {
+  if (sizeBytes > MAX_GPX_SIZE_BYTES) throw new GpxError('tooLarge');
+}
