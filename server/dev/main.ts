@@ -13,6 +13,8 @@ import { createApp } from '../src/createApp';
 import { createDataSource } from '../src/database/createDataSource';
 import { parseEnvironment } from '../src/environment';
 import { createLogger } from '../src/logger';
+import { createElevationProvider } from '../src/providers/elevation/createElevationProvider';
+import { createTileProvider } from '../src/providers/tiles/createTileProvider';
 import { startServer, stopOnSignal } from '../src/startServer';
 import { createDatabaseIfAbsent, DEV_DATABASE_URL, dropDatabase } from './databaseAdministration';
 import type { DevContext } from './devContext';
@@ -20,8 +22,10 @@ import { createFakeProviders } from './fakes/createFakeProviders';
 import { startDevInbox } from './inbox/startDevInbox';
 import { createAuthDevRoutes } from './routes/createAuthDevRoutes';
 import { createClockDevRoutes } from './routes/createClockDevRoutes';
+import { createDemoPlansDevRoute } from './routes/createDemoPlansDevRoute';
 import { createNoticeDevRoutes } from './routes/createNoticeDevRoutes';
 import { createWeatherDevRoutes } from './routes/createWeatherDevRoutes';
+import { seedPlaces } from './seed/seedPlaces';
 import { seedPlans } from './seed/seedPlans';
 import { seedUsers } from './seed/seedUsers';
 import { seedWeather } from './seed/seedWeather';
@@ -33,11 +37,12 @@ const devEnvironmentSchema = z.object({
   PORT: z.string().default('3000'),
   DATA_DIRECTORY: z.string().default('.data/dev'),
   LOG_LEVEL: z.string().default('warn'),
+  USE_GSI: z.stringbool().default(false),
   DEV_RESET: z.stringbool().default(false),
 });
 
 await runCommand(async () => {
-  const { DEV_RESET, ...variables } = parseEnvironment(devEnvironmentSchema, process.env);
+  const { DEV_RESET, USE_GSI, ...variables } = parseEnvironment(devEnvironmentSchema, process.env);
   const config = readConfig({
     PUBLIC_URL: `http://localhost:${variables.PORT}`,
     WEB_ASSETS_DIRECTORY: path.join(variables.DATA_DIRECTORY, 'web'),
@@ -59,16 +64,21 @@ await runCommand(async () => {
   const dependencies = { config, clock, logger };
   const fakes = createFakeProviders(dependencies);
   const inbox = await startDevInbox(dependencies);
+  const gsiProviders = USE_GSI && {
+    tiles: createTileProvider(process.env, dependencies),
+    elevation: createElevationProvider(process.env, dependencies),
+  };
   const context: DevContext = {
     ...dependencies,
     dataSource: await createDataSource(config, logger).initialize(),
-    providers: { ...fakes, mail: inbox.mail },
+    providers: { ...fakes, ...gsiProviders, mail: inbox.mail },
     fakes,
   };
   await context.dataSource.runMigrations();
-  for (const seed of [seedUsers, seedPlans, seedWeather]) await seed(context);
+  for (const seed of [seedPlaces, seedUsers, seedPlans, seedWeather]) await seed(context);
 
   const devRoutes = [
+    createDemoPlansDevRoute(),
     ...createClockDevRoutes(clock),
     ...createAuthDevRoutes(context),
     ...createNoticeDevRoutes(context),

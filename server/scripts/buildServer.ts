@@ -7,7 +7,7 @@ import { buildWebAssets } from './buildWebAssets';
 /** Writes the production build, and returns the paths of the source files that it contains. */
 export async function buildServer(outputDirectory: string): Promise<string[]> {
   const { metafile } = await build({
-    entryPoints: ['src/main.ts', 'src/commands/migrate.ts'],
+    entryPoints: ['src/main.ts', 'src/commands/migrate.ts', 'src/commands/importPlaces.ts'],
     outdir: outputDirectory,
     bundle: true,
     packages: 'external',

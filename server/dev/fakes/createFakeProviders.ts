@@ -1,4 +1,5 @@
 import type { ProviderDependencies } from '../../src/context';
+import { createDemoTileProvider, demoElevationProvider } from '../terrain/demoTerrainProviders';
 import { createFakeAppleProvider } from './createFakeAppleProvider';
 import { createFakeMailProvider } from './createFakeMailProvider';
 import { createFakeNoticeProvider } from './createFakeNoticeProvider';
@@ -13,6 +14,8 @@ export function createFakeProviders(dependencies: ProviderDependencies) {
   }
 
   return {
+    tiles: createFake(createDemoTileProvider),
+    elevation: demoElevationProvider,
     mail: createFake(createFakeMailProvider),
     apple: createFake(createFakeAppleProvider),
     notice: createFake(createFakeNoticeProvider),

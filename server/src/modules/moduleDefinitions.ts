@@ -1,6 +1,7 @@
 import { accountModule } from './account/accountModule';
 import { authModule } from './auth/authModule';
 import { climbsModule } from './climbs/climbsModule';
+import { footprintsModule } from './footprints/footprintsModule';
 import { healthModule } from './health/healthModule';
 import { liveModule } from './live/liveModule';
 import { noticesModule } from './notices/noticesModule';
@@ -9,8 +10,10 @@ import { plansModule } from './plans/plansModule';
 import { purchasesModule } from './purchases/purchasesModule';
 import { recordsModule } from './records/recordsModule';
 import type { ModuleDefinition } from './serverModule';
+import { shareModule } from './share/shareModule';
 import { tilesModule } from './tiles/tilesModule';
 import { weatherModule } from './weather/weatherModule';
+import { webAssetsModule } from './webAssets/webAssetsModule';
 
 export const MODULE_DEFINITIONS: ModuleDefinition[] = [
   healthModule,
@@ -22,7 +25,10 @@ export const MODULE_DEFINITIONS: ModuleDefinition[] = [
   noticesModule,
   climbsModule,
   liveModule,
+  shareModule,
+  webAssetsModule,
   recordsModule,
+  footprintsModule,
   weatherModule,
   purchasesModule,
 ];
