@@ -1,3 +1,56 @@
 import type { map as english } from '../en/map';
 
-export const map: typeof english = {};
+export const map: typeof english = {
+  kinds: {
+    summit: '山頂',
+    pass: '峠',
+    junction: '分岐',
+    trailhead: '登山口',
+    hut: '山小屋',
+    water: '水場',
+  },
+  arrivalAt: '{{name}}に{{time}}到着予定',
+  courseTime: 'コースタイム {{time}}',
+  followPosition: '現在地を追従',
+  footprints: 'みんなの足あと',
+  downloadArea: '地図をダウンロード',
+  addToPlan: '計画に追加',
+  weather: '天気',
+  offline: {
+    notSaved: 'オフライン・この場所の地図は未保存',
+    onlyCoarse: 'オフライン・詳細な地図は未保存',
+  },
+  location: {
+    undetermined: '現在地を表示する',
+    denied: '位置情報がオフです・オンにする',
+  },
+  position: {
+    title: '現在地',
+    stale: '最後の測位: {{age}}',
+    staleAdvice: 'その後に移動している可能性があります。空の開けた場所で測位を待ってください。',
+    searching: '現在地を取得しています。空の開けた場所だと早く測位できます。',
+    north: '北緯',
+    south: '南緯',
+    east: '東経',
+    west: '西経',
+    elevation: '標高',
+    gpsElevation: 'GPS高度',
+    accuracy: '精度',
+    measuredAt: '測位時刻',
+    rescueAdvice: '緊急時は110番か119番に電話し、この数値を読み上げてください。',
+    gpsElevationAdvice: 'GPS高度は50 mほどずれることがあります。',
+    copy: '座標をコピー',
+    copied: 'コピーしました',
+  },
+  search: {
+    title: '場所を探す',
+    placeholder: '山頂・山小屋・登山口',
+    promptTitle: '名前で検索',
+    prompt: '漢字・かな・ローマ字で探せます。例: 槍ヶ岳、やりがたけ、yari',
+    savedOnly: '保存済みエリアのみ',
+    noResults: '見つかりませんでした',
+    noResultsAdvice: '名前を短くするか、別の表記でお試しください。',
+    noSavedResultsAdvice: '圏外では、保存済みエリアの中の場所だけを検索できます。',
+    serverFailed: '保存済みの場所のみ表示しています',
+  },
+};

@@ -1,0 +1,166 @@
+import { useIsFocused } from 'expo-router';
+import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
+import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { DEFAULT_MAP_BOUNDS, mapColors } from '../../constants/map';
+import { spacing } from '../../constants/theme';
+import { containsCoordinate, getBoundingBox } from '../../domain/geo/boundingBox';
+import type { BoundingBox, Coordinate } from '../../domain/geo/coordinate';
+import { getViewportBounds, type Viewport } from '../../domain/map/viewport';
+import type { Fix } from '../../domain/navigation/fix';
+import { useMapCamera, type MapFocus } from '../../hooks/map/useMapCamera';
+import { useMapLines, type MapLineOptions } from '../../hooks/map/useMapLines';
+import { useMeasuredSize } from '../../hooks/map/useMeasuredSize';
+import { usePosition } from '../../hooks/map/usePosition';
+import { useTileLayers } from '../../hooks/map/useTileLayers';
+import { useRuntime } from '../../hooks/useRuntime';
+import type { MapMarker } from '../../services/mapView';
+import { Chip } from '../common/Chip';
+import { createAccuracyCircle, createPositionMarker } from './createPositionMarker';
+import { MapLegend } from './MapLegend';
+import { PositionSheet } from './PositionSheet';
+import { RecenterButton } from './RecenterButton';
+import { useAnnotationMarkers, type AnnotationOptions } from './useAnnotationMarkers';
+
+const MAX_EXTRA_MARKER_COUNT = 20;
+const EXTRA_MARKER_MARGIN_PT = 32;
+
+/** Arrays, objects and handlers are compared by identity, so keep them stable. */
+export interface TrailMapProps extends MapLineOptions, AnnotationOptions {
+  /** Extra markers, such as photos. They take no part in label collision. */
+  markers?: MapMarker[];
+  showsFootprints?: boolean;
+  /** Shows the GPS dot and the recentre button. */
+  showsPosition?: boolean;
+  /** The dot shows the newer of this and the foreground fix. */
+  loggedFix?: Fix | null;
+  startsFollowing?: boolean;
+  /** Without it the map fits the route, or else the track, until the user pans. */
+  focus?: MapFocus;
+  /** The heights that the caller's own views cover, in points. */
+  insets?: { top?: number; bottom?: number };
+  isInteractive?: boolean;
+  /** Buttons above the recentre button. */
+  controls?: ReactNode;
+  onPress?(coordinate: Coordinate): void;
+  onLongPress?(coordinate: Coordinate): void;
+  onViewportChange?(viewport: Viewport): void;
+  /** Views between the map and its legend. */
+  children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Keeps the returned array's identity while the extent of `coordinates` is unchanged. */
+function useBounds(coordinates: Coordinate[] | undefined): BoundingBox {
+  const [west, south, east, north] = useMemo(
+    () => (coordinates?.length ? getBoundingBox(coordinates) : DEFAULT_MAP_BOUNDS),
+    [coordinates],
+  );
+  return useMemo(() => [west, south, east, north], [west, south, east, north]);
+}
+
+/** Returns the markers on the screen, evenly thinned when there are too many. */
+function cullMarkers(markers: MapMarker[], viewport: Viewport): MapMarker[] {
+  const bounds = getViewportBounds(viewport, EXTRA_MARKER_MARGIN_PT);
+  const visibleMarkers = markers.filter(({ coordinate }) => containsCoordinate(bounds, coordinate));
+  const stride = Math.ceil(visibleMarkers.length / MAX_EXTRA_MARKER_COUNT);
+  return visibleMarkers.filter((_, index) => index % stride === 0);
+}
+
+/** The app's map: tiles, routes, tracks, pins and the position, online or offline. */
+export function TrailMap(props: TrailMapProps) {
+  const { route, track, focus, showsPosition = false, isInteractive = true } = props;
+  const { top = 0, bottom = 0 } = props.insets ?? {};
+  const { t } = useTranslation();
+  const { MapView } = useRuntime().services;
+  const isFocused = useIsFocused();
+  const { size, onLayout } = useMeasuredSize();
+  const [isPositionSheetOpen, setIsPositionSheetOpen] = useState(false);
+
+  const position = usePosition(showsPosition, props.loggedFix ?? null);
+  const { camera, isFollowing, startFollowing, ...cameraProps } = useMapCamera({
+    size,
+    insets: useMemo(() => ({ top, bottom, left: 0, right: 0 }), [top, bottom]),
+    focus,
+    defaultBounds: useBounds(route?.path.length ? route.path : track),
+    position: position?.fix ?? null,
+    startsFollowing: props.startsFollowing ?? false,
+  });
+  const viewport = useMemo(
+    () => ({ center: camera.center, zoom: camera.zoom, ...size }),
+    [camera, size],
+  );
+  const { offlineGap, ...tileProps } = useTileLayers(viewport, props.showsFootprints ?? false);
+  const lines = useMapLines(props);
+  const markers = [
+    ...useAnnotationMarkers(viewport, props),
+    ...cullMarkers(props.markers ?? [], viewport),
+    ...(position ? [createPositionMarker(position, () => setIsPositionSheetOpen(true))] : []),
+  ];
+
+  const reportViewport = useEffectEvent(() => props.onViewportChange?.(viewport));
+  useEffect(() => reportViewport(), [viewport]);
+
+  return (
+    <View style={[styles.map, props.style ?? styles.fill]} onLayout={onLayout}>
+      <MapView
+        {...cameraProps}
+        {...tileProps}
+        size={size}
+        isInteractive={isInteractive}
+        isFocused={isFocused}
+        lines={lines}
+        circles={position ? [createAccuracyCircle(position)] : []}
+        markers={markers}
+        onPress={(coordinate) => props.onPress?.(coordinate)}
+        onLongPress={(coordinate) => props.onLongPress?.(coordinate)}
+      />
+      {props.children}
+      <View style={[styles.overlay, { top, bottom }]}>
+        <View style={styles.notice}>
+          {offlineGap && <Chip icon={CloudSlashIcon} label={t(`map.offline.${offlineGap}`)} />}
+        </View>
+        <View style={styles.footer}>
+          <MapLegend camera={camera} isInteractive={isInteractive} />
+          <View style={styles.controls}>
+            {props.controls}
+            {showsPosition && (
+              <RecenterButton
+                hasPosition={position !== null}
+                isFollowing={isFollowing}
+                onRecenter={startFollowing}
+              />
+            )}
+          </View>
+        </View>
+      </View>
+      {position && isPositionSheetOpen && (
+        <PositionSheet
+          position={position}
+          route={route ?? null}
+          onClose={() => setIsPositionSheetOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { overflow: 'hidden', backgroundColor: mapColors.ground },
+  fill: { flex: 1 },
+  overlay: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  notice: { alignItems: 'center', padding: spacing.sm, pointerEvents: 'none' },
+  footer: {
+    position: 'absolute',
+    left: spacing.sm,
+    right: spacing.md,
+    bottom: spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  controls: { alignItems: 'flex-end', gap: spacing.sm, pointerEvents: 'box-none' },
+});
