@@ -37,6 +37,17 @@ export function listTrackPoints(
   );
 }
 
+export async function findLastTrackPoint(
+  executor: SqlExecutor,
+  climbId: string,
+): Promise<TrackPoint | null> {
+  const [trackPoint] = await executor.getAll<TrackPoint>(
+    `SELECT ${TRACK_POINT_COLUMNS} FROM track_points WHERE climb_id = ? ORDER BY t DESC LIMIT 1`,
+    [climbId],
+  );
+  return trackPoint ?? null;
+}
+
 export function listUnsentTrackPoints(
   executor: SqlExecutor,
   climbId: string,

@@ -17,13 +17,15 @@ export const CREATE_CLIMBS = `
     ascent_m REAL NOT NULL,
     pace_factor REAL NOT NULL,
     revision INTEGER NOT NULL,
-    route_revision INTEGER NOT NULL
+    route_revision INTEGER NOT NULL,
+    navigation_json TEXT NOT NULL
   );
   CREATE UNIQUE INDEX climbs_one_open ON climbs ((state <> 'finished')) WHERE state <> 'finished';
 
   CREATE TABLE climb_routes (
     climb_id TEXT PRIMARY KEY REFERENCES climbs (id) ON DELETE CASCADE,
     route_json TEXT NOT NULL,
+    has_changed_route INTEGER NOT NULL,
     earlier_passages_json TEXT NOT NULL
   );
 

@@ -1,3 +1,4 @@
+import type { NavigationState } from '../navigation/navigationState';
 import type { Route, RoutePoint } from '../route/route';
 import type { Instant } from '../time/instant';
 
@@ -15,7 +16,7 @@ export interface Climb {
   userId: string | null;
   /** The plan that the climb was started from. "Change route" keeps it, and so its notice. */
   planId: string | null;
-  /** The plan's title; empty without a plan. */
+  /** The title of the plan that the route came from; empty without one. */
   title: string;
   state: ClimbState;
   startedAt: Instant;
@@ -30,8 +31,11 @@ export interface Climb {
   paceFactor: number;
   /** The climb's own copy of the chosen route, as planned: turning back does not change it. */
   route: Route | null;
+  hasChangedRoute: boolean;
   /** The passages on routes that "Change route" has replaced. */
   earlierPassages: Passage[];
+  /** Read it through `getNavigationStatus`. */
+  navigation: NavigationState;
   /** Increases with each change that the server is told about, but not with each fix. */
   revision: number;
   /** Increases whenever the route to follow changes, also by turning back. */

@@ -13,3 +13,7 @@ export interface TrackPoint extends Coordinate {
 export function convertFixToTrackPoint({ at, lat, lon, altitudeM, accuracyM }: Fix): TrackPoint {
   return { t: at, lat, lon, altM: altitudeM, accuracyM };
 }
+
+export function convertTrackPointToFix({ t, lat, lon, altM, accuracyM }: TrackPoint): Fix {
+  return { at: t, lat, lon, altitudeM: altM, accuracyM };
+}

@@ -1,0 +1,389 @@
+import { AppState } from 'react-native';
+
+import { buildFix, buildWalk } from '../../../test/builders/buildFix';
+import { buildRoute, buildTwoDayRoute } from '../../../test/builders/buildRoute';
+import { buildUser } from '../../../test/builders/buildUser';
+import {
+  deliverFix,
+  deliverFixes,
+  leaveRoute,
+  startClimb,
+  walkRoute,
+} from '../../../test/startClimb';
+import { restartRuntime, startRuntime } from '../../../test/startRuntime';
+import { findClimb } from '../../db/climbRepository';
+import { listTrackPoints } from '../../db/trackPointRepository';
+import { listPassages } from '../../domain/climb/listPassages';
+import { MINUTE_MS } from '../../domain/time/instant';
+import { createRuntime } from '../runtime/createRuntime';
+import { EFFECT_TIMEOUT_MS } from './waitForEffects';
+
+let runtime;
+let services;
+
+const getClimb = () => runtime.climb.store.getState().climb;
+const countTrackPoints = () => services.sqlite.getAll('SELECT * FROM track_points').length;
+const listShownTitles = () => services.notifications.shown.map(({ title }) => title);
+
+function refuseWrites(tableName) {
+  services.sqlite.getAll(
+    `CREATE TRIGGER full_disk BEFORE INSERT ON ${tableName} BEGIN SELECT RAISE(ABORT, 'full'); END`,
+  );
+}
+
+function recordEventTypes() {
+  const eventTypes = [];
+  runtime.climb.addObserver({ onEvent: async (_, event) => void eventTypes.push(event.type) });
+  return eventTypes;
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  runtime = await startRuntime();
+  services = runtime.services;
+});
+
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
+
+describe('starting', () => {
+  it('keeps its own copy of the route when the plan changes', async () => {
+    const climb = await startClimb(runtime);
+
+    await runtime.plans.saveRoute(climb.planId, buildRoute());
+
+    expect((await findClimb(runtime.database, climb.id)).route).toEqual(climb.route);
+  });
+
+  it('logs a climb without a plan', async () => {
+    await startClimb(runtime, { plan: null });
+
+    await deliverFix(runtime);
+    await deliverFix(runtime, { northM: 30 });
+
+    expect(getClimb().distanceM).toBeCloseTo(30, 0);
+  });
+
+  it('refuses a descent time that is not in the future', async () => {
+    await expect(startClimb(runtime, { plannedDescentAt: services.clock.now() })).rejects.toThrow(
+      RangeError,
+    );
+  });
+
+  it('starts one climb when asked twice at once', async () => {
+    await Promise.allSettled([startClimb(runtime), startClimb(runtime)]);
+
+    expect(services.sqlite.getAll('SELECT id FROM climbs')).toHaveLength(1);
+  });
+});
+
+describe('logging', () => {
+  beforeEach(() => startClimb(runtime));
+
+  const buildFixes = () =>
+    buildWalk(getClimb().route.path, { startAt: services.clock.now(), toM: 100, durationMin: 2 });
+
+  it('stores a shuffled batch in time order', async () => {
+    const fixes = buildFixes();
+
+    await deliverFixes(runtime, [...fixes].reverse());
+
+    const trackPoints = await listTrackPoints(runtime.database, getClimb().id);
+    expect(trackPoints.map(({ t }) => t)).toEqual(fixes.map(({ at }) => at));
+  });
+
+  it('stores a fix once when two sources deliver it at the same time', async () => {
+    const fixes = buildFixes();
+
+    await Promise.all([deliverFixes(runtime, fixes), deliverFixes(runtime, fixes)]);
+
+    expect(countTrackPoints()).toBe(fixes.length);
+  });
+
+  it('stores no fix during a pause', async () => {
+    await runtime.climb.pause();
+
+    await deliverFix(runtime);
+
+    expect(countTrackPoints()).toBe(0);
+  });
+
+  it('never reports a position measured during a pause as the last fix', async () => {
+    await deliverFix(runtime);
+    const { lastFix } = runtime.climb.store.getState();
+    await runtime.climb.pause();
+    await deliverFix(runtime, { eastM: 30_000 });
+
+    runtime = await restartRuntime(runtime);
+
+    expect(runtime.climb.store.getState().lastFix).toEqual(lastFix);
+  });
+
+  it('stops logging and cancels every reminder on finishing', async () => {
+    await runtime.climb.finish();
+
+    expect(services.location.isLogging).toBe(false);
+    expect(services.notifications.scheduled.size).toBe(0);
+  });
+
+  it('keeps the passing times through turning back and a change of route', async () => {
+    await walkRoute(runtime, { toM: 1400 });
+    await runtime.climb.turnBack();
+    await walkRoute(runtime, { fromM: 1400, toM: 900 });
+    await runtime.climb.changeRoute(null);
+
+    const climb = await findClimb(runtime.database, getClimb().id);
+
+    const names = listPassages(climb).map(({ routePoint }) => routePoint.englishName);
+    expect(names).toEqual(['Trailhead', 'Hut', 'Hut']);
+  });
+});
+
+describe('after the process is killed', () => {
+  beforeEach(async () => {
+    await startClimb(runtime);
+    await walkRoute(runtime, { toM: 1200 });
+  });
+
+  it('restores the same climb', async () => {
+    const climb = getClimb();
+
+    runtime = await restartRuntime(runtime);
+
+    expect(getClimb()).toEqual(climb);
+  });
+
+  it('registers logging again', async () => {
+    services.location.isLogging = false;
+
+    runtime = await restartRuntime(runtime);
+
+    expect(services.location.isLogging).toBe(true);
+  });
+
+  it('holds a fix that arrives before the climb is restored', async () => {
+    const previousCount = countTrackPoints();
+    services.sqlite.killProcess();
+    const headlessRuntime = createRuntime(services);
+
+    const delivery = deliverFix(headlessRuntime, { northM: 1210 });
+    await headlessRuntime.start();
+    await delivery;
+
+    expect(countTrackPoints()).toBe(previousCount + 1);
+    headlessRuntime.queryClient.clear();
+  });
+
+  it('does not repeat the alert of an off-route episode', async () => {
+    await leaveRoute(runtime, 1200);
+    runtime = await restartRuntime(runtime);
+
+    await leaveRoute(runtime, 1200);
+
+    expect(listShownTitles()).toEqual(['Off route']);
+  });
+
+  it('does not schedule a reminder again that has fired', async () => {
+    services.clock.advance(10 * MINUTE_MS);
+    services.notifications.scheduled.clear();
+
+    runtime = await restartRuntime(runtime);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect([...services.notifications.scheduled.keys()]).toEqual(['climb-overdue']);
+  });
+});
+
+describe('notifications', () => {
+  it('moves the no-fix reminder to 5 minutes after each fix', async () => {
+    await startClimb(runtime);
+
+    await deliverFix(runtime);
+
+    expect(services.notifications.scheduled.get('climb-no-fix').at).toBe(
+      services.clock.now() + 5 * MINUTE_MS,
+    );
+  });
+
+  it('expects no fix during a pause', async () => {
+    await startClimb(runtime);
+
+    await runtime.climb.pause();
+
+    expect(services.notifications.scheduled.has('climb-no-fix')).toBe(false);
+  });
+
+  it('shows only the end of an episode that a late batch holds whole', async () => {
+    await startClimb(runtime);
+    const startAt = services.clock.now();
+
+    await deliverFixes(
+      runtime,
+      [150, 150, 150, 0].map((eastM, index) => buildFix({ eastM, at: startAt + index * 60_000 })),
+    );
+
+    expect(listShownTitles()).toEqual(['Back on route']);
+  });
+
+  it('schedules a turn-back reminder until a fix raises that alert', async () => {
+    services.clock.set(Date.parse('2027-10-09T14:30:00+09:00'));
+    await startClimb(runtime);
+    await walkRoute(runtime, { toM: 100, durationMin: 6 });
+    expect(services.notifications.scheduled.has('climb-turn-back-reminder')).toBe(true);
+
+    await walkRoute(runtime, { fromM: 100, toM: 1800, durationMin: 90 });
+
+    expect(listShownTitles()).toContain('Time to turn back');
+    expect(services.notifications.scheduled.has('climb-turn-back-reminder')).toBe(false);
+  });
+});
+
+describe('failures', () => {
+  beforeEach(() => {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
+  });
+
+  it('still warns off route while SQLite refuses writes', async () => {
+    await startClimb(runtime);
+    refuseWrites('track_points');
+
+    await leaveRoute(runtime);
+
+    expect(listShownTitles()).toEqual(["Your track can't be saved", 'Off route']);
+  });
+
+  it('stores the refused fixes once SQLite accepts writes again', async () => {
+    await startClimb(runtime);
+    refuseWrites('track_points');
+    await deliverFix(runtime);
+    services.sqlite.getAll('DROP TRIGGER full_disk');
+
+    await deliverFix(runtime);
+
+    expect(countTrackPoints()).toBe(2);
+    expect(runtime.climb.store.getState().hasWriteFailed).toBe(false);
+  });
+
+  it('stores a fix whose notification fails', async () => {
+    await startClimb(runtime);
+    services.notifications.show = () => Promise.reject(new Error('No channel'));
+
+    await leaveRoute(runtime);
+
+    expect(countTrackPoints()).toBe(3);
+  });
+
+  it('registers logging on returning to the foreground after the device refused it', async () => {
+    jest.spyOn(services.location, 'startLogging').mockRejectedValueOnce(new Error('Background'));
+    await startClimb(runtime);
+    expect(runtime.climb.store.getState().hasLoggingFailed).toBe(true);
+
+    const [, handleAppState] = AppState.addEventListener.mock.calls.at(-1);
+    handleAppState('active');
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(runtime.climb.store.getState().hasLoggingFailed).toBe(false);
+  });
+});
+
+describe('observers', () => {
+  it('get a resumption before, and a pause after, the fix that causes it', async () => {
+    await startClimb(runtime, { route: buildTwoDayRoute() });
+    await walkRoute(runtime, { toM: 930 });
+    const eventTypes = recordEventTypes();
+
+    await deliverFix(runtime, { northM: 960 });
+    services.clock.advance(600 * MINUTE_MS);
+    await deliverFix(runtime, { northM: 1200 });
+
+    expect(eventTypes).toEqual(['fixAccepted', 'paused', 'resumed', 'fixAccepted']);
+  });
+
+  it('get no event for a command that changes nothing', async () => {
+    await startClimb(runtime);
+    const eventTypes = recordEventTypes();
+
+    await runtime.climb.resume();
+
+    expect(eventTypes).toEqual([]);
+  });
+
+  it('lose only their own writes when they fail on a fix', async () => {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    await startClimb(runtime);
+    runtime.climb.addObserver({
+      async onEvent(transaction) {
+        await transaction.run(`UPDATE climbs SET gear = 'changed'`);
+        throw new Error('Observer failure');
+      },
+    });
+
+    await deliverFix(runtime);
+
+    expect(countTrackPoints()).toBe(1);
+    expect((await findClimb(runtime.database, getClimb().id)).gear).toBe('');
+  });
+
+  it('keep the climb open when they fail on finishing', async () => {
+    await startClimb(runtime);
+    runtime.climb.addObserver({ onEvent: () => Promise.reject(new Error('No draft')) });
+
+    await expect(runtime.climb.finish()).rejects.toThrow('No draft');
+
+    runtime = await restartRuntime(runtime);
+    expect(getClimb().state).toBe('active');
+  });
+
+  it('hold back neither later fixes nor, past the timeout, the background task', async () => {
+    await startClimb(runtime);
+    runtime.climb.addObserver({ onCommit: () => new Promise(() => {}) });
+
+    const deliveries = Promise.all([deliverFix(runtime), deliverFix(runtime)]);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(countTrackPoints()).toBe(2);
+
+    await jest.advanceTimersByTimeAsync(EFFECT_TIMEOUT_MS);
+    await expect(deliveries).resolves.toHaveLength(2);
+  });
+});
+
+describe('accounts', () => {
+  const firstUser = buildUser();
+  const secondUser = buildUser({ id: '22222222-2222-4222-8222-000000000002' });
+
+  it('gives a climb started signed out to the first account, and keeps that owner', async () => {
+    await startClimb(runtime);
+    await runtime.session.signIn(firstUser, 'first-token');
+    await runtime.session.signOut();
+    await runtime.session.signIn(secondUser, 'second-token');
+
+    await deliverFix(runtime);
+
+    expect(getClimb().userId).toBe(firstUser.id);
+    expect(
+      services.sqlite.getAll(`SELECT user_id FROM uploads WHERE kind = 'trackPoints'`),
+    ).toEqual([{ user_id: firstUser.id }]);
+  });
+
+  it('ends the climb of a deleted account', async () => {
+    await runtime.session.signIn(firstUser, 'first-token');
+    await startClimb(runtime);
+    await deliverFix(runtime);
+
+    await runtime.session.deleteAccountData(firstUser.id);
+
+    expect([getClimb(), services.location.isLogging, countTrackPoints()]).toEqual([null, false, 0]);
+  });
+
+  it('keeps the climb when another account is deleted', async () => {
+    await runtime.session.signIn(firstUser, 'first-token');
+    await startClimb(runtime);
+
+    await runtime.session.deleteAccountData(secondUser.id);
+
+    expect(getClimb().state).toBe('active');
+  });
+});
