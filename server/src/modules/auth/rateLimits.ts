@@ -12,6 +12,7 @@ export const RATE_LIMITS = {
   dailyCodesPerEmail: { requestCount: 20, windowS: 24 * 3600 },
   codesPerIp: { requestCount: 60, windowS: 3600 },
   signInsPerIp: { requestCount: 200, windowS: 3600 },
+  noticeLinksPerUser: { requestCount: 10, windowS: 3600 },
 };
 
 /** Counts one request of `subject`, and throws a 429 error when it is over the limit. */
