@@ -1,10 +1,6 @@
-import { createHash } from 'node:crypto';
-
+import alea from 'alea';
 import { createNoise2D, type NoiseFunction2D } from 'simplex-noise';
 
 export function createSeededNoise(seed: string): NoiseFunction2D {
-  let drawCount = 0;
-  return createNoise2D(
-    () => createHash('sha256').update(`${seed} ${drawCount++}`).digest().readUInt32BE() / 2 ** 32,
-  );
+  return createNoise2D(alea(seed));
 }

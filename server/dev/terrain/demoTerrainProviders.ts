@@ -13,7 +13,7 @@ import { renderDemoTile } from './renderDemoTile';
 import { sampleElevation } from './sampleElevation';
 
 /** Shared by every dev and test server. Change the suffix when the drawing changes. */
-const CACHE_DIRECTORY = path.join(tmpdir(), 'shirube-demo-tiles-1');
+const CACHE_DIRECTORY = path.join(tmpdir(), 'shirube-demo-tiles-2');
 const CACHE_MAX_BYTES = 1_000_000_000;
 
 export function createDemoTileProvider({ logger }: ProviderDependencies): TileProvider {

@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import type { DataSource, EntityManager } from 'typeorm';
+import { v5 as createNameBasedUuid } from 'uuid';
 
-import { createNameBasedUuid } from '../../createNameBasedUuid';
 import { measureDistanceM } from '../../geo/coordinate';
 import { PlacePoint } from './placePoint.entity';
 import type { PlaceFields } from './placeSchemas';
@@ -10,6 +10,7 @@ import { createSearchKey, createSearchText, listSearchKeys, splitNameParts } fro
 
 /** Sources round one summit's position differently. */
 const SAME_PLACE_DISTANCE_M = 100;
+const PLACE_ID_NAMESPACE = '6f0b7d0e-52a4-4b6c-8f0e-3d1c9a7e5b24';
 
 type IdentifiedPlace = PlaceFields & { id: string };
 
@@ -20,7 +21,7 @@ export interface ImportCounts {
 
 /** The same place gets the same id in every database, so ids saved on phones stay valid. */
 export function createPlaceId({ name, lat, lon }: PlaceFields): string {
-  return createNameBasedUuid(`${name} ${lat} ${lon}`);
+  return createNameBasedUuid(`${name} ${lat} ${lon}`, PLACE_ID_NAMESPACE);
 }
 
 /** Adds `places` in one transaction. A place with a stored place's name and position updates it. */

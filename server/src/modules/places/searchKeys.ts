@@ -11,7 +11,7 @@ export function createSearchKey(text: string): string {
   const folded = text
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/^\s*(mt\.|mt |mount )/, '')
+    .replace(/^\s*(mt|mount)\b/, '')
     // 槍ヶ岳, 槍ケ岳 and 槍が岳; 塔ノ岳 and 塔之岳
     .replace(/(?<=\p{Script=Han})[ヶヵケガが]/gu, 'け')
     .replace(/之/g, 'の')
