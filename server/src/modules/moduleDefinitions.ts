@@ -4,6 +4,8 @@ import { climbsModule } from './climbs/climbsModule';
 import { footprintsModule } from './footprints/footprintsModule';
 import { healthModule } from './health/healthModule';
 import { liveModule } from './live/liveModule';
+import { mediaModule } from './media/mediaModule';
+import { notesModule } from './notes/notesModule';
 import { noticesModule } from './notices/noticesModule';
 import { placesModule } from './places/placesModule';
 import { plansModule } from './plans/plansModule';
@@ -12,6 +14,7 @@ import { recordsModule } from './records/recordsModule';
 import type { ModuleDefinition } from './serverModule';
 import { shareModule } from './share/shareModule';
 import { tilesModule } from './tiles/tilesModule';
+import { trackPointsModule } from './trackPoints/trackPointsModule';
 import { weatherModule } from './weather/weatherModule';
 import { webAssetsModule } from './webAssets/webAssetsModule';
 
@@ -27,6 +30,9 @@ export const MODULE_DEFINITIONS: ModuleDefinition[] = [
   liveModule,
   shareModule,
   webAssetsModule,
+  trackPointsModule,
+  notesModule,
+  mediaModule,
   recordsModule,
   footprintsModule,
   weatherModule,

@@ -1040,6 +1040,635 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/climbs/{id}/track-points": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Back up track points; a point whose time is already stored is ignored */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        points: components["schemas"]["TrackPoint"][];
+                    };
+                };
+            };
+            responses: {
+                /** @description Success */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/notes/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Create or replace a note */
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": components["schemas"]["NoteUpload"];
+                };
+            };
+            responses: {
+                /** @description Success */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        /** Delete a note; succeeds if it does not exist */
+        delete: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/media": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Upload one chunk of a photo or video; the answer is the offset to continue from */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "multipart/form-data": {
+                        /**
+                         * Format: uuid
+                         * @description The id of the media item
+                         */
+                        remoteKey: string;
+                        /** Format: uuid */
+                        climbId: string;
+                        /** @enum {string} */
+                        kind: "photo" | "video";
+                        sizeBytes: number;
+                        offsetBytes: number | null;
+                        /** Format: date-time */
+                        takenAt: string;
+                        lat?: number | null;
+                        lon?: number | null;
+                        /** Format: binary */
+                        chunk: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["MediaUploadStatus"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/media/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the content of a public or own media item; supports range requests */
+        get: {
+            parameters: {
+                query?: {
+                    expiresAt?: number | null;
+                    signature?: string;
+                };
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description A JPEG photo or an MP4 video */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "*/*": string;
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        /** Delete a photo or video; succeeds if it does not exist */
+        delete: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/media/{id}/thumbnail": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the thumbnail of a public or own media item; supports range requests */
+        get: {
+            parameters: {
+                query?: {
+                    expiresAt?: number | null;
+                    signature?: string;
+                };
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description A JPEG photo or an MP4 video */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "*/*": string;
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/records/mine": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the user's records, drafts included */
+        get: {
+            parameters: {
+                query?: {
+                    cursor?: string;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            items: components["schemas"]["OwnRecord"][];
+                            nextCursor: string | null;
+                        };
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/records/mine/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get one of the user's records with its whole track, media and notes */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["OwnRecordDetail"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/records/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a public record, without its cut ends */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["PublicRecord"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        /** Create or replace the record of the climb with this id */
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": components["schemas"]["RecordUpload"];
+                };
+            };
+            responses: {
+                /** @description Success */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        /** Delete a record with its track, notes and media; succeeds if it does not exist */
+        delete: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/records": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List public records, newest first, or search them by title and place name */
+        get: {
+            parameters: {
+                query?: {
+                    q?: string;
+                    cursor?: string;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            items: components["schemas"]["PublicRecordSummary"][];
+                            nextCursor: string | null;
+                        };
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/records/{id}/track.gpx": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download a public record's track */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description GPX 1.1 */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/gpx+xml": string;
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/footprints/{z}/{x}/{y}.png": {
         parameters: {
             query?: never;
@@ -1276,6 +1905,216 @@ export interface components {
             pointTimes: (string | null)[];
             /** Format: date-time */
             lateFinishEta?: string | null;
+        };
+        TrackPoint: {
+            lat: number;
+            lon: number;
+            /** Format: date-time */
+            t: string;
+            altM: number | null;
+            accuracyM: number;
+        };
+        NoteUpload: {
+            /** Format: uuid */
+            climbId: string;
+            text: string;
+            lat: number | null;
+            lon: number | null;
+            /** Format: date-time */
+            at: string;
+        };
+        MediaUploadStatus: {
+            receivedBytes: number;
+            isComplete: boolean;
+        };
+        OwnRecord: {
+            title: string;
+            /** Format: date-time */
+            startedAt: string;
+            /** Format: date-time */
+            endedAt: string;
+            distanceM: number;
+            ascentM: number;
+            highestM: number | null;
+            body: string;
+            /** @enum {string} */
+            visibility: "private" | "public";
+            /** @enum {string} */
+            state: "draft" | "published";
+            /** Format: date-time */
+            publishedAt: string | null;
+            /**
+             * Format: date-time
+             * @description An upload with an earlier one is ignored
+             */
+            updatedAt: string;
+            /** Format: uuid */
+            coverMediaId: string | null;
+            /** @description By media id */
+            captions: {
+                [key: string]: string;
+            };
+            /** @description Added to the track's altM for sea level */
+            altitudeOffsetM: number;
+            passages: components["schemas"]["Passage"][];
+            id: string;
+            coverThumbnailUrl: string | null;
+        };
+        Passage: {
+            lat: number;
+            lon: number;
+            name: string | null;
+            englishName: string | null;
+            /** @enum {string|null} */
+            kind: "summit" | "pass" | "junction" | "trailhead" | "hut" | "water" | null;
+            elevationM: number | null;
+            /** Format: date-time */
+            at: string;
+        };
+        OwnRecordDetail: {
+            title: string;
+            /** Format: date-time */
+            startedAt: string;
+            /** Format: date-time */
+            endedAt: string;
+            distanceM: number;
+            ascentM: number;
+            highestM: number | null;
+            body: string;
+            /** @enum {string} */
+            visibility: "private" | "public";
+            /** @enum {string} */
+            state: "draft" | "published";
+            /** Format: date-time */
+            publishedAt: string | null;
+            /**
+             * Format: date-time
+             * @description An upload with an earlier one is ignored
+             */
+            updatedAt: string;
+            /** Format: uuid */
+            coverMediaId: string | null;
+            /** @description By media id */
+            captions: {
+                [key: string]: string;
+            };
+            /** @description Added to the track's altM for sea level */
+            altitudeOffsetM: number;
+            passages: components["schemas"]["Passage"][];
+            id: string;
+            coverThumbnailUrl: string | null;
+            track: components["schemas"]["TrackPoint"][];
+            media: components["schemas"]["MediaItem"][];
+            notes: components["schemas"]["Note"][];
+        };
+        MediaItem: {
+            id: string;
+            /** @enum {string} */
+            kind: "photo" | "video";
+            /** @description The size that was uploaded */
+            sizeBytes: number;
+            /** Format: date-time */
+            takenAt: string;
+            lat: number | null;
+            lon: number | null;
+            /** @description A path. The owner's is signed and lasts at least 24 h */
+            url: string;
+            /** @description Null for a video */
+            thumbnailUrl: string | null;
+        };
+        Note: {
+            id: string;
+            text: string;
+            lat: number | null;
+            lon: number | null;
+            /** Format: date-time */
+            at: string;
+        };
+        RecordUpload: {
+            title: string;
+            /** Format: date-time */
+            startedAt: string;
+            /** Format: date-time */
+            endedAt: string;
+            distanceM: number;
+            ascentM: number;
+            highestM: number | null;
+            body: string;
+            /** @enum {string} */
+            visibility: "private" | "public";
+            /** @enum {string} */
+            state: "draft" | "published";
+            /** Format: date-time */
+            publishedAt: string | null;
+            /**
+             * Format: date-time
+             * @description An upload with an earlier one is ignored
+             */
+            updatedAt: string;
+            /** Format: uuid */
+            coverMediaId: string | null;
+            /** @description By media id */
+            captions: {
+                [key: string]: string;
+            };
+            /** @description Added to the track's altM for sea level */
+            altitudeOffsetM: number;
+            passages: components["schemas"]["Passage"][];
+        };
+        PublicRecordSummary: {
+            id: string;
+            coverThumbnailUrl: string | null;
+            title: string;
+            /** Format: date-time */
+            startedAt: string;
+            /** Format: date-time */
+            endedAt: string;
+            distanceM: number;
+            ascentM: number;
+            highestM: number | null;
+            authorName: string;
+        };
+        PublicRecord: {
+            id: string;
+            coverThumbnailUrl: string | null;
+            title: string;
+            /** Format: date-time */
+            startedAt: string;
+            /** Format: date-time */
+            endedAt: string;
+            distanceM: number;
+            ascentM: number;
+            highestM: number | null;
+            authorName: string;
+            body: string;
+            coverMediaId: string | null;
+            passages: components["schemas"]["Passage"][];
+            media: {
+                id: string;
+                /** @enum {string} */
+                kind: "photo" | "video";
+                /** @description The size that was uploaded */
+                sizeBytes: number;
+                /** Format: date-time */
+                takenAt: string;
+                lat: number | null;
+                lon: number | null;
+                /** @description A path. The owner's is signed and lasts at least 24 h */
+                url: string;
+                /** @description Null for a video */
+                thumbnailUrl: string | null;
+                caption: string;
+            }[];
+            notes: components["schemas"]["Note"][];
+            track: components["schemas"]["PublicTrackPoint"][];
+        };
+        PublicTrackPoint: {
+            /** Format: date-time */
+            t: string;
+            lat: number;
+            lon: number;
+            /** @description Above sea level */
+            altM: number | null;
         };
     };
     responses: never;

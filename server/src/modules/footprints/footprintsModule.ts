@@ -1,10 +1,13 @@
 import { defineRawRoute } from '../../http/defineRoute';
 import type { ModuleDefinition } from '../serverModule';
 import { sendTile, TILE_RESPONSES, tileParamsSchema } from '../tiles/tileResponse';
+import { Footprint } from './footprint.entity';
+import { countFootprints } from './footprintQueries';
+import { renderFootprintTile } from './renderFootprintTile';
 
 export const footprintsModule: ModuleDefinition = {
-  entities: [],
-  create: () => ({
+  entities: [Footprint],
+  create: ({ dataSource }) => ({
     routes: [
       defineRawRoute({
         method: 'get',
@@ -13,7 +16,11 @@ export const footprintsModule: ModuleDefinition = {
         auth: 'none',
         request: { params: tileParamsSchema },
         responses: TILE_RESPONSES,
-        handle: ({ response }) => sendTile(response, null, 'no-cache'),
+        async handle({ params, response }) {
+          const recordCounts = await countFootprints(dataSource.manager, params);
+          // Nothing is cached, so a record that becomes private is gone from the next request.
+          sendTile(response, recordCounts && (await renderFootprintTile(recordCounts)), 'no-cache');
+        },
       }),
     ],
   }),

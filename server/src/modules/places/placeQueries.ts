@@ -1,8 +1,14 @@
-import { Between, type DataSource } from 'typeorm';
+import { pointToTile } from '@mapbox/tilebelt';
+import { Between, type DataSource, type EntityManager } from 'typeorm';
 
-import type { BoundingBox } from '../../geo/coordinate';
+import type { BoundingBox, Coordinate } from '../../geo/coordinate';
 import { PlacePoint } from './placePoint.entity';
 import { createSearchKey } from './searchKeys';
+
+/** A tile of this zoom is about 120 m wide in Japan. */
+const PROXIMITY_ZOOM = 18;
+const PROXIMITY_MARGIN_DEG = 0.005;
+const NEIGHBOR_OFFSETS = [-1, 0, 1];
 
 /** Returns the highest `limit` places in the box. */
 export async function listPlacesInBox(
@@ -36,4 +42,26 @@ export async function searchPlaces(
     .setParameters({ substring: `%${key}%`, whole: `% ${key} %`, prefix: `% ${key}%` })
     .limit(limit)
     .getMany();
+}
+
+/** Returns the places in or beside a tile that `track` enters: within about 120 to 300 m of it. */
+export async function listPlacesAlongTrack(
+  manager: EntityManager,
+  track: Coordinate[],
+): Promise<PlacePoint[]> {
+  if (track.length === 0) return [];
+  const getRange = (values: number[]) =>
+    Between(Math.min(...values) - PROXIMITY_MARGIN_DEG, Math.max(...values) + PROXIMITY_MARGIN_DEG);
+  const places = await manager.findBy(PlacePoint, {
+    lat: getRange(track.map((point) => point.lat)),
+    lon: getRange(track.map((point) => point.lon)),
+  });
+  const getTile = ({ lat, lon }: Coordinate) => pointToTile(lon, lat, PROXIMITY_ZOOM);
+  const enteredTiles = new Set(track.map(getTile).map(([x, y]) => `${x}/${y}`));
+  return places.filter((place) => {
+    const [x, y] = getTile(place);
+    return NEIGHBOR_OFFSETS.some((offsetX) =>
+      NEIGHBOR_OFFSETS.some((offsetY) => enteredTiles.has(`${x + offsetX}/${y + offsetY}`)),
+    );
+  });
 }

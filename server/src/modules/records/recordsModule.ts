@@ -1,6 +1,10 @@
 import type { ModuleDefinition } from '../serverModule';
+import { Publication } from './publication.entity';
+import { RecordDeletion } from './recordDeletion.entity';
+import { createRecordRoutes } from './recordRoutes';
+import { TripRecord } from './tripRecord.entity';
 
 export const recordsModule: ModuleDefinition = {
-  entities: [],
-  create: () => ({ routes: [] }),
+  entities: [TripRecord, RecordDeletion, Publication],
+  create: (context) => ({ routes: createRecordRoutes(context) }),
 };

@@ -5,8 +5,8 @@ import { z } from 'zod';
 import { describeContent } from '../../http/defineRoute';
 import { TILE_SIZE_PX } from '../../providers/tiles/tileProvider';
 
-const MIN_ZOOM = 9;
-const MAX_ZOOM = 16;
+export const MIN_ZOOM = 9;
+export const MAX_ZOOM = 16;
 
 const tileIndexSchema = z.coerce
   .number()

@@ -1,0 +1,29 @@
+import { readFile, writeFile } from 'node:fs/promises';
+
+import sharp from 'sharp';
+
+import { checkFileSignature } from './checkFileSignature';
+import type { MediaPaths } from './mediaFiles';
+import { UnsupportedMediaError } from './unsupportedMediaError';
+
+const THUMBNAIL_SIZE_PX = 960;
+
+/** Writes the photo and its thumbnail as upright JPEG files, which sharp leaves without metadata. */
+export async function processPhoto(paths: MediaPaths): Promise<void> {
+  const upload = await readFile(paths.partial);
+  checkFileSignature('photo', upload);
+  // Some cameras write files that decode with a warning.
+  const image = sharp(upload, { failOn: 'error' }).rotate().flatten({ background: 'white' });
+  const [content, thumbnail] = await Promise.all([
+    image.clone().jpeg({ quality: 90 }).toBuffer(),
+    image
+      .clone()
+      .resize(THUMBNAIL_SIZE_PX, THUMBNAIL_SIZE_PX, { fit: 'inside', withoutEnlargement: true })
+      .jpeg({ quality: 78 })
+      .toBuffer(),
+  ]).catch((error: unknown) => {
+    throw new UnsupportedMediaError('The photo cannot be decoded', error);
+  });
+  await writeFile(paths.content, content, { flush: true });
+  await writeFile(paths.thumbnail, thumbnail, { flush: true });
+}
