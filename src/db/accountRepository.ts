@@ -16,6 +16,15 @@ export async function findCurrentAccount(executor: SqlExecutor): Promise<Account
   return row ? { user: JSON.parse(row.profile_json), status: row.status } : null;
 }
 
+/** Returns the stored profile of any account, including one that is signed out. */
+export async function findStoredUser(executor: SqlExecutor, userId: string): Promise<User | null> {
+  const [row] = await executor.getAll<{ profile_json: string }>(
+    'SELECT profile_json FROM accounts WHERE user_id = ?',
+    [userId],
+  );
+  return row ? JSON.parse(row.profile_json) : null;
+}
+
 /** Saves `account` and marks every other account as signed out. */
 export async function saveAccount(executor: SqlExecutor, { user, status }: Account): Promise<void> {
   await executor.run(`UPDATE accounts SET status = 'signedOut' WHERE user_id != ?`, [user.id]);

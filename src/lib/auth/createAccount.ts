@@ -1,7 +1,67 @@
+import { isNetworkError } from '../../api/apiError';
+import { SECOND_MS } from '../../domain/time/instant';
+import type { ClimbRecorder } from '../climb/createClimbRecorder';
 import type { Core } from '../runtime/core';
+import type { LiveSharing } from '../sharing/createLiveSharing';
+import type { UploadQueue } from '../uploads/createUploadQueue';
+import { createProfile } from './createProfile';
+import type { Session } from './createSession';
+import { createSignIn } from './createSignIn';
 
-export type Account = ReturnType<typeof createAccount>;
+const SIGN_OUT_TIMEOUT_MS = 8 * SECOND_MS;
 
-export function createAccount(dependencies: Core) {
-  return { dependencies, async start(): Promise<void> {} };
+interface AccountDependencies extends Core {
+  session: Session;
+  uploads: UploadQueue;
+  climb: ClimbRecorder;
+  sharing: LiveSharing;
+}
+
+export function createAccount(dependencies: AccountDependencies) {
+  const { session, uploads, climb, sharing } = dependencies;
+
+  /** Sends what it can before a sign-out. A long upload goes on, but is not waited for. */
+  async function sendWaitingUploads(): Promise<void> {
+    await Promise.race([
+      uploads.flushAll(),
+      new Promise((resolve) => setTimeout(resolve, SIGN_OUT_TIMEOUT_MS)),
+    ]);
+  }
+
+  async function revokeSessionToken(): Promise<void> {
+    const authorization = await session.getAuthorization();
+    try {
+      await authorization?.api.request('post', '/auth/sign-out', {
+        timeoutMs: SIGN_OUT_TIMEOUT_MS,
+      });
+    } catch (error) {
+      // Sign-out must work without the server. The phone's only copy of the token is deleted.
+      if (!isNetworkError(error)) console.warn('The session token was not revoked', error);
+    }
+  }
+
+  async function signOut(): Promise<void> {
+    const openClimb = climb.store.getState().climb;
+    if (openClimb && openClimb.userId === session.getOwnerId()) {
+      await sharing.setEnabled(false);
+      await uploads.flushInOrder(['sharingSettings']);
+    }
+    await revokeSessionToken();
+    await session.signOut();
+  }
+
+  /** Nothing is removed from the phone unless the server has deleted the account. */
+  async function deleteAccount(): Promise<void> {
+    const { api, userId } = await session.requireAuthorization();
+    await api.request('delete', '/account', { timeoutMs: 60 * SECOND_MS });
+    await session.deleteAccountData(userId);
+  }
+
+  return {
+    ...createSignIn(dependencies),
+    ...createProfile(dependencies),
+    sendWaitingUploads,
+    signOut,
+    deleteAccount,
+  };
 }
