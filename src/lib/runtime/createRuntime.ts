@@ -52,8 +52,8 @@ export function createRuntime(services: Services) {
 
   /** Loads stored state. No step waits for the network. */
   async function start(): Promise<void> {
-    await Promise.all([restoreLanguage(), session.restore()]);
-    // The climb's observers start before the climb, which begins handling fixes once restored.
+    await session.restore();
+    // The climb's observers start before the climb, and their failure must not stop navigation.
     const features = [
       uploads,
       position,
@@ -62,14 +62,19 @@ export function createRuntime(services: Services) {
       forecasts,
       plans,
       notices,
-      sharing,
       records,
       watch,
       purchases,
       account,
-      climb,
     ];
-    for (const feature of features) await feature.start();
+    const results = await Promise.allSettled([
+      restoreLanguage(),
+      ...features.map((feature) => feature.start()),
+    ]);
+    for (const result of results) {
+      if (result.status === 'rejected') console.error('Starting a feature failed', result.reason);
+    }
+    await climb.start();
   }
 
   return { ...fullCore, account, start };

@@ -1,0 +1,80 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
+import { CloudCheckIcon } from 'phosphor-react-native/src/icons/CloudCheck';
+import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../src/components/common/AppText';
+import { Button } from '../../src/components/common/Button';
+import { EmptyState } from '../../src/components/common/EmptyState';
+import { ListGroup } from '../../src/components/common/ListGroup';
+import { ListRow } from '../../src/components/common/ListRow';
+import { OfflineChip } from '../../src/components/common/OfflineChip';
+import { Screen } from '../../src/components/common/Screen';
+import { SectionLabel } from '../../src/components/common/SectionLabel';
+import { RetryUploadButton } from '../../src/components/settings/RetryUploadButton';
+import { WaitingUploadList } from '../../src/components/settings/WaitingUploadList';
+import { useRuntime } from '../../src/hooks/useRuntime';
+import { useSession } from '../../src/hooks/useSession';
+import { useUploads } from '../../src/hooks/useUploads';
+import { formatErrorCode } from '../../src/i18n/formatError';
+import { showErrorToast } from '../../src/lib/toast/showToast';
+
+export default function UploadsScreen() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const isSignedIn = useSession().status === 'signedIn';
+  const uploads = useUploads();
+  const flush = useMutation({ mutationFn: useRuntime().uploads.flushAll, onError: showErrorToast });
+  const failedUploads = uploads.filter((upload) => upload.state === 'failed');
+  const waitingUploads = uploads.filter((upload) => upload.state === 'pending');
+
+  const footer = isSignedIn ? (
+    <Button
+      label={t('settings.uploads.sendNow')}
+      isLoading={flush.isPending}
+      onPress={() => flush.mutate()}
+    />
+  ) : (
+    <Button label={t('common.signIn')} onPress={() => router.push('/sign-in')} />
+  );
+
+  return (
+    <Screen title={t('settings.uploads.title')} footer={waitingUploads.length > 0 && footer}>
+      <OfflineChip />
+      {uploads.length === 0 && (
+        <EmptyState
+          icon={CloudCheckIcon}
+          title={t('settings.uploads.emptyTitle')}
+          message={t('settings.uploads.emptyMessage')}
+        />
+      )}
+      {failedUploads.length > 0 && (
+        <>
+          <SectionLabel>{t('settings.uploads.failedSection')}</SectionLabel>
+          <ListGroup>
+            {failedUploads.map((upload) => (
+              <ListRow
+                key={upload.id}
+                icon={WarningIcon}
+                tone="warning"
+                title={t(`settings.uploads.kinds.${upload.kind}`)}
+                subtitle={formatErrorCode(upload.errorCode)}
+                trailing={<RetryUploadButton upload={upload} />}
+              />
+            ))}
+          </ListGroup>
+        </>
+      )}
+      {waitingUploads.length > 0 && (
+        <>
+          <SectionLabel>{t('settings.uploads.waitingSection')}</SectionLabel>
+          <WaitingUploadList uploads={waitingUploads} />
+          <AppText variant="caption" tone="secondary">
+            {t(isSignedIn ? 'settings.uploads.waitingHint' : 'settings.uploads.signedOutHint')}
+          </AppText>
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import type { UploadKey } from '../../domain/upload/upload';
+import { useRuntime } from '../../hooks/useRuntime';
+import { showErrorToast } from '../../lib/toast/showToast';
+import { Button } from '../common/Button';
+
+export function RetryUploadButton({ upload }: { upload: UploadKey }) {
+  const { t } = useTranslation();
+  const retry = useMutation({ mutationFn: useRuntime().uploads.retry, onError: showErrorToast });
+  return (
+    <Button
+      variant="link"
+      isCompact
+      label={t('settings.uploads.retry')}
+      onPress={() => retry.mutate(upload)}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
+import { useTranslation } from 'react-i18next';
+
+import type { Upload } from '../../domain/upload/upload';
+import { useRuntime } from '../../hooks/useRuntime';
+import { formatInteger } from '../../i18n/formatQuantity';
+import { formatTimeFromNow } from '../../i18n/formatTime';
+import { ListGroup } from '../common/ListGroup';
+import { ListRow } from '../common/ListRow';
+
+/** One row for each kind among `uploads` (oldest first), with its count. */
+export function WaitingUploadList({ uploads }: { uploads: Upload[] }) {
+  const { t } = useTranslation();
+  const now = useRuntime().services.clock.now();
+  const oldestOfEachKind = uploads.filter(
+    (upload) => upload === uploads.find(({ kind }) => kind === upload.kind),
+  );
+
+  return (
+    <ListGroup>
+      {oldestOfEachKind.map(({ kind, createdAt }) => (
+        <ListRow
+          key={kind}
+          icon={ClockIcon}
+          tone="warning"
+          title={t(`settings.uploads.kinds.${kind}`)}
+          subtitle={t('settings.uploads.since', { time: formatTimeFromNow(createdAt, now) })}
+          value={formatInteger(uploads.filter((upload) => upload.kind === kind).length)}
+        />
+      ))}
+    </ListGroup>
+  );
+}
