@@ -1,13 +1,11 @@
-import { tz } from '@date-fns/tz';
-import { format } from 'date-fns/format';
 import { AirplaneIcon } from 'phosphor-react-native/src/icons/Airplane';
 import { BatteryHighIcon } from 'phosphor-react-native/src/icons/BatteryHigh';
 import { CellSignalFullIcon } from 'phosphor-react-native/src/icons/CellSignalFull';
 import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
 import { useStore } from 'zustand';
 
-import { JAPAN_TIME_ZONE } from '../../../src/domain/time/japanTime';
 import { useNow } from '../../../src/hooks/useNow';
+import { formatClockTime } from '../../../src/i18n/formatTime';
 import { phoneStore } from '../simulator/phoneStore';
 
 const ICON_PROPS = { size: 16, weight: 'fill', color: 'currentColor' } as const;
@@ -17,7 +15,7 @@ export function StatusBar() {
   const isAirplaneModeOn = useStore(phoneStore, (state) => state.isAirplaneModeOn);
   const isLogging = useStore(phoneStore, (state) => state.isLogging);
   // CSS draws the time, so that a test looking for a time in the app never matches this one.
-  const time = format(now, 'H:mm', { in: tz(JAPAN_TIME_ZONE) });
+  const time = formatClockTime(now);
 
   return (
     <div className="status-bar" data-time={time} aria-hidden>

@@ -1,4 +1,4 @@
-const MIN_FRAME_WINDOW_WIDTH_PX = 760;
+const MIN_FRAME_WINDOW_WIDTH_PX = 820;
 const ADDRESS_POLL_INTERVAL_MS = 250;
 
 /** In a narrow window the app fills the window itself. */
@@ -13,8 +13,9 @@ export function showPhoneFrame(): void {
   frame.title = 'Shirube';
   frame.allow = 'clipboard-write';
   frame.src = window.location.href;
+  const panelSlot = Object.assign(document.createElement('div'), { id: 'panel-slot' });
   document.body.className = 'workbench';
-  document.body.replaceChildren(frame);
+  document.body.replaceChildren(frame, panelSlot);
 
   // The address bar follows the app, so a reload returns to the same screen.
   setInterval(() => {

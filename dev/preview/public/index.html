@@ -4,8 +4,8 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>%WEB_TITLE%</title>
-    <link rel="icon" href="data:," />
     <link rel="stylesheet" href="/phone.css" />
+    <link rel="stylesheet" href="/panel.css" />
   </head>
   <body>
     <div id="root"></div>

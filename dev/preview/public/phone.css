@@ -4,6 +4,8 @@
   color-scheme: dark;
   /* The theme pairs a bold font file with a bold weight, which must not embolden it again. */
   font-synthesis: none;
+  /* Selects Japanese forms of kanji in the English interface too. */
+  -webkit-locale: 'ja';
 }
 
 /* A short window stands for a phone with a home button. */

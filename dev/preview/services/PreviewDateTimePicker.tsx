@@ -38,10 +38,10 @@ export function PreviewDateTimePicker(props: DateTimePickerProps) {
             />
           </label>
           <button type="button" onClick={onCancel}>
-            {t('device.picker.cancel')}
+            {t('common.cancel')}
           </button>
           <button type="submit" data-testid="date-time-picker-confirm">
-            {t('device.picker.confirm')}
+            {t('common.done')}
           </button>
         </form>
       </div>

@@ -1,6 +1,8 @@
 import { openDeviceDatabase } from '../../../src/device/openDeviceDatabase';
 import type { Services } from '../../../src/services/services';
+import { createFakeBilling } from '../../fakes/createFakeBilling';
 import { createPreviewMapView } from '../map/PreviewMapView';
+import { phoneStore } from '../simulator/phoneStore';
 import { simulatedClock } from '../simulator/simulatedClock';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { previewFiles } from './previewFiles';
@@ -21,7 +23,7 @@ export function createPreviewServices(): Services {
     api: createPreviewApi(),
     appleSignIn: previewAppleSignIn,
     battery: previewBattery,
-    billing: null,
+    billing: createFakeBilling(simulatedClock, () => phoneStore.getState().purchaseOutcome),
     clock: simulatedClock,
     connectivity: previewConnectivity,
     DateTimePicker: PreviewDateTimePicker,

@@ -1,4 +1,4 @@
-import { createStore, delMany, get, set } from 'idb-keyval';
+import { clear, createStore, delMany, get, set } from 'idb-keyval';
 
 import type { FileStore } from '../../../src/services/files';
 import { phoneStore } from '../simulator/phoneStore';
@@ -23,6 +23,10 @@ async function writeBlob(path: string, blob: Blob): Promise<number> {
   await set(path, blob, blobStore);
   revokeObjectUrl(path);
   return blob.size;
+}
+
+export function clearPreviewFiles(): Promise<void> {
+  return clear(blobStore);
 }
 
 /** Keeps each file as a Blob in IndexedDB. */

@@ -51,6 +51,7 @@ export function createMovement(findFollowedRoute: () => Promise<FollowedRoute | 
       const standardMin = getStandardMinAt(followed.route, followed.getStartDistanceM());
       updateWalker({ ...INITIAL_WALKER, routeKey: followed.key, standardMin, paceFactor });
     }
+    if (!followed && routeKey !== null) updateWalker({ routeKey: null });
     return followed?.route ?? null;
   }
 

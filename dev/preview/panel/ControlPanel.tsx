@@ -1,0 +1,56 @@
+import { useEffect, useState } from 'react';
+import { createPortal } from 'react-dom';
+
+import { AccountSection } from './AccountSection';
+import { NotificationsSection } from './NotificationsSection';
+import { PhoneSection } from './PhoneSection';
+import { TimeSection } from './TimeSection';
+import { WalkSection } from './WalkSection';
+
+function PanelContent() {
+  return (
+    <aside className="panel" aria-label="Simulator">
+      <div className="panel-column">
+        <WalkSection />
+        <TimeSection />
+        <PhoneSection />
+      </div>
+      <div className="panel-column">
+        <AccountSection />
+        <NotificationsSection />
+      </div>
+    </aside>
+  );
+}
+
+/** The panel runs in the app's iframe, and draws into the page around it. */
+function PanelBesideFrame() {
+  const [container] = useState(() => window.parent.document.createElement('div'));
+
+  useEffect(() => {
+    // The page outlives a reload of the iframe, and still holds the previous panel.
+    window.parent.document.getElementById('panel-slot')?.replaceChildren(container);
+  }, [container]);
+
+  return createPortal(<PanelContent />, container);
+}
+
+function PanelBehindToggle() {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <button className="panel-toggle" aria-expanded={isOpen} onClick={() => setIsOpen(!isOpen)}>
+        Simulator
+      </button>
+      {isOpen && (
+        <div className="panel-drawer">
+          <PanelContent />
+        </div>
+      )}
+    </>
+  );
+}
+
+export function ControlPanel() {
+  return window.self === window.top ? <PanelBehindToggle /> : <PanelBesideFrame />;
+}
