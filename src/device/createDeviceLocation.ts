@@ -15,7 +15,7 @@ export const LOGGING_TASK_NAME = 'shirube-climb-logging';
 
 const LOGGING_INTERVAL_MS = 10 * SECOND_MS;
 /** Android delivers a little early or late, which must not double the interval. */
-const MIN_LOGGED_FIX_SPACING_MS = 9 * SECOND_MS;
+const MIN_LOGGED_FIX_SPACING_MS = 9.25 * SECOND_MS;
 const UNKNOWN_ACCURACY_M = 9999;
 
 // Without `distanceInterval: 0`, a resting climber gets no fixes.
@@ -48,7 +48,10 @@ function toLocationPermission(response: Location.LocationPermissionResponse): Pe
 }
 
 /** Also removes a subscription that starts only after the caller has unsubscribed. */
-function toUnsubscribe(name: string, starting: Promise<Location.LocationSubscription>): Unsubscribe {
+function toUnsubscribe(
+  name: string,
+  starting: Promise<Location.LocationSubscription>,
+): Unsubscribe {
   const subscription = starting.catch((error: unknown) => {
     console.warn(`Watching the ${name} failed`, error);
     return null;

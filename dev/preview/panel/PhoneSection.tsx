@@ -45,7 +45,9 @@ export function PhoneSection() {
           label="Low storage"
           isOn={phone.freeSpaceBytes < DEFAULT_FREE_SPACE_BYTES}
           onChange={(isOn) =>
-            setPhoneState({ freeSpaceBytes: isOn ? LOW_FREE_SPACE_BYTES : DEFAULT_FREE_SPACE_BYTES })
+            setPhoneState({
+              freeSpaceBytes: isOn ? LOW_FREE_SPACE_BYTES : DEFAULT_FREE_SPACE_BYTES,
+            })
           }
         />
         <Toggle

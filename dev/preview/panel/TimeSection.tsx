@@ -22,7 +22,9 @@ export function TimeSection() {
         <ActionButton label="Rest 1 h" onClick={() => simulator.standStill(60)} />
         <ActionButton
           label="Next morning"
-          onClick={() => simulator.advanceTimeTo(getNextJapanTimeOfDay(now, MORNING_TIME_OF_DAY_MS))}
+          onClick={() =>
+            simulator.advanceTimeTo(getNextJapanTimeOfDay(now, MORNING_TIME_OF_DAY_MS))
+          }
         />
       </div>
     </Section>

@@ -55,7 +55,9 @@ export function WalkSection() {
       <progress aria-label="Progress along the route" value={walker.standardMin} max={totalMin} />
       {!hasOpenClimb && <p>Start the climb in the app, then press Walk.</p>}
       <div className="actions">
-        {!hasOpenClimb && <ActionButton label="Open start check" isPrimary onClick={openStartCheck} />}
+        {!hasOpenClimb && (
+          <ActionButton label="Open start check" isPrimary onClick={openStartCheck} />
+        )}
         <ActionButton
           label={isWalking ? 'Stop' : 'Walk'}
           isPrimary={hasOpenClimb}
