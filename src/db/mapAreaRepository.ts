@@ -8,6 +8,7 @@ export type NewMapArea = Omit<
   'status' | 'failure' | 'savedFileCount' | 'sizeBytes' | 'downloadedAt'
 >;
 
+/** The new area takes over from a failed download of the same source, and keeps its tiles. */
 export async function insertMapArea(
   executor: SqlExecutor,
   area: NewMapArea,
@@ -15,8 +16,10 @@ export async function insertMapArea(
 ): Promise<void> {
   await executor.run(
     `INSERT INTO map_areas
-       (id, kind, source_id, name, english_name, bbox_json, min_zoom, max_zoom, tile_count, status)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, 'downloading')`,
+       (id, kind, source_id, name, english_name, bbox_json, min_zoom, max_zoom, tile_count, status,
+        failure)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, 'downloading',
+       (SELECT failure FROM map_areas WHERE source_id = ? AND status = 'failed'))`,
     [
       area.id,
       area.kind,
@@ -27,7 +30,12 @@ export async function insertMapArea(
       area.minZoom,
       area.maxZoom,
       area.tileCount,
+      area.sourceId,
     ],
+  );
+  await executor.run(
+    `UPDATE map_areas SET status = 'deleting' WHERE source_id = ? AND status = 'failed'`,
+    [area.sourceId],
   );
   await executor.run(
     `INSERT INTO map_area_spans (area_id, z, x, min_y, max_y)

@@ -17,7 +17,7 @@ export function RouteDownloadButton({ planId, route, isCompact }: RouteDownloadB
   const { t } = useTranslation();
   const { status, progressFraction, start } = useRouteDownload(planId, route);
   const labels: Partial<Record<typeof status, string>> = {
-    downloading: t('downloads.savingRoute', { percent: formatPercent(progressFraction) }),
+    downloading: t('downloads.saving', { percent: formatPercent(progressFraction) }),
     ready: t('downloads.mapSaved'),
   };
   return (

@@ -9,12 +9,18 @@ import { IconButton } from '../common/IconButton';
 
 interface RecenterButtonProps {
   hasPosition: boolean;
+  isOnMap: boolean;
   isFollowing: boolean;
   onRecenter(): void;
 }
 
 /** Follows the position, and first asks for location access when that is missing. */
-export function RecenterButton({ hasPosition, isFollowing, onRecenter }: RecenterButtonProps) {
+export function RecenterButton({
+  hasPosition,
+  isOnMap,
+  isFollowing,
+  onRecenter,
+}: RecenterButtonProps) {
   const { t } = useTranslation();
   const { position } = useRuntime();
   const { permission, isEnabled } = useLocationAccess();
@@ -24,6 +30,7 @@ export function RecenterButton({ hasPosition, isFollowing, onRecenter }: Recente
     onRecenter();
     if (!hasAccess) position.requestAccess().catch(showErrorToast);
     else if (!hasPosition) showToast(t('map.position.searching'));
+    else if (!isOnMap) showToast(t('map.position.outsideJapan'), 'error');
   }
 
   return (

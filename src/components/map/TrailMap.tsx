@@ -10,6 +10,7 @@ import { containsCoordinate, getBoundingBox } from '../../domain/geo/boundingBox
 import type { BoundingBox, Coordinate } from '../../domain/geo/coordinate';
 import { getViewportBounds, type Viewport } from '../../domain/map/viewport';
 import type { Fix } from '../../domain/navigation/fix';
+import { JAPAN_BOUNDS } from '../../domain/tiles/mapArea';
 import { useMapCamera, type MapFocus } from '../../hooks/map/useMapCamera';
 import { useMapLines, type MapLineOptions } from '../../hooks/map/useMapLines';
 import { useMeasuredSize } from '../../hooks/map/useMeasuredSize';
@@ -39,6 +40,8 @@ export interface TrailMapProps extends MapLineOptions, AnnotationOptions {
   startsFollowing?: boolean;
   /** Without it the map fits the route, or else the track, until the user pans. */
   focus?: MapFocus;
+  /** Fitted when there is no route and no track. */
+  fallbackBounds?: BoundingBox;
   /** The heights that the caller's own views cover, in points. */
   insets?: { top?: number; bottom?: number };
   isInteractive?: boolean;
@@ -53,10 +56,13 @@ export interface TrailMapProps extends MapLineOptions, AnnotationOptions {
 }
 
 /** Keeps the returned array's identity while the extent of `coordinates` is unchanged. */
-function useBounds(coordinates: Coordinate[] | undefined): BoundingBox {
+function useBounds(
+  coordinates: Coordinate[] | undefined,
+  fallback = DEFAULT_MAP_BOUNDS,
+): BoundingBox {
   const [west, south, east, north] = useMemo(
-    () => (coordinates?.length ? getBoundingBox(coordinates) : DEFAULT_MAP_BOUNDS),
-    [coordinates],
+    () => (coordinates?.length ? getBoundingBox(coordinates) : fallback),
+    [coordinates, fallback],
   );
   return useMemo(() => [west, south, east, north], [west, south, east, north]);
 }
@@ -80,12 +86,13 @@ export function TrailMap(props: TrailMapProps) {
   const [isPositionSheetOpen, setIsPositionSheetOpen] = useState(false);
 
   const position = usePosition(showsPosition, props.loggedFix ?? null);
-  const { camera, isFollowing, startFollowing, ...cameraProps } = useMapCamera({
+  const isOnMap = position !== null && containsCoordinate(JAPAN_BOUNDS, position.fix);
+  const { camera, isFollowing, startFollowing, stopFitting, ...cameraProps } = useMapCamera({
     size,
     insets: useMemo(() => ({ top, bottom, left: 0, right: 0 }), [top, bottom]),
     focus,
-    defaultBounds: useBounds(route?.path.length ? route.path : track),
-    position: position?.fix ?? null,
+    defaultBounds: useBounds(route?.path.length ? route.path : track, props.fallbackBounds),
+    position: isOnMap ? position.fix : null,
     startsFollowing: props.startsFollowing ?? false,
   });
   const viewport = useMemo(
@@ -114,8 +121,14 @@ export function TrailMap(props: TrailMapProps) {
         lines={lines}
         circles={position ? [createAccuracyCircle(position)] : []}
         markers={markers}
-        onPress={(coordinate) => props.onPress?.(coordinate)}
-        onLongPress={(coordinate) => props.onLongPress?.(coordinate)}
+        onPress={(coordinate) => {
+          stopFitting();
+          props.onPress?.(coordinate);
+        }}
+        onLongPress={(coordinate) => {
+          stopFitting();
+          props.onLongPress?.(coordinate);
+        }}
       />
       {props.children}
       <View style={[styles.overlay, { top, bottom }]}>
@@ -129,6 +142,7 @@ export function TrailMap(props: TrailMapProps) {
             {showsPosition && (
               <RecenterButton
                 hasPosition={position !== null}
+                isOnMap={isOnMap}
                 isFollowing={isFollowing}
                 onRecenter={startFollowing}
               />

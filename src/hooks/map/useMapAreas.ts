@@ -1,6 +1,5 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 
 import type { MapArea } from '../../domain/tiles/mapArea';
 import { TILE_LAYERS } from '../../domain/tiles/tile';
@@ -18,18 +17,6 @@ export interface AreaProgress {
 /** Returns the saved, failed and queued areas, oldest first. */
 export function useMapAreas(): MapArea[] {
   return useStore(useRuntime().mapAreas.store, (state) => state.areas);
-}
-
-/** Returns the ids of the plans whose route has been downloaded. */
-export function useSavedRoutePlanIds(): string[] {
-  return useStore(
-    useRuntime().mapAreas.store,
-    useShallow(({ areas }) =>
-      areas.flatMap(({ kind, status, sourceId }) =>
-        kind === 'route' && status === 'ready' && sourceId ? [sourceId] : [],
-      ),
-    ),
-  );
 }
 
 export function useAreaProgress(area: MapArea | undefined): AreaProgress {

@@ -103,6 +103,10 @@ export function useMapCamera(options: MapCameraOptions) {
     isFollowing: followedPosition !== null,
     onCameraChange: setCamera,
     onPan: () => setMode('free'),
+    /** Keeps a press that changes the route or the insets from moving the map. */
+    stopFitting(): void {
+      if (isFitting) setMode('free');
+    },
     startFollowing(): void {
       setMode('follow');
       setHasReachedPosition(camera.zoom >= MIN_RECENTER_ZOOM);

@@ -15,8 +15,14 @@ export const map = {
   addToPlan: 'Add to plan',
   weather: 'Weather',
   offline: {
-    notSaved: "Offline · this spot isn't saved",
-    onlyCoarse: 'Offline · no detailed map saved here',
+    notSaved: "This spot isn't saved on your phone",
+    onlyCoarse: 'No detailed map is saved here',
+  },
+  draft: {
+    added: 'Point added to',
+    newPlan: 'New plan',
+    advice: 'press and hold to add the next',
+    useNewPlan: 'Start a new plan here instead',
   },
   location: {
     undetermined: 'Show my position',
@@ -27,6 +33,7 @@ export const map = {
     stale: 'Last position: {{age}}',
     staleAdvice: 'You may have moved since. Wait under open sky for a new position.',
     searching: 'Looking for your position. It helps to be under open sky.',
+    outsideJapan: "You're outside Japan, where there is no map.",
     north: 'Latitude, north',
     south: 'Latitude, south',
     east: 'Longitude, east',

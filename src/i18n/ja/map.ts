@@ -17,8 +17,14 @@ export const map: typeof english = {
   addToPlan: '計画に追加',
   weather: '天気',
   offline: {
-    notSaved: 'オフライン・この場所の地図は未保存',
-    onlyCoarse: 'オフライン・詳細な地図は未保存',
+    notSaved: 'この場所の地図は保存されていません',
+    onlyCoarse: 'この場所の詳細な地図は未保存です',
+  },
+  draft: {
+    added: '地点を追加しました',
+    newPlan: '新しい計画',
+    advice: '長押しで次の地点を追加',
+    useNewPlan: 'ここから新しい計画を作る',
   },
   location: {
     undetermined: '現在地を表示する',
@@ -29,6 +35,7 @@ export const map: typeof english = {
     stale: '最後の測位: {{age}}',
     staleAdvice: 'その後に移動している可能性があります。空の開けた場所で測位を待ってください。',
     searching: '現在地を取得しています。空の開けた場所だと早く測位できます。',
+    outsideJapan: '現在地は日本国外のため、地図がありません。',
     north: '北緯',
     south: '南緯',
     east: '東経',
