@@ -58,3 +58,21 @@ export function buildTwoDayRoute() {
   }));
   return { ...route, routePoints };
 }
+
+/** A level 4 km square, clockwise from its south-west corner: four legs of 30 min. */
+export function buildLoopRoute() {
+  return buildRoute([
+    {},
+    { northM: 1000, min: 30 },
+    { northM: 1000, eastM: 1000, min: 30 },
+    { eastM: 1000, min: 30 },
+    { min: 30 },
+  ]);
+}
+
+/** A level line northwards, with a route point each kilometre and legs of `legMin`. */
+export function buildStraightRoute(legCount = 4, legMin = 30) {
+  return buildRoute(
+    Array.from({ length: legCount + 1 }, (_, index) => ({ northM: index * 1000, min: legMin })),
+  );
+}

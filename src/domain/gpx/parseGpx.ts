@@ -8,6 +8,7 @@ import { assertGpxSize, GpxError } from './gpxError';
 import { getChildren, getText, parseGpxElement, type XmlElement } from './parseXml';
 
 const MAX_TRACED_JOIN_M = 500;
+const MAX_WAYPOINT_NAME_LENGTH = 120;
 const MIN_ELEVATION_M = -500;
 const MAX_ELEVATION_M = 9000;
 /** Kashmir 3D, the most used GPX editor in Japan, writes these for an unknown elevation. */
@@ -77,9 +78,16 @@ function hasDistinctPoints(points: GpxPoint[]): boolean {
   return points.some(({ lat, lon }) => lat !== points[0]?.lat || lon !== points[0].lon);
 }
 
+/** Cuts between code points, because half of a surrogate pair is not valid JSON text for the API. */
+function truncateName(name: string): string {
+  return name.slice(0, MAX_WAYPOINT_NAME_LENGTH).replace(/[\uD800-\uDBFF]$/, '');
+}
+
 function listNamedPoints(points: GpxPoint[]): Waypoint[] {
   return points.flatMap(({ lat, lon, name }) =>
-    name === null || GENERATED_NAME_PATTERN.test(name) ? [] : [{ lat, lon, name }],
+    name === null || GENERATED_NAME_PATTERN.test(name)
+      ? []
+      : [{ lat, lon, name: truncateName(name) }],
   );
 }
 

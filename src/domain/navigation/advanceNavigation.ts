@@ -1,16 +1,8 @@
-import { getDistanceM } from '../geo/geometry';
-import { findNearestProjection } from '../geo/pathProjection';
 import type { Route } from '../route/route';
-import { HOUR_MS, type Instant } from '../time/instant';
-import { getNextSunset } from '../time/sun';
 import { getActiveRoute } from './activeRoute';
-import { advanceProgress } from './advanceProgress';
-import { getArrival } from './arrival';
-import { getElapsedMs, isInLongStop, isPausedAt, updateStop } from './climbClock';
-import { getDaylight } from './daylight';
+import { isPausedAt, updateStop } from './climbClock';
 import type { Fix } from './fix';
 import type { NavigationAlert, NavigationState, NavigationUpdate } from './navigationState';
-import { OFF_ROUTE_DISTANCE_M, updateOffRoute } from './offRoute';
 import {
   addPausedFix,
   applyLongStop,
@@ -19,16 +11,12 @@ import {
   pauseNavigation,
   resumeNavigation,
 } from './pause';
-import { hasArrived } from './routeProgress';
-import { getStageForecast } from './stageForecast';
+import { applyRouteRules } from './routeRules';
 import { addTrackFix } from './trackTotals';
-import { followDirection } from './turnBack';
 
 export const MAX_FIX_ACCURACY_M = 50;
 /** Just under 10 s, so that a receiver's timing jitter does not drop every second fix. */
 const MIN_FIX_INTERVAL_MS = 9500;
-/** Two sunsets this close are the same day's, computed at different positions. */
-const SAME_SUNSET_TOLERANCE_MS = 12 * HOUR_MS;
 
 export interface FixResult extends NavigationUpdate {
   /** False for an inaccurate, duplicate, out-of-order or too frequent fix. `state` is unchanged. */
@@ -36,9 +24,6 @@ export interface FixResult extends NavigationUpdate {
   /** True when the fix belongs in the track: it was accepted, and not measured during a pause. */
   isLogged: boolean;
 }
-
-/** One rule of navigation. `route` is the planned route, also after turning back. */
-type Rule = (route: Route, state: NavigationState, fix: Fix) => NavigationUpdate;
 
 function isAcceptable({ clock, lastFix }: NavigationState, fix: Fix): boolean {
   const earliestAt = lastFix ? lastFix.at + MIN_FIX_INTERVAL_MS : clock.startedAt;
@@ -48,75 +33,15 @@ function isAcceptable({ clock, lastFix }: NavigationState, fix: Fix): boolean {
   return isValidPosition && isAccurate && fix.at >= earliestAt;
 }
 
-const applyProgressRule: Rule = (route, state, fix) => {
-  const activeRoute = getActiveRoute(route, state) ?? route;
-  const elapsedMs = getElapsedMs(state.clock, fix.at);
-  const progress = advanceProgress(activeRoute, state.progress, fix, elapsedMs);
-  const movedState = { ...state, progress };
-  const nextSeq = state.progress.passingTimes.length;
-  if (progress.passingTimes.length <= nextSeq) return { state: movedState, alerts: [] };
-
-  const arrival = getArrival(activeRoute, progress);
-  if (arrival) return { state: movedState, alerts: arrival.offersFinish ? ['arrived'] : [] };
-  const hasReachedOvernightStop = activeRoute.routePoints
-    .slice(Math.max(1, nextSeq), progress.passingTimes.length)
-    .some((point) => point.isOvernightStop && getDistanceM(point, fix) <= OFF_ROUTE_DISTANCE_M);
-  if (!hasReachedOvernightStop) return { state: movedState, alerts: [] };
-  return { state: pauseNavigation(movedState, fix.at, 'overnight'), alerts: ['overnightStop'] };
-};
-
-const applyOffRouteRule: Rule = (route, state, fix) => {
-  const distanceFromRouteM = findNearestProjection(route.path, fix).crossTrackDistanceM;
-  const offRoute = updateOffRoute(state.offRoute, distanceFromRouteM, fix.at);
-  const alerts: NavigationAlert[] = [];
-  if (offRoute.episodeStartedAt !== state.offRoute.episodeStartedAt) {
-    alerts.push(offRoute.episodeStartedAt === null ? 'backOnRoute' : 'offRoute');
-  }
-  return { state: { ...state, offRoute }, alerts };
-};
-
-const applyDaylightRule: Rule = (route, state, fix) => {
-  const activeRoute = getActiveRoute(route, state) ?? route;
-  const sunsetAt = getNextSunset(fix, state.clock.stageStartedAt);
-  const isWalking = !hasArrived(activeRoute, state.progress) && !isInLongStop(state.clock, fix.at);
-  if (sunsetAt === null || !isWalking) return { state, alerts: [] };
-
-  const stage = getStageForecast(activeRoute, state.progress, fix.at);
-  const { level, turnBackAt } = getDaylight(activeRoute, stage, sunsetAt, state.turnBack !== null);
-  const isNewSunset = (alertedAt: Instant | null) =>
-    alertedAt === null || sunsetAt - alertedAt > SAME_SUNSET_TOLERANCE_MS;
-  const alertedSunsets = { ...state.alertedSunsets };
-  const alerts: NavigationAlert[] = [];
-  if (level === 'afterSunset' && isNewSunset(alertedSunsets.sunset)) {
-    alertedSunsets.sunset = sunsetAt;
-    alerts.push('sunset');
-  }
-  if (turnBackAt !== null && turnBackAt <= fix.at && isNewSunset(alertedSunsets.turnBack)) {
-    alertedSunsets.turnBack = sunsetAt;
-    alerts.push('turnBack');
-  }
-  return { state: { ...state, alertedSunsets }, alerts };
-};
-
-const ROUTE_RULES = [applyProgressRule, followDirection, applyOffRouteRule, applyDaylightRule];
-
 function logFix(route: Route | null, previousState: NavigationState, fix: Fix): NavigationUpdate {
   const stoppedState = applyLongStop(previousState, fix.at);
-  let state: NavigationState = {
+  const state: NavigationState = {
     ...stoppedState,
     clock: updateStop(stoppedState.clock, fix),
     track: addTrackFix(stoppedState.track, fix),
     lastFix: fix,
   };
-  const alerts: NavigationAlert[] = [];
-  for (const applyRule of ROUTE_RULES) {
-    if (!route) break;
-    const update = applyRule(route, state, fix);
-    state = update.state;
-    alerts.push(...update.alerts);
-    if (state.clock.pause) break;
-  }
-  return { state, alerts };
+  return route ? applyRouteRules(route, state, fix) : { state, alerts: [] };
 }
 
 /**

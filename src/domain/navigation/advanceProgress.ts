@@ -5,8 +5,10 @@ import { findProjectionsWithin, type PathProjection } from '../geo/pathProjectio
 import type { Route } from '../route/route';
 import { getRoutePointDistancesM } from '../route/routeProfile';
 import { type Instant, MINUTE_MS } from '../time/instant';
+import { getElapsedMs } from './climbClock';
 import type { Fix } from './fix';
 import { findOppositePartsM, matchProgressM } from './matchRoute';
+import type { NavigationState } from './navigationState';
 import { OFF_ROUTE_DISTANCE_M } from './offRoute';
 import { addLegTime, addSkippedSection, addWalkedSection, type LegTiming } from './pace';
 import {
@@ -16,7 +18,7 @@ import {
   type RouteProgress,
 } from './routeProgress';
 
-const LEG_COMPLETION_RADIUS_M = 50;
+export const LEG_COMPLETION_RADIUS_M = 50;
 const TURN_ROUND_DISTANCE_M = 150;
 /** Progress that exceeds the distance walked by more than this was not made along the route. */
 const JUMP_DISTANCE_M = 100;
@@ -24,6 +26,8 @@ const JUMP_DISTANCE_M = 100;
 const GAP_MS = 2 * MINUTE_MS;
 const MAX_WALKING_SPEED_M_PER_MIN = 100;
 const APPROACH_DISTANCE_M = 500;
+/** A climb that has covered less than this is starting at the route's end, not arriving there. */
+const MIN_ARRIVAL_TRACK_DISTANCE_M = 300;
 
 /** The movement between two fixes that matched the route. */
 interface Step {
@@ -32,6 +36,7 @@ interface Step {
   durationMs: number;
   /** False when the step was not walked along the route with the clock running. */
   isTimed: boolean;
+  canArrive: boolean;
 }
 
 /** The walk to the start of a loop can follow the loop's last stretch, which must not finish it. */
@@ -68,7 +73,8 @@ function getPassingTime(progress: RouteProgress, step: Step, pointM: number): In
 function addPassingTimes(route: Route, progress: RouteProgress, step: Step): (Instant | null)[] {
   const distancesM = getRoutePointDistancesM(route);
   let { passingTimes } = progress;
-  for (let seq = passingTimes.length; seq < distancesM.length; seq++) {
+  const passableCount = step.canArrive ? distancesM.length : distancesM.length - 1;
+  for (let seq = passingTimes.length; seq < passableCount; seq++) {
     const pointM = getElement(distancesM, seq);
     const isReached =
       pointM - step.progressM <= NEAR_PROGRESS_M &&
@@ -101,13 +107,10 @@ function followTurnRound(route: Route, progress: RouteProgress): RouteProgress {
   return partM === undefined ? progress : relocateProgress(route, progress, partM);
 }
 
-/** Advances along `route` with a logged fix. `elapsedMs` is the climb clock at that fix. */
-export function advanceProgress(
-  route: Route,
-  progress: RouteProgress,
-  fix: Fix,
-  elapsedMs: number,
-): RouteProgress {
+/** Returns the progress along `route`, the route in force, after a logged fix. */
+export function advanceProgress(route: Route, state: NavigationState, fix: Fix): RouteProgress {
+  const { progress, track } = state;
+  const elapsedMs = getElapsedMs(state.clock, fix.at);
   const previousFix = progress.previousFix ?? fix;
   const displacementM = getDistanceM(previousFix, fix);
   const intervalMs = fix.at - previousFix.at;
@@ -129,6 +132,8 @@ export function advanceProgress(
     progressM,
     durationMs: elapsedMs - progress.matchedElapsedMs,
     isTimed: isJoined && !isJump && !progress.hasUntimedMovement,
+    canArrive:
+      track.distanceM >= Math.min(MIN_ARRIVAL_TRACK_DISTANCE_M, getPathLengthM(route.path) / 2),
   };
   const movedProgress = isJumpBack
     ? relocateProgress(route, progress, progressM)

@@ -1,7 +1,6 @@
 import type { Route } from '../route/route';
 import { getActiveRoute } from './activeRoute';
 import { advanceProgress } from './advanceProgress';
-import { getElapsedMs } from './climbClock';
 import type { NavigationState } from './navigationState';
 import { INITIAL_OFF_ROUTE_STATE } from './offRoute';
 import { createRouteProgress, getPaceTotals } from './routeProgress';
@@ -12,7 +11,6 @@ export function changeRoute(
   nextRoute: Route | null,
   state: NavigationState,
 ): NavigationState {
-  const { clock, lastFix } = state;
   const pace = getPaceTotals(getActiveRoute(previousRoute, state), state.progress);
   const changedState: NavigationState = {
     ...state,
@@ -21,8 +19,6 @@ export function changeRoute(
     offRoute: INITIAL_OFF_ROUTE_STATE,
   };
   const activeRoute = getActiveRoute(nextRoute, changedState);
-  if (!activeRoute || !lastFix) return changedState;
-  const elapsedMs = getElapsedMs(clock, lastFix.at);
-  const progress = advanceProgress(activeRoute, changedState.progress, lastFix, elapsedMs);
-  return { ...changedState, progress };
+  if (!activeRoute || !state.lastFix) return changedState;
+  return { ...changedState, progress: advanceProgress(activeRoute, changedState, state.lastFix) };
 }

@@ -21,7 +21,7 @@ import { applyLongStop } from './pause';
 import { getPaceTotals, hasJoinedRoute } from './routeProgress';
 import { getStageForecast } from './stageForecast';
 import { getTimeline, type TimelineEntry } from './timeline';
-import { canTurnBack } from './turnBack';
+import { shouldOfferTurnBack } from './turnBack';
 
 export interface NextPoint {
   routePoint: RoutePoint;
@@ -127,7 +127,7 @@ function getGuidance(
     overnightStay,
     arrival,
     turnedBack: turnBack && { at: turnBack.at, isAutomatic: turnBack.isAutomatic },
-    canTurnBack: canTurnBack(state),
+    canTurnBack: shouldOfferTurnBack(route, state),
   };
 }
 

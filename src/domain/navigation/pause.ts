@@ -24,13 +24,13 @@ const VEHICLE_DEPARTURE_DISTANCE_M = 100;
 const PAUSED_MOVEMENT_DISTANCE_M = 50;
 
 /** Leaves the movement up to the next logged fix out of the pace. */
-function markUntimedMovement(state: NavigationState): NavigationState {
+export function markUntimedMovement(state: NavigationState): NavigationState {
   return { ...state, progress: { ...state.progress, hasUntimedMovement: true } };
 }
 
 /** Counts a stop or gap that has lasted over 4 hours at `at` as paused, and starts a new stage. */
 export function applyLongStop(state: NavigationState, at: Instant): NavigationState {
-  if (state.clock.pause || !isInLongStop(state.clock, at)) return state;
+  if (!isInLongStop(state.clock, at)) return state;
   return markUntimedMovement({
     ...state,
     clock: excludeStop(state.clock, at),

@@ -25,11 +25,12 @@ export const INITIAL_TRACK_TOTALS: TrackTotals = {
   countedFix: null,
 };
 
-/** Adds a logged fix. Only steps of 20 m count, so that the jitter of a rest adds nothing. */
+/** Adds a logged fix. A step counts once it exceeds the fixes' error, so a rest adds nothing. */
 export function addTrackFix(totals: TrackTotals, fix: Fix): TrackTotals {
   const { countedFix } = totals;
   const stepM = countedFix ? getDistanceM(countedFix, fix) : 0;
-  if (countedFix && stepM < MIN_POINT_SPACING_M) return totals;
+  const minStepM = Math.max(MIN_POINT_SPACING_M, fix.accuracyM + (countedFix?.accuracyM ?? 0));
+  if (countedFix && stepM < minStepM) return totals;
 
   const durationS = (fix.at - (countedFix?.at ?? fix.at)) / SECOND_MS;
   const maxStepM = countedFix

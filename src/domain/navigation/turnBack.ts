@@ -3,18 +3,31 @@ import type { Route } from '../route/route';
 import type { Instant } from '../time/instant';
 import { getReturnRoute } from './activeRoute';
 import { advanceProgress } from './advanceProgress';
+import { getArrival } from './arrival';
 import { getElapsedMs } from './climbClock';
 import type { Fix } from './fix';
+import { findOppositePartsM } from './matchRoute';
 import type { NavigationState, NavigationUpdate } from './navigationState';
 import { OFF_ROUTE_DISTANCE_M, ON_ROUTE_DISTANCE_M } from './offRoute';
+import { markUntimedMovement } from './pause';
 import { createRouteProgress, getPaceTotals, relocateProgress } from './routeProgress';
 
 const RETREAT_DISTANCE_M = 300;
 /** Nearer to the start than this, there is no way back to follow. */
 const MIN_TURN_BACK_PROGRESS_M = 50;
 
-export function canTurnBack(state: NavigationState): boolean {
+function canTurnBack(state: NavigationState): boolean {
   return state.turnBack === null && state.progress.progressM > MIN_TURN_BACK_PROGRESS_M;
+}
+
+/** False where the route already retraces its way out: turning back there leads up again. */
+export function shouldOfferTurnBack(route: Route, state: NavigationState): boolean {
+  const { progressM } = state.progress;
+  return (
+    canTurnBack(state) &&
+    !getArrival(route, state.progress)?.offersFinish &&
+    findOppositePartsM(route.path, progressM).every((partM) => partM > progressM)
+  );
 }
 
 /** Makes the route walked so far, reversed, the route in force. The pace factor is kept. */
@@ -81,14 +94,8 @@ export function followDirection(route: Route, state: NavigationState, fix: Fix):
   if (state.turnBack) {
     const turnM = state.turnBack.plannedProgress.progressM;
     if (!isRetreating && !isBeyondTurn(route, turnM, fix)) return { state, alerts: [] };
-    const undoneState = undoTurnBack(route, state);
-    const untimedProgress = { ...undoneState.progress, hasUntimedMovement: true };
-    const progress = advanceProgress(
-      route,
-      untimedProgress,
-      fix,
-      getElapsedMs(state.clock, fix.at),
-    );
+    const undoneState = markUntimedMovement(undoTurnBack(route, state));
+    const progress = advanceProgress(route, undoneState, fix);
     return { state: { ...undoneState, progress }, alerts: ['turnBackUndone'] };
   }
 
