@@ -13,6 +13,8 @@ export const RATE_LIMITS = {
   codesPerIp: { requestCount: 60, windowS: 3600 },
   signInsPerIp: { requestCount: 200, windowS: 3600 },
   noticeLinksPerUser: { requestCount: 10, windowS: 3600 },
+  weatherLinksPerUser: { requestCount: 10, windowS: 3600 },
+  receiptsPerUser: { requestCount: 100, windowS: 3600 },
 };
 
 /** Counts one request of `subject`, and throws a 429 error when it is over the limit. */
