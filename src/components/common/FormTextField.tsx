@@ -17,7 +17,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   return (
     <TextField
       ref={field.ref}
-      value={field.value}
+      value={field.value ?? ''}
       error={fieldState.error?.message}
       onChangeText={field.onChange}
       onBlur={field.onBlur}

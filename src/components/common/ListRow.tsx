@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 interface ListRowProps {
   title: string;
   subtitle?: string | null;
+  /** Truncates the subtitle after this many lines. */
+  subtitleLineCount?: number;
   icon?: Icon;
   /** The icon's colour. */
   tone?: Tone;
@@ -28,6 +30,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  subtitleLineCount,
   icon: RowIcon,
   tone = 'secondary',
   titleTone,
@@ -46,7 +49,7 @@ export function ListRow({
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" tone="secondary">
+          <AppText variant="caption" tone="secondary" numberOfLines={subtitleLineCount}>
             {subtitle}
           </AppText>
         ) : null}
