@@ -1,7 +1,40 @@
-import type { Core } from '../runtime/core';
+import type { Plan } from '../../domain/plan/plan';
+import type { RecordView } from '../../domain/record/recordView';
+import { createRoute } from '../../domain/route/createRoute';
+import { createMediaLibrary } from '../media/createMediaLibrary';
+import { createNoteLibrary } from './createNoteLibrary';
+import { createRecordReader } from './createRecordReader';
+import { createRecordSync } from './createRecordSync';
+import { createRecordWriter } from './createRecordWriter';
+import type { RecordDependencies } from './recordDependencies';
 
 export type RecordLibrary = ReturnType<typeof createRecordLibrary>;
 
-export function createRecordLibrary(dependencies: Core) {
-  return { dependencies, async start(): Promise<void> {} };
+/** Trip records, with the photos, videos and notes of their climbs. Every write works offline. */
+export function createRecordLibrary(dependencies: RecordDependencies) {
+  const { services, places, plans } = dependencies;
+  const sync = createRecordSync(dependencies);
+
+  /** Returns null, and creates nothing, when the track has no two distinct positions. */
+  async function createPlanFromRecord({ title, path, passages }: RecordView): Promise<Plan | null> {
+    const route = createRoute({
+      points: path,
+      places: await places.findNearPath(path),
+      waypoints: passages.flatMap(({ name, lat, lon }) =>
+        name === null ? [] : { name, lat, lon },
+      ),
+    });
+    return route && plans.createPlan({ title, route, source: 'record' });
+  }
+
+  return {
+    ...createMediaLibrary(dependencies),
+    ...createNoteLibrary(dependencies),
+    ...createRecordWriter(dependencies),
+    ...createRecordReader(dependencies, sync),
+    syncRecords: sync.syncRecords,
+    createPlanFromRecord,
+    getPublicUrl: (recordId: string) => `${services.api.baseUrl}/trips/${recordId}`,
+    async start(): Promise<void> {},
+  };
 }

@@ -1,0 +1,12 @@
+import type { MediaItem } from '../../domain/record/attachment';
+import type { FileStore } from '../../services/files';
+
+/** Deletion blocks the JavaScript thread, so the files go in batches of this size. */
+const BATCH_SIZE = 25;
+
+export async function deleteMediaFiles(files: FileStore, media: MediaItem[]): Promise<void> {
+  const paths = media.flatMap(({ filePath }) => filePath ?? []);
+  for (let index = 0; index < paths.length; index += BATCH_SIZE) {
+    await files.deleteFiles(paths.slice(index, index + BATCH_SIZE));
+  }
+}

@@ -1,0 +1,175 @@
+import { deleteClimb } from '../../db/climbRepository';
+import type { Transaction } from '../../db/database';
+import { listClimbMedia } from '../../db/mediaRepository';
+import { listClimbNotes } from '../../db/noteRepository';
+import {
+  deleteRecordRows,
+  findRecord,
+  findRecordTrack,
+  saveRecordRow,
+  saveRecordTrack,
+} from '../../db/recordRepository';
+import { listTrackPoints } from '../../db/trackPointRepository';
+import { listUploads } from '../../db/uploadRepository';
+import { getStatisticsForRange } from '../../domain/record/recordTrack';
+import { getRecordStatus, type TripRecord } from '../../domain/record/tripRecord';
+import type { UploadKey } from '../../domain/upload/upload';
+import { deleteMediaFiles } from '../media/deleteMediaFiles';
+import { runInBackground } from '../runtime/runInBackground';
+import { buildDraft } from './buildDraft';
+import { buildRecordUpload } from './recordConversions';
+import type { RecordDependencies } from './recordDependencies';
+import type { RecordEdit } from './recordForm';
+import { invalidateAfterCommit, recordQueryKeys } from './recordQueryKeys';
+
+/** Deletes a record with its media files, and every upload that would send a part of it. */
+export async function purgeRecord(
+  dependencies: RecordDependencies,
+  transaction: Transaction,
+  recordId: string,
+): Promise<void> {
+  const media = await listClimbMedia(transaction, recordId);
+  const notes = await listClimbNotes(transaction, recordId);
+  const uploadKeys: UploadKey[] = [
+    { kind: 'record', subjectId: recordId },
+    { kind: 'trackPoints', subjectId: recordId },
+    ...media.map(({ id }): UploadKey => ({ kind: 'media', subjectId: id })),
+    ...notes.map(({ id }): UploadKey => ({ kind: 'note', subjectId: id })),
+  ];
+  for (const key of uploadKeys) await dependencies.uploads.discard(transaction, key);
+  await deleteRecordRows(transaction, recordId);
+  transaction.afterCommit(() =>
+    runInBackground('Deleting media files', deleteMediaFiles(dependencies.services.files, media)),
+  );
+  invalidateAfterCommit(dependencies, transaction);
+}
+
+/** Creates, changes and deletes records on the phone, and uploads each change. */
+export function createRecordWriter(dependencies: RecordDependencies) {
+  const { services, database, session, uploads, climb } = dependencies;
+
+  async function refreshPublicRecords(transaction: Transaction): Promise<void> {
+    invalidateAfterCommit(dependencies, transaction, recordQueryKeys.public);
+  }
+
+  uploads.registerHandler('record', {
+    async send({ subjectId: id, api }) {
+      const record = await findRecord(database, id);
+      if (!record) return undefined;
+      await api.request('put', '/records/{id}', { path: { id }, body: buildRecordUpload(record) });
+      return refreshPublicRecords;
+    },
+  });
+  uploads.registerHandler('recordDeletion', {
+    async send({ subjectId: id, api }) {
+      await api.request('delete', '/records/{id}', { path: { id } });
+      return async (transaction) => {
+        await deleteClimb(transaction, id);
+        await refreshPublicRecords(transaction);
+      };
+    },
+  });
+
+  climb.addObserver({
+    async onEvent(transaction, event) {
+      if (event.type !== 'finished') return;
+      const track = await listTrackPoints(transaction, event.climb.id);
+      await writeRecord(
+        transaction,
+        await buildDraft(transaction, event.climb, track, services.clock.now()),
+      );
+      await saveRecordTrack(transaction, event.climb.id, track);
+    },
+  });
+
+  /** A record goes public only with its whole track, and after what was removed from it has gone. */
+  async function listDependencies(
+    transaction: Transaction,
+    record: TripRecord,
+  ): Promise<UploadKey[]> {
+    const climbKey: UploadKey = { kind: 'climb', subjectId: record.id };
+    if (getRecordStatus(record) !== 'public') return [climbKey];
+    const removals = (await listUploads(transaction, record.userId))
+      .filter(({ kind }) => kind === 'mediaDeletion' || kind === 'noteDeletion')
+      .map(({ kind, subjectId }) => ({ kind, subjectId }));
+    return [climbKey, { kind: 'trackPoints', subjectId: record.id }, ...removals];
+  }
+
+  async function writeRecord(transaction: Transaction, record: TripRecord): Promise<void> {
+    await saveRecordRow(transaction, record);
+    await uploads.enqueue(transaction, {
+      kind: 'record',
+      subjectId: record.id,
+      userId: record.userId,
+      dependencies: await listDependencies(transaction, record),
+    });
+    invalidateAfterCommit(dependencies, transaction);
+  }
+
+  async function requireOwnRecord(transaction: Transaction, recordId: string): Promise<TripRecord> {
+    const record = await findRecord(transaction, recordId);
+    if (record?.userId === session.getOwnerId()) return record;
+    throw new Error(`The current account has no record with the id ${recordId}`);
+  }
+
+  /** The server keeps the later edit, so the time must advance even if the clock is set back. */
+  function getEditTime(record: TripRecord) {
+    return Math.max(services.clock.now(), record.updatedAt + 1);
+  }
+
+  function saveRecord(
+    recordId: string,
+    edit: RecordEdit,
+    state: TripRecord['state'],
+  ): Promise<void> {
+    const { range, captions, ...fields } = edit;
+    return database.runTransaction(async (transaction) => {
+      const record = await requireOwnRecord(transaction, recordId);
+      const track = (await findRecordTrack(transaction, recordId)) ?? [];
+      const updatedAt = getEditTime(record);
+      await writeRecord(transaction, {
+        ...record,
+        ...fields,
+        ...range,
+        ...getStatisticsForRange(track, record, range),
+        captions: Object.fromEntries(Object.entries(captions).filter(([, text]) => text !== '')),
+        state,
+        updatedAt,
+        publishedAt: record.publishedAt ?? (state === 'published' ? updatedAt : null),
+      });
+    });
+  }
+
+  function makePrivate(recordId: string): Promise<void> {
+    return database.runTransaction(async (transaction) => {
+      const record = await requireOwnRecord(transaction, recordId);
+      await writeRecord(transaction, {
+        ...record,
+        visibility: 'private',
+        updatedAt: getEditTime(record),
+      });
+    });
+  }
+
+  function deleteRecord(recordId: string): Promise<void> {
+    return database.runTransaction(async (transaction) => {
+      const { userId } = await requireOwnRecord(transaction, recordId);
+      const climbKey: UploadKey = { kind: 'climb', subjectId: recordId };
+      await purgeRecord(dependencies, transaction, recordId);
+      if (userId === null) {
+        await uploads.discard(transaction, climbKey);
+        await deleteClimb(transaction, recordId);
+        return;
+      }
+      // The climb stays until the server has it: its finish tells the family that all is well.
+      await uploads.enqueue(transaction, {
+        kind: 'recordDeletion',
+        subjectId: recordId,
+        userId,
+        dependencies: [climbKey],
+      });
+    });
+  }
+
+  return { saveRecord, makePrivate, deleteRecord };
+}
