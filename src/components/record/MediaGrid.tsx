@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import type { MediaView } from '../../domain/record/recordView';
+import { joinDetails } from '../../i18n/formatQuantity';
+import { formatMediaLabel } from './formatMediaLabel';
+import { MediaThumbnail } from './MediaThumbnail';
+
+export function MediaGrid({ media, onOpen }: { media: MediaView[]; onOpen(id: string): void }) {
+  return (
+    <View style={styles.grid}>
+      {media.map((item) => (
+        <View key={item.id} style={styles.cell}>
+          <MediaThumbnail
+            item={item}
+            label={joinDetails(formatMediaLabel(item, media), item.caption)}
+            onPress={() => onOpen(item.id)}
+            style={styles.thumbnail}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  cell: { width: '33.33%', padding: spacing.xs },
+  thumbnail: { aspectRatio: 4 / 3 },
+});

@@ -1,0 +1,55 @@
+import { ArrowsOutSimpleIcon } from 'phosphor-react-native/src/icons/ArrowsOutSimple';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing } from '../../constants/theme';
+import type { RecordView } from '../../domain/record/recordView';
+import type { MapMarker } from '../../services/mapView';
+import { IconButton } from '../common/IconButton';
+import { Sheet } from '../common/Sheet';
+import { TrailMap } from '../map/TrailMap';
+import { useAttachmentMarkers } from './useAttachmentMarkers';
+
+function ExpandedMap({ record, onClose }: { record: RecordView; onClose(): void }) {
+  const { markers, viewer } = useAttachmentMarkers(record);
+  return (
+    <Sheet isOpen isScrollable={false} title={record.title} onClose={onClose}>
+      <TrailMap track={record.path} markers={markers} showsPlaces style={styles.expandedMap} />
+      {viewer}
+    </Sheet>
+  );
+}
+
+/** The track with its pins. It stays still while the page scrolls, and expands to be explored. */
+export function RecordMap({ record, markers }: { record: RecordView; markers: MapMarker[] }) {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <View>
+      <TrailMap
+        // The map treats a track as append-only, so a newly cut one needs a new map.
+        key={`${record.startedAt}-${record.endedAt}`}
+        track={record.path}
+        markers={markers}
+        showsPlaces
+        isInteractive={false}
+        style={styles.map}
+      />
+      <IconButton
+        icon={ArrowsOutSimpleIcon}
+        label={t('record.detail.expandMap')}
+        variant="floating"
+        onPress={() => setIsExpanded(true)}
+        style={styles.expandButton}
+      />
+      {isExpanded && <ExpandedMap record={record} onClose={() => setIsExpanded(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: 220, borderRadius: radii.lg },
+  expandedMap: { flex: 1, borderRadius: radii.lg },
+  expandButton: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
+});

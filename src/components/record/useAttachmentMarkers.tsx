@@ -1,0 +1,95 @@
+import type { Icon } from 'phosphor-react-native';
+import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
+import { NoteIcon } from 'phosphor-react-native/src/icons/Note';
+import { VideoCameraIcon } from 'phosphor-react-native/src/icons/VideoCamera';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, iconSizes, radii, sizes } from '../../constants/theme';
+import { getCoordinate, type OptionalCoordinate } from '../../domain/record/attachment';
+import type { Attachments } from '../../domain/record/recordView';
+import { formatClockTime } from '../../i18n/formatTime';
+import type { MapMarker } from '../../services/mapView';
+import { AppText } from '../common/AppText';
+import { Sheet } from '../common/Sheet';
+import { formatMediaLabel } from './formatMediaLabel';
+import { MediaViewer } from './MediaViewer';
+
+const MARKER_SIZE = { width: sizes.touchTarget, height: sizes.touchTarget };
+const PIN_SIZE = 26;
+const MEDIA_ICONS = { photo: CameraIcon, video: VideoCameraIcon };
+
+// An icon and not the photo: Android draws a marker once, before an image would have loaded.
+function Pin({ icon: PinIcon }: { icon: Icon }) {
+  return (
+    <View style={styles.marker}>
+      <View style={styles.pin}>
+        <PinIcon size={iconSizes.sm} color={colors.white} weight="fill" />
+      </View>
+    </View>
+  );
+}
+
+/** Returns map pins for `attachments`, and the viewer that a pin opens, which the caller renders. */
+export function useAttachmentMarkers({ media, notes }: Attachments) {
+  const { t } = useTranslation();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+
+  const markers = useMemo(() => {
+    function createMarkers(item: OptionalCoordinate & { id: string }, icon: Icon, label: string) {
+      const coordinate = getCoordinate(item);
+      if (!coordinate) return [];
+      const marker: MapMarker = {
+        id: item.id,
+        coordinate,
+        size: MARKER_SIZE,
+        content: <Pin icon={icon} />,
+        accessibilityLabel: label,
+        onPress: () => setSelectedId(item.id),
+      };
+      return [marker];
+    }
+    return [
+      ...notes.flatMap((note) =>
+        createMarkers(note, NoteIcon, t('record.note.at', { time: formatClockTime(note.at) })),
+      ),
+      ...media.flatMap((item) =>
+        createMarkers(item, MEDIA_ICONS[item.kind], formatMediaLabel(item, media)),
+      ),
+    ];
+  }, [media, notes, t]);
+
+  const close = () => setSelectedId(null);
+  const mediaIndex = media.findIndex(({ id }) => id === selectedId);
+  const note = notes.find(({ id }) => id === selectedId);
+  const viewer = (
+    <>
+      {mediaIndex >= 0 && <MediaViewer media={media} initialIndex={mediaIndex} onClose={close} />}
+      {note && (
+        <Sheet
+          isOpen
+          title={t('record.note.at', { time: formatClockTime(note.at) })}
+          onClose={close}
+        >
+          <AppText selectable>{note.text}</AppText>
+        </Sheet>
+      )}
+    </>
+  );
+  return { markers, viewer, openAttachment: setSelectedId };
+}
+
+const styles = StyleSheet.create({
+  marker: { ...MARKER_SIZE, alignItems: 'center', justifyContent: 'center' },
+  pin: {
+    width: PIN_SIZE,
+    height: PIN_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.sm,
+    borderWidth: 2,
+    borderColor: colors.white,
+    backgroundColor: colors.track,
+  },
+});

@@ -1,0 +1,74 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRouter } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { TripRecord } from '../../domain/record/tripRecord';
+import { recordFormSchema, type RecordFormValues } from '../../lib/records/recordForm';
+import { showErrorToast, showToast } from '../../lib/toast/showToast';
+import { useRequireSignIn } from '../auth/useRequireSignIn';
+import { useRuntime } from '../useRuntime';
+
+function getFormValues(record: TripRecord): RecordFormValues {
+  const { title, body, visibility, coverMediaId, captions, startedAt, endedAt } = record;
+  return { title, body, visibility, coverMediaId, captions, range: { startedAt, endedAt } };
+}
+
+export function useRecordEditor(record: TripRecord) {
+  const { t } = useTranslation();
+  const { records, services } = useRuntime();
+  const router = useRouter();
+  const requireSignIn = useRequireSignIn();
+  const [isFinished, setIsFinished] = useState(false);
+  const form = useForm({
+    resolver: zodResolver(recordFormSchema),
+    defaultValues: getFormValues(record),
+  });
+
+  // In an effect, so that the unsaved-changes guard is off before the screen is removed.
+  useEffect(() => {
+    if (isFinished) router.dismissTo(`/record/${record.id}`);
+  }, [isFinished, router, record.id]);
+
+  /** Resolves to false, with the errors beside their fields, when the input is invalid. */
+  async function saveRecord(state = record.state): Promise<boolean> {
+    let isSaved = false;
+    await form.handleSubmit(async (edit) => {
+      const submittedValues = form.getValues();
+      await records.saveRecord(record.id, edit, state);
+      form.reset(submittedValues);
+      isSaved = true;
+    })();
+    return isSaved;
+  }
+
+  function saveDraft(): void {
+    saveRecord().then(
+      (isSaved) => isSaved && showToast(t('record.editor.draftSaved')),
+      showErrorToast,
+    );
+  }
+
+  async function publishAndLeave(): Promise<void> {
+    if (!(await saveRecord('published'))) return;
+    const outcome = record.state === 'draft' ? 'published' : 'saved';
+    showToast(t(`record.editor.${services.connectivity.isOnline() ? outcome : 'queued'}`));
+    setIsFinished(true);
+  }
+
+  async function publishWithAccount(): Promise<void> {
+    const isValid = await form.trigger(undefined, { shouldFocus: true });
+    if (isValid) requireSignIn(() => void publishAndLeave().catch(showErrorToast));
+  }
+
+  return {
+    form,
+    hasChanges: form.formState.isDirty && !isFinished,
+    saveRecord,
+    saveDraft,
+    publish: () => void publishWithAccount().catch(showErrorToast),
+  };
+}
+
+export type RecordForm = ReturnType<typeof useRecordEditor>['form'];
