@@ -24,11 +24,10 @@ import { createAuthDevRoutes } from './routes/createAuthDevRoutes';
 import { createClockDevRoutes } from './routes/createClockDevRoutes';
 import { createDemoPlansDevRoute } from './routes/createDemoPlansDevRoute';
 import { createNoticeDevRoutes } from './routes/createNoticeDevRoutes';
-import { createWeatherDevRoutes } from './routes/createWeatherDevRoutes';
 import { seedPlaces } from './seed/seedPlaces';
 import { seedPlans } from './seed/seedPlans';
+import { seedRecords } from './seed/seedRecords';
 import { seedUsers } from './seed/seedUsers';
-import { seedWeather } from './seed/seedWeather';
 import { loadSimulatedClock } from './simulatedClock';
 
 const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
@@ -75,14 +74,13 @@ await runCommand(async () => {
     fakes,
   };
   await context.dataSource.runMigrations();
-  for (const seed of [seedPlaces, seedUsers, seedPlans, seedWeather]) await seed(context);
+  for (const seed of [seedPlaces, seedUsers, seedPlans, seedRecords]) await seed(context);
 
   const devRoutes = [
     createDemoPlansDevRoute(),
     ...createClockDevRoutes(clock),
     ...createAuthDevRoutes(context),
     ...createNoticeDevRoutes(context),
-    ...createWeatherDevRoutes(context),
   ];
   const app = createApp(context, [inbox.module, { routes: devRoutes }]);
   const handler = express().use(

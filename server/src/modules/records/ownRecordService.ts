@@ -2,7 +2,7 @@ import { min } from 'date-fns/min';
 import { MoreThan } from 'typeorm';
 
 import type { Context } from '../../context';
-import { createNotFoundError } from '../../http/httpError';
+import { createNotFoundError, HttpError } from '../../http/httpError';
 import { Climb } from '../climbs/climb.entity';
 import type { ClimbKey } from '../climbs/climbService';
 import type { MediaItem } from '../media/mediaItem.entity';
@@ -83,7 +83,15 @@ export async function getOwnRecord(
   key: ClimbKey,
 ): Promise<OwnRecordDetail> {
   const record = await manager.findOneBy(TripRecord, key);
-  if (!record) throw createNotFoundError('Record');
+  if (!record) {
+    // A phone deletes its copy only on this code, never because a record is absent.
+    const isDeleted =
+      (await manager.existsBy(Climb, key)) &&
+      (await manager.existsBy(RecordDeletion, { id: key.id }));
+    throw isDeleted
+      ? new HttpError(410, 'record_deleted', 'The record was deleted')
+      : createNotFoundError('Record');
+  }
   const media = await listCompleteMedia(manager, [key.id]);
   return {
     ...describeOwnRecord(record, media, clock.now()),

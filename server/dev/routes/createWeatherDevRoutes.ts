@@ -1,4 +1,0 @@
-import type { Route } from '../../src/http/route';
-import type { DevContext } from '../devContext';
-
-export const createWeatherDevRoutes: (context: DevContext) => Route[] = () => [];
