@@ -799,6 +799,341 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/plans": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the version and notice of each of the user's plans, and the deleted plans */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["PlanIndex"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/plans/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a plan's backup */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["PlanBackup"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        /** Back up a plan; a version with an earlier editedAt is ignored */
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": components["schemas"]["PlanUpload"];
+                };
+            };
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["PlanNotice"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        /** Delete a plan for good, and cancel its filing */
+        delete: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/notice-account": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Link an account of the notification system; the password is not stored */
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        /** Format: email */
+                        email: string;
+                        password: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Success */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        /** Unlink the account of the notification system */
+        delete: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/plans/{id}/notice": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** File a plan's backup or update its filing; a refusal sets noticeRefusalReason */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["PlanNotice"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/plans/{id}/descent": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Report the descent for a filed plan */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        /** Format: date-time */
+                        descendedAt?: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["PlanNotice"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/climbs/open": {
         parameters: {
             query?: never;
@@ -1785,6 +2120,157 @@ export interface components {
              */
             changedAt: string;
         };
+        PlanIndex: {
+            plans: {
+                /** Format: uuid */
+                id: string;
+                /** Format: date-time */
+                editedAt: string;
+                /** @enum {string} */
+                noticeState: "draft" | "filed" | "descended" | "failed";
+                noticeRef: string | null;
+                noticeRefusalReason: string | null;
+                /** Format: date-time */
+                filedEditedAt: string | null;
+                /** @description Increases with each change of these fields */
+                noticeRevision: number;
+            }[];
+            deletedPlanIds: string[];
+        };
+        PlanBackup: {
+            title: string;
+            /** Format: date-time */
+            startAt: string;
+            /** Format: date-time */
+            plannedDescentAt: string;
+            members: {
+                name: string;
+                age: number;
+                emergencyContact: string;
+            }[];
+            leaderPhone: string;
+            leaderAddress: string;
+            gear: string;
+            escapeNote: string;
+            /** @enum {string} */
+            source: "manual" | "gpx" | "record";
+            route: {
+                routePoints: {
+                    lat: number;
+                    lon: number;
+                    elevationM: number | null;
+                    name: string | null;
+                    englishName: string | null;
+                    /** @enum {string|null} */
+                    kind: "summit" | "pass" | "junction" | "trailhead" | "hut" | "water" | null;
+                    standardMinFromPrev: number;
+                    isOvernightStop: boolean;
+                    seq: number;
+                    pathIndex: number;
+                    placeId: string | null;
+                    isStandardMinOverwritten: boolean;
+                }[];
+                path: {
+                    lat: number;
+                    lon: number;
+                    elevationM: number | null;
+                    isUntracedFromPrev?: boolean;
+                }[];
+            };
+            /** Format: date-time */
+            editedAt: string;
+            /** @enum {string} */
+            noticeState: "draft" | "filed" | "descended" | "failed";
+            noticeRef: string | null;
+            noticeRefusalReason: string | null;
+            /** Format: date-time */
+            filedEditedAt: string | null;
+            /** @description Increases with each change of these fields */
+            noticeRevision: number;
+        };
+        PlanNotice: {
+            /** @enum {string} */
+            noticeState: "draft" | "filed" | "descended" | "failed";
+            noticeRef: string | null;
+            noticeRefusalReason: string | null;
+            /** Format: date-time */
+            filedEditedAt: string | null;
+            /** @description Increases with each change of these fields */
+            noticeRevision: number;
+        };
+        PlanUpload: {
+            title: string;
+            /** Format: date-time */
+            startAt: string;
+            /** Format: date-time */
+            plannedDescentAt: string;
+            members: {
+                name: string;
+                age: number;
+                emergencyContact: string;
+            }[];
+            leaderPhone: string;
+            leaderAddress: string;
+            gear: string;
+            escapeNote: string;
+            /** @enum {string} */
+            source: "manual" | "gpx" | "record";
+            route: {
+                routePoints: {
+                    lat: number;
+                    lon: number;
+                    elevationM: number | null;
+                    name: string | null;
+                    englishName: string | null;
+                    /** @enum {string|null} */
+                    kind: "summit" | "pass" | "junction" | "trailhead" | "hut" | "water" | null;
+                    standardMinFromPrev: number;
+                    isOvernightStop: boolean;
+                    seq: number;
+                    pathIndex: number;
+                    placeId: string | null;
+                    isStandardMinOverwritten: boolean;
+                }[];
+                path: {
+                    lat: number;
+                    lon: number;
+                    elevationM: number | null;
+                    isUntracedFromPrev?: boolean;
+                }[];
+            };
+            /** Format: date-time */
+            editedAt: string;
+            itinerary: {
+                route: components["schemas"]["ClimbRoute"];
+                /** @description The arrival at each of route.points */
+                plannedTimes: string[];
+            };
+        };
+        ClimbRoute: {
+            /** @description Changes whenever the route does */
+            revision: number;
+            path: {
+                lat: number;
+                lon: number;
+                elevationM: number | null;
+                /** @description Along the unsimplified route */
+                distanceM: number;
+                isUntracedFromPrev?: boolean;
+            }[];
+            points: {
+                lat: number;
+                lon: number;
+                elevationM: number | null;
+                /** @description Along the unsimplified route */
+                distanceM: number;
+                name: string | null;
+                englishName: string | null;
+                /** @enum {string|null} */
+                kind: "summit" | "pass" | "junction" | "trailhead" | "hut" | "water" | null;
+                standardMinFromPrev: number;
+                isOvernightStop: boolean;
+            }[];
+        };
         OpenClimb: {
             /** Format: uuid */
             id: string;
@@ -1840,31 +2326,6 @@ export interface components {
             paceFactor: number;
             /** @description The phone's sharing switch at this upload */
             isShared: boolean;
-        };
-        ClimbRoute: {
-            /** @description Changes whenever the route does */
-            revision: number;
-            path: {
-                lat: number;
-                lon: number;
-                elevationM: number | null;
-                /** @description Along the unsimplified route */
-                distanceM: number;
-                isUntracedFromPrev?: boolean;
-            }[];
-            points: {
-                lat: number;
-                lon: number;
-                elevationM: number | null;
-                /** @description Along the unsimplified route */
-                distanceM: number;
-                name: string | null;
-                englishName: string | null;
-                /** @enum {string|null} */
-                kind: "summit" | "pass" | "junction" | "trailhead" | "hut" | "water" | null;
-                standardMinFromPrev: number;
-                isOvernightStop: boolean;
-            }[];
         };
         LiveResult: {
             /** @description False when the position may not be shared */

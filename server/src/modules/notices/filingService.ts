@@ -1,0 +1,94 @@
+import type { Context } from '../../context';
+import { createNotFoundError, HttpError } from '../../http/httpError';
+import type { Filing } from '../../providers/notice/noticeProvider';
+import { requireProvider } from '../../providers/requireProvider';
+import { Plan } from '../plans/plan.entity';
+import { getPlan, type PlanKey } from '../plans/planQueries';
+import type { PlanNotice } from '../plans/planSchemas';
+import { closeFiling } from './cancelOpenFilings';
+import { NoticeAccount } from './noticeAccount.entity';
+import { updateNotice } from './updateNotice';
+
+function listUnmetRequirements(plan: Plan, account: NoticeAccount | null): string[] {
+  const unmet: string[] = [];
+  if (plan.itinerary.route.points.length === 0) unmet.push('routePoint');
+  if (plan.startAt >= plan.plannedDescentAt) unmet.push('startBeforeDescent');
+  if (plan.members.length === 0) unmet.push('member');
+  if (!account) unmet.push('linkedAccount');
+  return unmet;
+}
+
+function buildFiling(plan: Plan, accountId: string): Filing {
+  const { title, members, leaderPhone, leaderAddress, gear, escapeNote } = plan;
+  const { route, plannedTimes } = plan.itinerary;
+  const startAt = plan.startAt.toISOString();
+  return {
+    accountId,
+    title,
+    startAt,
+    plannedDescentAt: plan.plannedDescentAt.toISOString(),
+    members,
+    leaderPhone,
+    leaderAddress,
+    gear,
+    escapeNote,
+    points: route.points.map(({ name, lat, lon, elevationM, isOvernightStop }, index) => ({
+      name,
+      lat,
+      lon,
+      elevationM,
+      plannedAt: plannedTimes[index] ?? startAt,
+      isOvernightStop,
+    })),
+    path: route.path.map(({ lat, lon }) => ({ lat, lon })),
+  };
+}
+
+/** A user who is told "not filed" reports no descent, so an unanswered attempt must not survive. */
+async function cancelUnconfirmedFiling(context: Context, plan: Plan): Promise<void> {
+  if (plan.hasUnconfirmedFiling) await closeFiling(context, plan);
+}
+
+/**
+ * Files the backed-up plan, or updates its filing. A refusal is a result: it makes a first filing
+ * `failed`, and leaves an earlier one `filed`.
+ */
+export async function filePlan(context: Context, key: PlanKey): Promise<PlanNotice> {
+  const { manager } = context.dataSource;
+  const plan = await getPlan(manager, key);
+  const isFiled = plan.noticeState === 'filed';
+  const isUpToDate = isFiled && plan.filedEditedAt?.getTime() === plan.editedAt.getTime();
+  if (isUpToDate || plan.descendedAt) return plan;
+
+  const provider = requireProvider(context.providers, 'notice');
+  const account = await manager.findOneBy(NoticeAccount, { userId: key.userId });
+  const unmet = listUnmetRequirements(plan, account);
+  if (!account || unmet.length > 0) {
+    await cancelUnconfirmedFiling(context, plan);
+    throw new HttpError(422, 'notice_incomplete', `Unmet requirements: ${unmet.join(', ')}`, {
+      details: { unmet },
+    });
+  }
+
+  // No transaction spans the call: a slow system must not hold database connections.
+  if (!isFiled) await manager.update(Plan, key, { hasUnconfirmedFiling: true });
+  const result = await provider.putFiling(plan.id, buildFiling(plan, account.accountId));
+
+  if (result.status === 'refused') await cancelUnconfirmedFiling(context, plan);
+  const updatedPlan = await updateNotice(
+    context,
+    key,
+    result.status === 'refused'
+      ? { noticeState: isFiled ? 'filed' : 'failed', noticeRefusalReason: result.reason }
+      : {
+          noticeState: 'filed',
+          noticeRef: result.reference,
+          noticeRefusalReason: null,
+          filedEditedAt: plan.editedAt,
+        },
+  );
+  if (updatedPlan) return updatedPlan;
+  // The plan was deleted during the call.
+  await provider.cancelFiling(plan.id);
+  throw createNotFoundError('Plan');
+}
