@@ -1,10 +1,4 @@
-import type {
-  Plan,
-  PlanDetails,
-  PlanNotice,
-  PlanSummary,
-  RouteOverview,
-} from '../domain/plan/plan';
+import type { Plan, PlanDetails, PlanSummary, RouteOverview } from '../domain/plan/plan';
 import { summarizeRoute } from '../domain/plan/summarizeRoute';
 import type { Route } from '../domain/route/route';
 import type { SqlExecutor } from '../services/sqlConnection';
@@ -65,22 +59,9 @@ export async function savePlanRoute(
   );
 }
 
-export async function savePlanNotice(
-  executor: SqlExecutor,
-  planId: string,
-  notice: PlanNotice,
-): Promise<void> {
-  await executor.run(
-    `UPDATE plans SET notice_state = ?, notice_ref = ?, notice_refusal_reason = ?,
-       filed_edited_at = ? WHERE id = ?`,
-    [
-      notice.noticeState,
-      notice.noticeRef,
-      notice.noticeRefusalReason,
-      notice.filedEditedAt,
-      planId,
-    ],
-  );
+/** Keeps a plan whose remaining gaps have no elevation data from being looked up again. */
+export async function markElevationsLookedUp(executor: SqlExecutor, planId: string): Promise<void> {
+  await executor.run('UPDATE plan_routes SET needs_elevations = 0 WHERE plan_id = ?', [planId]);
 }
 
 export async function findPlanDetails(
@@ -170,6 +151,16 @@ export async function findActivePlanId(
   return row?.id ?? null;
 }
 
+/** Also leaves a tombstone, so that a restore that is under way cannot bring the plan back. */
 export async function deletePlanRow(executor: SqlExecutor, planId: string): Promise<void> {
+  await executor.run(
+    'INSERT OR IGNORE INTO deleted_plans (id, user_id) SELECT id, user_id FROM plans WHERE id = ?',
+    [planId],
+  );
   await executor.run('DELETE FROM plans WHERE id = ?', [planId]);
+}
+
+export async function isPlanDeleted(executor: SqlExecutor, planId: string): Promise<boolean> {
+  const rows = await executor.getAll('SELECT 1 FROM deleted_plans WHERE id = ?', [planId]);
+  return rows.length > 0;
 }

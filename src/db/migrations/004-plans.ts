@@ -18,7 +18,8 @@ export const CREATE_PLANS = `
       CHECK (notice_state IN ('draft', 'filed', 'descended', 'failed')),
     notice_ref TEXT,
     notice_refusal_reason TEXT,
-    filed_edited_at INTEGER
+    filed_edited_at INTEGER,
+    notice_revision INTEGER NOT NULL DEFAULT 0
   );
 
   CREATE TABLE plan_routes (
@@ -26,5 +27,13 @@ export const CREATE_PLANS = `
     needs_elevations INTEGER NOT NULL,
     overview_json TEXT NOT NULL,
     route_json TEXT NOT NULL
+  );
+
+  CREATE TABLE deleted_plans (id TEXT PRIMARY KEY NOT NULL, user_id TEXT);
+
+  CREATE TABLE descent_reports (
+    plan_id TEXT PRIMARY KEY NOT NULL,
+    user_id TEXT,
+    descended_at INTEGER NOT NULL
   );
 `;

@@ -15,11 +15,14 @@ export function getDefaultStartAt(now: Instant): Instant {
   return getJapanDayStart(now) + DAY_MS + DEFAULT_START_TIME_OF_DAY_MS;
 }
 
+export function roundUpDescentTime(instant: Instant): Instant {
+  return Math.ceil(instant / DESCENT_ROUNDING_MS) * DESCENT_ROUNDING_MS;
+}
+
 /** Returns the late estimate of the finish, rounded up to a half hour. */
 export function getDefaultDescentAt(route: Route, startAt: Instant): Instant {
   if (route.routePoints.length < 2) return startAt + DURATION_WITHOUT_ROUTE_MS;
-  const { lateFinishAt } = getRouteSchedule(route, startAt);
-  return Math.ceil(lateFinishAt / DESCENT_ROUNDING_MS) * DESCENT_ROUNDING_MS;
+  return roundUpDescentTime(getRouteSchedule(route, startAt).lateFinishAt);
 }
 
 /** Moves both dates by whole days, so that the plan starts tomorrow at the same time of day. */

@@ -2,7 +2,6 @@ import { randomUUID } from 'expo-crypto';
 
 import type { Transaction } from '../../db/database';
 import {
-  deletePlanRow,
   findActivePlanId,
   findLastPlanWith,
   findPlan,
@@ -10,37 +9,52 @@ import {
   listPlanSummaries,
   markPlanActive,
 } from '../../db/planRepository';
-import {
-  getDefaultDescentAt,
-  getDefaultStartAt,
-  moveDatesToTomorrow,
-} from '../../domain/plan/defaultDates';
-import {
-  MAX_PLAN_TITLE_LENGTH,
-  UNFILED_NOTICE,
-  type Plan,
-  type PlanFields,
-  type PlanSource,
-} from '../../domain/plan/plan';
+import { moveDatesToTomorrow } from '../../domain/plan/defaultDates';
+import { createDraftPlan, type NewPlan } from '../../domain/plan/createDraftPlan';
+import { isBlankPlan } from '../../domain/plan/isBlankPlan';
+import type { Plan, PlanDetails, PlanFields } from '../../domain/plan/plan';
 import type { Route } from '../../domain/route/route';
-import type { Instant } from '../../domain/time/instant';
 import { i18n } from '../../i18n/i18n';
 import type { Session } from '../auth/createSession';
 import type { Core } from '../runtime/core';
+import { runInBackground } from '../runtime/runInBackground';
+import { watchForeground } from '../runtime/watchForeground';
 import type { UploadQueue } from '../uploads/createUploadQueue';
-import { createPlanWriter, requirePlanDetails } from './createPlanWriter';
+import { createElevationFiller } from './createElevationFiller';
+import { createPlanBackup } from './createPlanBackup';
+import { createPlanWriter } from './createPlanWriter';
 import { planQueryKeys } from './planQueryKeys';
-
-export type NewPlan = Partial<PlanFields> & { route?: Route; source?: PlanSource };
-
-export type PlanLibraryDependencies = Core & { session: Session; uploads: UploadQueue };
+import { tolerateApiError } from './tolerateApiError';
 
 export type PlanLibrary = ReturnType<typeof createPlanLibrary>;
 
+function requirePlan<Found extends PlanDetails>(plan: Found | null, planId: string): Found {
+  if (!plan) throw new Error(`No plan has the id ${planId}`);
+  return plan;
+}
+
 /** The current account's plans. Every operation works offline and signed out. */
-export function createPlanLibrary(dependencies: PlanLibraryDependencies) {
+export function createPlanLibrary(dependencies: Core & { session: Session; uploads: UploadQueue }) {
   const { services, database, session, uploads } = dependencies;
   const writer = createPlanWriter(dependencies);
+  const backup = createPlanBackup(dependencies, writer);
+  const fillElevations = createElevationFiller(dependencies, writer);
+
+  const requestElevations = () => runInBackground('Filling elevations', fillElevations());
+
+  function requestSynchronization(): void {
+    const description = 'Restoring plans';
+    runInBackground(description, tolerateApiError(description, backup.restorePlans()));
+    requestElevations();
+  }
+
+  session.watchSignIn(requestSynchronization);
+
+  async function start(): Promise<void> {
+    services.connectivity.watch((isOnline) => isOnline && requestSynchronization());
+    watchForeground(requestSynchronization);
+    requestElevations();
+  }
 
   /** Returns null for a deleted plan, and for another account's. */
   async function getPlan(planId: string): Promise<Plan | null> {
@@ -49,93 +63,76 @@ export function createPlanLibrary(dependencies: PlanLibraryDependencies) {
   }
 
   async function createPlan(values: NewPlan = {}): Promise<Plan> {
-    const now = Math.round(services.clock.now());
-    const route = values.route ?? { routePoints: [], path: [] };
-    const startAt = values.startAt ?? getDefaultStartAt(now);
-    const plan: Plan = {
+    const plan = createDraftPlan(values, {
       id: randomUUID(),
       userId: session.getOwnerId(),
-      title: (values.title ?? '').trim().slice(0, MAX_PLAN_TITLE_LENGTH),
-      startAt,
-      plannedDescentAt: values.plannedDescentAt ?? getDefaultDescentAt(route, startAt),
-      members: values.members ?? [],
-      leaderPhone: values.leaderPhone ?? '',
-      leaderAddress: values.leaderAddress ?? '',
-      gear: values.gear ?? '',
-      escapeNote: values.escapeNote ?? '',
-      route,
-      source: values.source ?? 'manual',
-      editedAt: now,
-      ...UNFILED_NOTICE,
-    };
-    await database.runTransaction((transaction) => writer.writePlan(transaction, plan, route));
+      editedAt: writer.getNextEditedAt(),
+    });
+    await database.runTransaction((transaction) => writer.writePlan(transaction, plan, plan.route));
+    requestElevations();
     return plan;
   }
 
   /** Creates an unfiled copy that starts tomorrow. */
   async function duplicatePlan(planId: string): Promise<Plan> {
-    const plan = await getPlan(planId);
-    if (!plan) throw new Error(`No plan has the id ${planId}`);
+    const plan = requirePlan(await getPlan(planId), planId);
     const title = plan.title && i18n.t('plan.copyTitle', { title: plan.title });
     return createPlan({ ...plan, ...moveDatesToTomorrow(plan, services.clock.now()), title });
   }
 
   /** Changes the given fields only, and never the route. */
-  function saveFields(planId: string, fields: Partial<PlanFields>): Promise<void> {
-    return database.runTransaction(async (transaction) =>
-      writer.writeEdit(transaction, await requirePlanDetails(transaction, planId), fields),
-    );
+  async function writeFields(
+    transaction: Transaction,
+    planId: string,
+    fields: Partial<PlanFields>,
+  ) {
+    const plan = requirePlan(await findPlanDetails(transaction, planId), planId);
+    const editedPlan = { ...plan, ...fields };
+    // A save without a change must not make a filed plan out of date.
+    if (JSON.stringify(editedPlan) === JSON.stringify(plan)) return;
+    const editedAt = writer.getNextEditedAt(plan.editedAt);
+    await writer.writePlan(transaction, { ...editedPlan, editedAt });
   }
 
   /** Replaces the route with `transformRoute(storedRoute)` in one transaction. */
-  function updateRoute(planId: string, transformRoute: (route: Route) => Route): Promise<void> {
-    return database.runTransaction(async (transaction) => {
-      const plan = await findPlan(transaction, planId);
-      if (!plan) throw new Error(`No plan has the id ${planId}`);
-      const route = transformRoute(plan.route);
-      // A descent time that the user has not chosen follows the route.
-      const hasDefaultDescent =
-        plan.noticeState === 'draft' &&
-        plan.plannedDescentAt === getDefaultDescentAt(plan.route, plan.startAt);
-      const plannedDescentAt = hasDefaultDescent
-        ? getDefaultDescentAt(route, plan.startAt)
-        : plan.plannedDescentAt;
-      await writer.writeEdit(transaction, plan, { route, plannedDescentAt });
+  async function updateRoute(planId: string, transformRoute: (route: Route) => Route) {
+    await database.runTransaction(async (transaction) => {
+      const plan = requirePlan(await findPlan(transaction, planId), planId);
+      const editedAt = writer.getNextEditedAt(plan.editedAt);
+      await writer.writeRoute(transaction, { ...plan, editedAt }, transformRoute(plan.route));
     });
+    requestElevations();
   }
 
-  /**
-   * Stores the descent time of the plan's running climb. Does nothing when the plan is deleted or
-   * already has that time.
-   */
-  async function updateDescentTime(
-    transaction: Transaction,
-    planId: string,
-    { startedAt, plannedDescentAt }: { startedAt: Instant; plannedDescentAt: Instant },
-  ): Promise<void> {
-    const plan = await findPlanDetails(transaction, planId);
-    if (!plan || plan.plannedDescentAt === plannedDescentAt) return;
-    await writer.writeEdit(transaction, plan, { startAt: startedAt, plannedDescentAt });
-  }
-
+  /** The server cancels the plan's filing, unless a descent report closes it first. */
   function deletePlan(planId: string): Promise<void> {
     return database.runTransaction(async (transaction) => {
-      await deletePlanRow(transaction, planId);
-      await uploads.discard(transaction, { kind: 'plan', subjectId: planId });
-      writer.invalidateAfterCommit(transaction);
+      const plan = await findPlanDetails(transaction, planId);
+      if (!plan) return;
+      await writer.removePlan(transaction, planId);
+      if (plan.userId === null) return;
+      await uploads.enqueue(transaction, {
+        kind: 'planDeletion',
+        subjectId: planId,
+        userId: plan.userId,
+        dependencies: [{ kind: 'descentReport', subjectId: planId }],
+      });
     });
+  }
+
+  async function deleteIfBlank(planId: string): Promise<void> {
+    const plan = await getPlan(planId);
+    if (plan && isBlankPlan(plan)) await deletePlan(planId);
   }
 
   /** Makes the plan the one that the Map tab shows. */
-  function activatePlan(planId: string): Promise<void> {
-    return database.runTransaction(async (transaction) => {
-      await markPlanActive(transaction, planId);
-      writer.invalidateAfterCommit(transaction, planQueryKeys.activeId);
-    });
+  async function writeActivation(transaction: Transaction, planId: string): Promise<void> {
+    await markPlanActive(transaction, planId);
+    writer.invalidateAfterCommit(transaction, planQueryKeys.activeId);
   }
 
   return {
-    async start(): Promise<void> {},
+    start,
     listPlans: () => listPlanSummaries(database, session.getOwnerId()),
     getPlan,
     getActivePlanId: () => findActivePlanId(database, session.getOwnerId()),
@@ -143,11 +140,18 @@ export function createPlanLibrary(dependencies: PlanLibraryDependencies) {
       findLastPlanWith(database, field, { userId: session.getOwnerId(), excludedPlanId }),
     createPlan,
     duplicatePlan,
-    saveFields,
+    saveFields: (planId: string, fields: Partial<PlanFields>) =>
+      database.runTransaction((transaction) => writeFields(transaction, planId, fields)),
     updateRoute,
     saveRoute: (planId: string, route: Route) => updateRoute(planId, () => route),
-    updateDescentTime,
     deletePlan,
-    activatePlan,
+    deleteIfBlank,
+    activatePlan: (planId: string) =>
+      database.runTransaction((transaction) => writeActivation(transaction, planId)),
+    fillElevations,
+    ...backup,
+    writeFields,
+    writeActivation,
+    writeNotice: writer.writeNotice,
   };
 }

@@ -1,11 +1,17 @@
+import type { ApiSchema } from '../../api/api';
 import type { Transaction } from '../../db/database';
-import { findPlanDetails, savePlanDetails, savePlanRoute } from '../../db/planRepository';
-import type { PlanDetails, PlanFields } from '../../domain/plan/plan';
+import { savePlanNotice } from '../../db/noticeRepository';
+import { deletePlanRow, savePlanDetails, savePlanRoute } from '../../db/planRepository';
+import { hasUpload } from '../../db/uploadRepository';
+import { getDefaultDescentAt } from '../../domain/plan/defaultDates';
+import type { Plan, PlanDetails } from '../../domain/plan/plan';
 import type { Route } from '../../domain/route/route';
-import { SECOND_MS } from '../../domain/time/instant';
+import { SECOND_MS, type Instant } from '../../domain/time/instant';
+import type { UploadKey } from '../../domain/upload/upload';
 import type { Core } from '../runtime/core';
 import { runInBackground } from '../runtime/runInBackground';
 import type { UploadQueue } from '../uploads/createUploadQueue';
+import { parsePlanNotice } from './planConversions';
 import { planQueryKeys } from './planQueryKeys';
 
 /** Lets a run of route edits share one backup request. */
@@ -13,16 +19,12 @@ const BACKUP_DELAY_MS = 3 * SECOND_MS;
 
 export type PlanWriter = ReturnType<typeof createPlanWriter>;
 
-export async function requirePlanDetails(
-  transaction: Transaction,
-  planId: string,
-): Promise<PlanDetails> {
-  const plan = await findPlanDetails(transaction, planId);
-  if (!plan) throw new Error(`No plan has the id ${planId}`);
-  return plan;
+/** A filed plan shows on the watcher page, so "sharing off" must reach the server before it. */
+export function listPlanUploadDependencies({ userId }: PlanDetails): UploadKey[] {
+  return userId === null ? [] : [{ kind: 'sharingSettings', subjectId: userId }];
 }
 
-/** The steps that every change of a plan shares: a new version, its backup, and fresh queries. */
+/** Changes plans inside a transaction, together with their uploads and the screens' queries. */
 export function createPlanWriter({
   services,
   queryClient,
@@ -34,38 +36,60 @@ export function createPlanWriter({
     );
   }
 
-  function enqueueBackup(
-    transaction: Transaction,
-    { id, userId }: PlanDetails,
-    delayMs = BACKUP_DELAY_MS,
-  ): Promise<void> {
-    return uploads.enqueue(transaction, {
-      kind: 'plan',
-      subjectId: id,
-      userId,
-      delayMs,
-      // A filed plan shows on the watcher page, so "sharing off" must reach the server first.
-      dependencies: userId ? [{ kind: 'sharingSettings', subjectId: userId }] : [],
-    });
+  /** Returns the `editedAt` for a change that the user makes now. */
+  function getNextEditedAt(previousEditedAt = 0): Instant {
+    return Math.max(Math.round(services.clock.now()), previousEditedAt + 1);
   }
 
-  /** Leaves the stored route as it is unless `route` is given. */
+  /** Stores the plan and queues its backup. The stored route stays unless `route` is given. */
   async function writePlan(transaction: Transaction, plan: PlanDetails, route?: Route) {
     await savePlanDetails(transaction, plan);
     if (route) await savePlanRoute(transaction, plan.id, route);
-    await enqueueBackup(transaction, plan);
+    await uploads.enqueue(transaction, {
+      kind: 'plan',
+      subjectId: plan.id,
+      userId: plan.userId,
+      delayMs: BACKUP_DELAY_MS,
+      dependencies: listPlanUploadDependencies(plan),
+    });
     invalidateAfterCommit(transaction);
   }
 
-  /** Stores a change made by the user as the next version of `plan`. */
-  async function writeEdit(
-    transaction: Transaction,
-    plan: PlanDetails,
-    { route, ...fields }: Partial<PlanFields> & { route?: Route },
-  ): Promise<void> {
-    const editedAt = Math.max(Math.round(services.clock.now()), plan.editedAt + 1);
-    await writePlan(transaction, { ...plan, ...fields, editedAt }, route);
+  /** Replaces `plan.route`. A descent time that the user has not chosen or filed follows it. */
+  async function writeRoute(transaction: Transaction, plan: Plan, route: Route): Promise<void> {
+    const isDescentDerived =
+      plan.noticeState === 'draft' &&
+      plan.plannedDescentAt === getDefaultDescentAt(plan.route, plan.startAt) &&
+      !(await hasUpload(transaction, { kind: 'notice', subjectId: plan.id }));
+    const plannedDescentAt = isDescentDerived
+      ? getDefaultDescentAt(route, plan.startAt)
+      : plan.plannedDescentAt;
+    await writePlan(transaction, { ...plan, plannedDescentAt }, route);
   }
 
-  return { invalidateAfterCommit, enqueueBackup, writePlan, writeEdit };
+  async function writeNotice(
+    transaction: Transaction,
+    planId: string,
+    notice: ApiSchema<'PlanNotice'>,
+  ): Promise<void> {
+    const values = { ...parsePlanNotice(notice), revision: notice.noticeRevision };
+    if (await savePlanNotice(transaction, planId, values)) invalidateAfterCommit(transaction);
+  }
+
+  /** Removes the plan from this phone, with its unsent backup and filing. */
+  async function removePlan(transaction: Transaction, planId: string): Promise<void> {
+    await deletePlanRow(transaction, planId);
+    await uploads.discard(transaction, { kind: 'plan', subjectId: planId });
+    await uploads.discard(transaction, { kind: 'notice', subjectId: planId });
+    invalidateAfterCommit(transaction);
+  }
+
+  return {
+    invalidateAfterCommit,
+    getNextEditedAt,
+    writePlan,
+    writeRoute,
+    writeNotice,
+    removePlan,
+  };
 }
