@@ -1,1 +1,101 @@
-export const notice = {};
+export const notice = {
+  shortTitle: 'Notification',
+  fileShort: 'File',
+  file: 'File notification',
+  print: 'Print notification',
+  retry: 'Retry',
+  sendUpdate: 'Send update',
+  reference: 'Reference {{reference}}',
+  badges: {
+    draft: 'Draft',
+    filingQueued: 'Waiting to send',
+    failed: 'Failed',
+    filed: 'Filed',
+    outOfDate: 'Filed · out of date',
+    updateQueued: 'Update waiting to send',
+    descentQueued: 'Descent waiting to send',
+    descended: 'Descended',
+  },
+  statuses: {
+    draft: 'Not filed. Rescuers have no record of this plan.',
+    filingQueued: 'Not filed yet. It goes out as soon as it can.',
+    failed: 'Not filed.',
+    filed: 'Rescuers can see this plan. Finishing the climb reports your descent.',
+    outOfDate: 'The filed copy is out of date: rescuers still see the plan as it was.',
+    updateQueued: 'Still filed. Your changes go out as soon as you have a signal.',
+    descentQueued: 'Your descent report goes out as soon as you have a signal.',
+    descended: 'Your descent was reported. To climb this route again, duplicate the plan.',
+  },
+  failures: {
+    refused: 'The notification system refused it: {{reason}}',
+    updateRefused: 'The update was refused: {{reason}}',
+    incomplete:
+      'The plan is incomplete or the account is no longer linked. Retry to see what to fix.',
+    unavailable:
+      "The notification system isn't responding, so we keep trying. You can also print it for the box at the trailhead.",
+    notConfigured:
+      "Online filing isn't available. Print the notification for the box at the trailhead.",
+    signedOut: 'Waiting to send. Sign in again so that it can go out.',
+  },
+  requirements: {
+    title: "Can't file yet",
+    message: 'The notification needs the following. Tap one to fix it.',
+    descentChanged: 'Descent is now {{time}}',
+    routePoint: { title: 'No route points', fix: 'Add at least one point' },
+    startBeforeDescent: {
+      title: 'Descent is not after the start',
+      fix: 'Set it from the course time',
+    },
+    futureDescent: { title: 'The descent time has passed', fix: 'Move the plan to tomorrow' },
+    member: { title: 'No members', fix: 'Add at least one member, starting with the leader' },
+    linkedAccount: {
+      title: 'No notification account linked',
+      fix: 'Link it once for all your plans',
+    },
+  },
+  descent: {
+    report: 'Report descent',
+    confirm: "Report that I'm safe",
+    confirmTitle: 'Report your descent?',
+    confirmMessage:
+      'This closes the notification and tells your emergency contacts that you are safe. Report only when you are down, or if you did not go.',
+    waitingTitle: 'Descent report waiting to send',
+    waitingMessage: 'We keep trying until it goes out. Keep the app open when you have a signal.',
+    failedTitle: "Descent report hasn't gone out",
+    failedMessage: 'We keep trying until it does.',
+    lateMessage: 'Contact your family directly and tell them you are safe, or they may be alerted.',
+  },
+  openClimb: {
+    title: 'A climb is still open on another phone',
+    confirm: 'Finish climb',
+    startedAt: 'Started {{time}}',
+    finish: 'Finish that climb',
+    confirmTitle: 'Finish that climb?',
+    confirmMessage:
+      'Do this only when you are down. Your watchers see that it has ended, and a filed notification gets its descent report.',
+    finished: 'Climb finished',
+  },
+  account: {
+    title: 'Notification account',
+    intro:
+      'Link your account with the national notification system to file plans online. Partner prefectures accept them in place of the paper form.',
+    email: 'E-mail address',
+    password: 'Password',
+    passwordHint: 'Your password is passed on once to link the account, and is never stored.',
+    emailError: 'Enter the e-mail address of that account',
+    passwordError: 'Enter the password of that account',
+    refused: "The notification system didn't accept that e-mail address and password.",
+    offline: 'Linking needs a signal. You can still print a notification from its plan.',
+    link: 'Link account',
+    linked: 'Account linked',
+    linkedMessage: 'You can file from any plan. Finishing a climb reports your descent.',
+    unlink: 'Unlink account',
+    unlinkTitle: 'Unlink this account?',
+    unlinkMessage:
+      "You can't file or update notifications until you link again. Those already filed stay filed, and their descent reports still go out.",
+    unlinkConfirm: 'Unlink',
+    unlinked: 'Account unlinked',
+    signedOutTitle: 'Sign in to file online',
+    signedOutMessage: 'Your notification account is linked to your Shirube account.',
+  },
+};

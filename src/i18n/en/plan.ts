@@ -14,11 +14,9 @@ export const plan = {
       "Pick a route and Shirube works out how long it takes and whether you'll be down before dark.",
   },
   import: {
-    chooseAnother: 'Choose another file',
-    noPlanCreated: 'No plan was created from “{{fileName}}”.',
     unreadable: {
       title: 'Not a readable GPX file',
-      message: 'Export the route as GPX from the app or site it came from, then try again.',
+      message: "{{fileName}} wasn't imported. Export the route as GPX again and retry.",
     },
     tooFewPoints: {
       title: 'This GPX file has no route',
@@ -63,8 +61,8 @@ export const plan = {
     deleted: 'Plan deleted',
     deleteTitle: 'Delete this plan?',
     deleteMessage: 'It is removed from all your phones. Saved maps and trip records stay.',
-    deleteFiled: 'Its notification is cancelled too, so nobody will look for you under this plan.',
-    deleteConfirm: 'Delete',
+    deleteFiled:
+      'Its notification is cancelled as soon as you have a signal. Rescuers will no longer see this plan.',
     missingTitle: 'This plan is no longer here',
     missingMessage: 'It was deleted, or it belongs to another account.',
     showPlans: 'Show my plans',

@@ -15,11 +15,9 @@ export const plan: typeof english = {
     emptyMessage: 'ルートを決めると、所要時間と、日没までに下山できるかどうかがわかります。',
   },
   import: {
-    chooseAnother: '別のファイルを選ぶ',
-    noPlanCreated: '「{{fileName}}」から計画は作成されませんでした。',
     unreadable: {
       title: 'GPXファイルとして読み込めません',
-      message: '元のアプリやサイトからGPX形式で書き出して、もう一度お試しください。',
+      message: '{{fileName}}は取り込まれていません。GPX形式で書き出し直してください。',
     },
     tooFewPoints: {
       title: 'このGPXファイルにはルートがありません',
@@ -64,8 +62,8 @@ export const plan: typeof english = {
     deleted: '計画を削除しました',
     deleteTitle: 'この計画を削除しますか？',
     deleteMessage: 'すべての端末から削除されます。保存した地図と山行記録は残ります。',
-    deleteFiled: '登山届も取り消されます。この計画をもとにした捜索は行われなくなります。',
-    deleteConfirm: '削除',
+    deleteFiled:
+      '登山届も、電波が届きしだい取り消されます。救助機関はこの計画を確認できなくなります。',
     missingTitle: 'この計画は見つかりません',
     missingMessage: '削除されたか、別のアカウントの計画です。',
     showPlans: '計画の一覧へ',
