@@ -15,7 +15,8 @@ export type UploadKind =
   | 'media'
   | 'mediaDeletion'
   | 'record'
-  | 'recordDeletion';
+  | 'recordDeletion'
+  | 'receipt';
 
 /** The queue holds at most one upload for each key. */
 export interface UploadKey {

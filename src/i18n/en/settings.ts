@@ -48,6 +48,7 @@ export const settings = {
       mediaDeletion: 'Photo deletion',
       record: 'Trip record',
       recordDeletion: 'Record deletion',
+      receipt: 'Purchase',
     },
   },
   signOut: {

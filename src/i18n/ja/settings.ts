@@ -50,6 +50,7 @@ export const settings: typeof english = {
       mediaDeletion: '写真の削除',
       record: '山行記録',
       recordDeletion: '記録の削除',
+      receipt: '購入の反映',
     },
   },
   signOut: {
