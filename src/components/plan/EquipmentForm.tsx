@@ -39,6 +39,7 @@ export function EquipmentForm({ plan }: { plan: Plan }) {
             tone="primary"
             title={t('plan.equipment.reuse')}
             subtitle={lastPlan.gear}
+            subtitleLineCount={2}
             hasChevron={false}
             onPress={() => form.setValue('gear', lastPlan.gear, { shouldDirty: true })}
           />

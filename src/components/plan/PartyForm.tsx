@@ -41,6 +41,7 @@ export function PartyForm({ plan }: { plan: Plan }) {
             tone="primary"
             title={t('plan.party.reuse')}
             subtitle={lastPlan.members.map((member) => member.name).join(' · ')}
+            subtitleLineCount={2}
             hasChevron={false}
             onPress={() => form.reset(getPartyFormValues(lastPlan), { keepDefaultValues: true })}
           />

@@ -53,6 +53,7 @@ export function PlanSectionRows({ plan, onOpen }: { plan: Plan; onOpen(href: Hre
         icon={BackpackIcon}
         title={t('plan.equipment.title')}
         subtitle={plan.gear || plan.escapeNote || t('plan.editor.noEquipment')}
+        subtitleLineCount={1}
         onPress={() => onOpen(`/plan/equipment/${plan.id}`)}
       />
       <ListRow

@@ -3,11 +3,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorCode } from '../../api/apiError';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useRuntime } from '../../hooks/useRuntime';
-import { formatError } from '../../i18n/formatError';
 import { credentialsFormSchema } from '../../lib/notices/credentialsFormSchema';
 import { showToast } from '../../lib/toast/showToast';
 import { AppText } from '../common/AppText';
@@ -16,9 +13,23 @@ import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';
 import { Screen } from '../common/Screen';
 
-export function NoticeAccountForm() {
+interface AccountLinkFormProps {
+  title: string;
+  intro: string;
+  offlineMessage: string;
+  linkAccount(credentials: { email: string; password: string }): Promise<unknown>;
+  describeError(error: Error): string;
+}
+
+/** A screen that links an account of an outside service, and goes back when it has. */
+export function AccountLinkForm({
+  title,
+  intro,
+  offlineMessage,
+  linkAccount,
+  describeError,
+}: AccountLinkFormProps) {
   const { t } = useTranslation();
-  const { notices } = useRuntime();
   const goBack = useGoBack();
   const isOnline = useIsOnline();
   const { control, handleSubmit, setFocus } = useForm({
@@ -26,7 +37,7 @@ export function NoticeAccountForm() {
     defaultValues: { email: '', password: '' },
   });
   const link = useMutation({
-    mutationFn: notices.linkAccount,
+    mutationFn: linkAccount,
     // The mutation cache would otherwise keep the password for minutes.
     gcTime: 0,
     onSuccess() {
@@ -36,24 +47,16 @@ export function NoticeAccountForm() {
   });
   const submit = handleSubmit((credentials) => link.mutate(credentials));
 
-  function describeError(error: Error): string {
-    const code = getErrorCode(error);
-    if (code === 'notice_credentials_refused') return t('notice.account.refused');
-    return code === 'notice_not_configured'
-      ? t('notice.failures.notConfigured')
-      : formatError(error);
-  }
-
   return (
     <Screen
-      title={t('notice.account.title')}
+      title={title}
       footer={
         <Button label={t('notice.account.link')} isLoading={link.isPending} onPress={submit} />
       }
     >
       {link.error && <Banner tone="error" title={describeError(link.error)} />}
-      {!link.error && !isOnline && <Banner title={t('notice.account.offline')} />}
-      <AppText tone="secondary">{t('notice.account.intro')}</AppText>
+      {!link.error && !isOnline && <Banner title={offlineMessage} />}
+      <AppText tone="secondary">{intro}</AppText>
       <FormTextField
         control={control}
         name="email"
