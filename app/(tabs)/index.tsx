@@ -15,13 +15,16 @@ import { TrailMap } from '../../src/components/map/TrailMap';
 import { useFootprintSetting } from '../../src/hooks/map/useFootprintSetting';
 import { SEARCH_RESULT_ZOOM, useMapTab } from '../../src/hooks/map/useMapTab';
 
+/** Applies until the panel is measured, so that the first selected place is centred above it. */
+const ESTIMATED_PANEL_HEIGHT = 160;
+
 export default function MapScreen() {
   const { t } = useTranslation();
   const { activePlan, draft, selectedPlace, hasPanel, mapProps, ...actions } = useMapTab();
   const [showsFootprints, setShowsFootprints] = useFootprintSetting();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [headerHeight, setHeaderHeight] = useState(0);
-  const [panelHeight, setPanelHeight] = useState(0);
+  const [panelHeight, setPanelHeight] = useState(ESTIMATED_PANEL_HEIGHT);
 
   return (
     <View style={styles.screen}>

@@ -1,4 +1,5 @@
 import 'leaflet/dist/leaflet.css';
+import './tiles.css';
 
 import { map as createMap, type LatLng, type Map as LeafletMap } from 'leaflet';
 import { useEffect, useEffectEvent, useRef, useState, type ComponentType } from 'react';

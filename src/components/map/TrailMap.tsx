@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
+import { MapTrifoldIcon } from 'phosphor-react-native/src/icons/MapTrifold';
 import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -85,11 +85,13 @@ export function TrailMap(props: TrailMapProps) {
   const { size, onLayout } = useMeasuredSize();
   const [isPositionSheetOpen, setIsPositionSheetOpen] = useState(false);
 
+  const insets = useMemo(() => ({ top, bottom, left: 0, right: 0 }), [top, bottom]);
+
   const position = usePosition(showsPosition, props.loggedFix ?? null);
   const isOnMap = position !== null && containsCoordinate(JAPAN_BOUNDS, position.fix);
   const { camera, isFollowing, startFollowing, stopFitting, ...cameraProps } = useMapCamera({
     size,
-    insets: useMemo(() => ({ top, bottom, left: 0, right: 0 }), [top, bottom]),
+    insets,
     focus,
     defaultBounds: useBounds(route?.path.length ? route.path : track, props.fallbackBounds),
     position: isOnMap ? position.fix : null,
@@ -102,7 +104,7 @@ export function TrailMap(props: TrailMapProps) {
   const { offlineGap, ...tileProps } = useTileLayers(viewport, props.showsFootprints ?? false);
   const lines = useMapLines(props);
   const markers = [
-    ...useAnnotationMarkers(viewport, props),
+    ...useAnnotationMarkers(viewport, insets, props),
     ...cullMarkers(props.markers ?? [], viewport),
     ...(position ? [createPositionMarker(position, () => setIsPositionSheetOpen(true))] : []),
   ];
@@ -126,14 +128,14 @@ export function TrailMap(props: TrailMapProps) {
           props.onPress?.(coordinate);
         }}
         onLongPress={(coordinate) => {
-          stopFitting();
+          if (props.onLongPress) cameraProps.onPan();
           props.onLongPress?.(coordinate);
         }}
       />
       {props.children}
       <View style={[styles.overlay, { top, bottom }]}>
         <View style={styles.notice}>
-          {offlineGap && <Chip icon={CloudSlashIcon} label={t(`map.offline.${offlineGap}`)} />}
+          {offlineGap && <Chip icon={MapTrifoldIcon} label={t(`map.offline.${offlineGap}`)} />}
         </View>
         <View style={styles.footer}>
           <MapLegend camera={camera} isInteractive={isInteractive} />
@@ -165,7 +167,7 @@ const styles = StyleSheet.create({
   map: { overflow: 'hidden', backgroundColor: mapColors.ground },
   fill: { flex: 1 },
   overlay: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
-  notice: { alignItems: 'center', padding: spacing.sm, pointerEvents: 'none' },
+  notice: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, pointerEvents: 'none' },
   footer: {
     position: 'absolute',
     left: spacing.sm,

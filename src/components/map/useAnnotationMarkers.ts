@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { placeAnnotations } from '../../domain/map/mapAnnotations';
-import type { Viewport } from '../../domain/map/viewport';
+import type { Insets, Viewport } from '../../domain/map/viewport';
 import type { PlacePoint } from '../../domain/place/placePoint';
 import type { Route, RoutePoint } from '../../domain/route/route';
 import { useViewportPlaces } from '../../hooks/map/useViewportPlaces';
@@ -42,7 +42,11 @@ function sortByPriority<Point extends RoutePoint | PlacePoint>(points: Point[]):
 }
 
 /** Returns the pins, labels and bubbles that fit in `viewport` without overlapping. */
-export function useAnnotationMarkers(viewport: Viewport, options: AnnotationOptions): MapMarker[] {
+export function useAnnotationMarkers(
+  viewport: Viewport,
+  insets: Insets,
+  options: AnnotationOptions,
+): MapMarker[] {
   const { route, otherRoutes, showsCourseTimes, arrivalTimes, selectedPlace, selectedSeq } =
     options;
   const { onPlacePress, onRoutePointPress } = options;
@@ -79,6 +83,8 @@ export function useAnnotationMarkers(viewport: Viewport, options: AnnotationOpti
       routeAnnotations,
       ...sortByPriority(otherPlaces).map((place) => [createPlacePin(place, false, onPlacePress)]),
     ];
-    return placeAnnotations(viewport, groups, route?.path ?? []).map(createAnnotationMarker);
-  }, [viewport, route, routeAnnotations, places, selectedPlace, onPlacePress]);
+    return placeAnnotations(viewport, insets, groups, route?.path ?? []).map(
+      createAnnotationMarker,
+    );
+  }, [viewport, insets, route, routeAnnotations, places, selectedPlace, onPlacePress]);
 }

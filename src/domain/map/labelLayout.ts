@@ -1,12 +1,19 @@
 import type { Coordinate } from '../geo/coordinate';
-import { projectToScreen, type ScreenPoint, type Size, type Viewport } from './viewport';
+import {
+  projectToScreen,
+  type Insets,
+  type ScreenPoint,
+  type Size,
+  type Viewport,
+} from './viewport';
 
 /** Native maps slow down with many view-backed markers. */
 export const MAX_LAID_OUT_MARKER_COUNT = 40;
 
 export const LABEL_GAP_PT = 4;
 
-const LATIN_CHARACTER_WIDTH_EM = 0.62;
+const NARROW_CHARACTERS = " ,.:'-Iijlftr";
+const WIDE_CHARACTERS = 'MWmw';
 const OFF_SCREEN_COST = 10;
 const LINE_PROBE_FRACTIONS = [0.1, 0.3, 0.5, 0.7, 0.9];
 
@@ -16,10 +23,17 @@ export interface Rectangle extends ScreenPoint, Size {}
 
 export type LabelLayout = ReturnType<typeof createLabelLayout>;
 
-/** Returns a slight overestimate. Japanese characters and arrows are a full em wide. */
+function estimateCharacterWidthEm(character: string): number {
+  // Japanese characters and arrows are a full em wide.
+  if (character >= '\u2000' || WIDE_CHARACTERS.includes(character)) return 1;
+  if (NARROW_CHARACTERS.includes(character)) return 0.38;
+  return character >= 'A' && character <= 'Z' ? 0.76 : 0.66;
+}
+
+/** Returns a slight overestimate for Inter Bold and its Japanese fallback. */
 export function estimateTextWidthPt(text: string, fontSizePt: number): number {
   const widthEm = [...text].reduce(
-    (sum, character) => sum + (character < '\u2000' ? LATIN_CHARACTER_WIDTH_EM : 1),
+    (sum, character) => sum + estimateCharacterWidthEm(character),
     0,
   );
   return Math.ceil(widthEm * fontSizePt);
@@ -47,11 +61,20 @@ export function getLabelRectangle(side: LabelSide, size: Size, clearancePt: numb
 }
 
 /**
- * Places pins and labels on one screen so that none overlap. The first request for a space gets it,
+ * Places pins and labels inside `insets` so that none overlap. The first request for a space gets it,
  * so callers go in order of priority. Labels prefer the side where `isOnLine` is false.
  */
-export function createLabelLayout(viewport: Viewport, isOnLine: (point: ScreenPoint) => boolean) {
-  const screen = { x: 0, y: 0, width: viewport.width, height: viewport.height };
+export function createLabelLayout(
+  viewport: Viewport,
+  insets: Insets,
+  isOnLine: (point: ScreenPoint) => boolean,
+) {
+  const screen = {
+    x: insets.left,
+    y: insets.top,
+    width: viewport.width - insets.left - insets.right,
+    height: viewport.height - insets.top - insets.bottom,
+  };
   const occupiedRectangles: Rectangle[] = [];
 
   function translateToScreen(coordinate: Coordinate, rectangle: Rectangle): Rectangle {
@@ -72,7 +95,11 @@ export function createLabelLayout(viewport: Viewport, isOnLine: (point: ScreenPo
   }
 
   function calculateCost({ x, y, width, height }: Rectangle): number {
-    const isClipped = x < 0 || y < 0 || x + width > screen.width || y + height > screen.height;
+    const isClipped =
+      x < screen.x ||
+      y < screen.y ||
+      x + width > screen.x + screen.width ||
+      y + height > screen.y + screen.height;
     const crossings = LINE_PROBE_FRACTIONS.filter((fraction) =>
       isOnLine({ x: x + width * fraction, y: y + height / 2 }),
     );

@@ -4,6 +4,7 @@ import { createLabelLayout, MAX_LAID_OUT_MARKER_COUNT, type LabelSide } from './
 import {
   calculateMetersPerPoint,
   unprojectFromScreen,
+  type Insets,
   type ScreenPoint,
   type Size,
   type Viewport,
@@ -34,6 +35,7 @@ export interface PlacedAnnotation<Item> {
  */
 export function placeAnnotations<Item extends Annotation>(
   viewport: Viewport,
+  insets: Insets,
   groups: Item[][],
   pathToAvoid: Coordinate[],
 ): PlacedAnnotation<Item>[] {
@@ -41,7 +43,7 @@ export function placeAnnotations<Item extends Annotation>(
   const isOnLine = (point: ScreenPoint) =>
     pathToAvoid.length > 0 &&
     findProjectionsWithin(pathToAvoid, unprojectFromScreen(viewport, point), clearanceM).length > 0;
-  const layout = createLabelLayout(viewport, isOnLine);
+  const layout = createLabelLayout(viewport, insets, isOnLine);
   const placed: PlacedAnnotation<Item>[] = [];
 
   for (const group of groups) {

@@ -5,7 +5,7 @@ import { getPlaceLabel } from '../route/landmarks';
 import type { Route, RoutePoint } from '../route/route';
 import { getRouteLegs, recomputeRoute } from '../route/routeLegs';
 import { createRoutePoint } from '../route/routePoint';
-import { copyLeg, reconnectStops } from './connectStops';
+import { connectStops, copyLeg, reconnectStops } from './connectStops';
 import {
   isSamePosition,
   joinStops,
@@ -35,6 +35,14 @@ export function insertPoint(route: Route, target: NewPoint, seq = route.routePoi
   const stops = splitIntoStops(route);
   stops.splice(seq, 0, stop);
   return joinStops(reconnectStops(route, stops));
+}
+
+/** Appends another visit to the route point `seq`, as for the end of a loop. */
+export function revisitPoint(route: Route, seq: number): Route {
+  const stops = splitIntoStops(route);
+  const { point, approach } = getElement(stops, seq);
+  const visit = { point: { ...point, isOvernightStop: false }, approach };
+  return joinStops([...stops, connectStops(route, getElement(stops, -1), visit)]);
 }
 
 /** Removes a point and its two legs, and joins its neighbours directly. */

@@ -64,7 +64,7 @@ export function useDraftPlan() {
   const { mutate: runChange } = useMutation({
     scope: { id: 'draftPlan' },
     mutationFn: (change: () => Promise<DraftAddition | null>) => change(),
-    onSuccess: setAddition,
+    onSuccess: (newAddition) => setAddition(newAddition),
     onError: showRouteEditError,
   });
 

@@ -26,7 +26,7 @@ export const map = {
   },
   location: {
     undetermined: 'Show my position',
-    denied: 'Location is off · turn it on',
+    denied: 'No position · allow precise location',
   },
   position: {
     title: 'Your position',

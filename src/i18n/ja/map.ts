@@ -28,7 +28,7 @@ export const map: typeof english = {
   },
   location: {
     undetermined: '現在地を表示する',
-    denied: '位置情報がオフです・オンにする',
+    denied: '正確な位置情報をオンにする',
   },
   position: {
     title: '現在地',

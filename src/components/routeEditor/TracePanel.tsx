@@ -1,0 +1,54 @@
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { getElement } from '../../domain/geo/getElement';
+import { getRouteLegs } from '../../domain/route/routeLegs';
+import type { RouteEditor } from '../../hooks/routeEditor/useRouteEditor';
+import { formatRoutePointName } from '../../i18n/formatName';
+import { formatTotals } from '../../i18n/formatQuantity';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
+
+/** The leg being traced, which ends at route point `seq`. */
+export function TracePanel({ editor, seq }: { editor: RouteEditor; seq: number }) {
+  const { t } = useTranslation();
+  const { from, to, distanceM, ascentM, standardMin } = getElement(
+    getRouteLegs(editor.route),
+    seq - 1,
+  );
+
+  return (
+    <View style={styles.panel}>
+      <View>
+        <AppText role="heading" variant="bodyStrong" numberOfLines={2}>
+          {`${formatRoutePointName(from)} → ${formatRoutePointName(to)}`}
+        </AppText>
+        <AppText variant="captionStrong" tone="primary">
+          {formatTotals(distanceM, ascentM, standardMin)}
+        </AppText>
+        <AppText variant="caption" tone="secondary">
+          {t('routeEditor.trace.advice')}
+        </AppText>
+      </View>
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t('routeEditor.trace.stop')}
+          onPress={editor.resetMode}
+        />
+        <Button
+          icon={CheckIcon}
+          label={t('routeEditor.trace.finishLeg')}
+          onPress={editor.finishLeg}
+        />
+      </ButtonRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: spacing.md, padding: spacing.page },
+});
