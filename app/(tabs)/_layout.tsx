@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 
 import { SessionExpiredBanner } from '../../src/components/auth/SessionExpiredBanner';
 import { TabBar } from '../../src/components/common/TabBar';
+import { DescentReportBanner } from '../../src/components/notice/DescentReportBanner';
 
 export default function TabsLayout() {
   return (
@@ -9,6 +10,7 @@ export default function TabsLayout() {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => (
         <TabBar {...props}>
+          <DescentReportBanner />
           <SessionExpiredBanner />
         </TabBar>
       )}
