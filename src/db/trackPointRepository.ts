@@ -25,15 +25,16 @@ export async function insertTrackPoints(
   );
 }
 
-/** Returns the points later than `after`, oldest first. */
+/** Returns the points later than `after`, oldest first. A negative `maxPointCount` is no limit. */
 export function listTrackPoints(
   executor: SqlExecutor,
   climbId: string,
-  after: Instant = 0,
+  { after = 0, maxPointCount = -1 }: { after?: Instant; maxPointCount?: number } = {},
 ): Promise<TrackPoint[]> {
   return executor.getAll(
-    `SELECT ${TRACK_POINT_COLUMNS} FROM track_points WHERE climb_id = ? AND t > ? ORDER BY t`,
-    [climbId, after],
+    `SELECT ${TRACK_POINT_COLUMNS} FROM track_points WHERE climb_id = ? AND t > ?
+     ORDER BY t LIMIT ?`,
+    [climbId, after, maxPointCount],
   );
 }
 

@@ -1,11 +1,10 @@
 import { getElement } from '../geo/getElement';
 import { memoizeByReference } from '../geo/memoizeByReference';
 import { getPathDistancesM } from '../geo/pathDistance';
-import { simplifyPath } from '../geo/simplifyPath';
 import { hasUntracedSegment, setUntracedFromPrev } from '../route/path';
 import type { PathPoint, Route } from '../route/route';
+import { simplifyToPointCount } from './simplifyToPointCount';
 
-const INITIAL_TOLERANCE_M = 8;
 const MAX_SHAPE_POINT_COUNT = 400;
 /** Evenly spaced points keep the elevation profile of a section that is straight on the map. */
 const PROFILE_POINT_COUNT = 60;
@@ -16,13 +15,8 @@ export interface MeasuredPathPoint extends PathPoint {
 }
 
 function listShapeIndexes(path: PathPoint[]): number[] {
-  let points = path.map(({ lat, lon }, index) => ({ lat, lon, index }));
-  let toleranceM = INITIAL_TOLERANCE_M;
-  do {
-    points = simplifyPath(points, toleranceM);
-    toleranceM *= 2;
-  } while (points.length > MAX_SHAPE_POINT_COUNT);
-  return points.map(({ index }) => index);
+  const points = path.map(({ lat, lon }, index) => ({ lat, lon, index }));
+  return simplifyToPointCount(points, MAX_SHAPE_POINT_COUNT).map(({ index }) => index);
 }
 
 /** Returns a path of under 1,000 points that keeps the route's shape, profile and route points. */

@@ -4,19 +4,18 @@ export const climb = {
     start: 'Start climb',
     withoutPlan: 'Record without a plan',
     choosePlan: 'Choose a plan',
-    changePlan: 'Change plan',
-    noPlan: {
-      title: 'No plan',
-      message: 'Your track is recorded, without arrival times or off-route warnings.',
+    noPlanDetail: 'For arrival times and off-route warnings. Or start now, and just record.',
+    alreadyClimbing: {
+      title: 'A climb is in progress',
+      message: 'Finish it first, or use "Change route" to follow this plan.',
+      action: 'Go to the climb',
     },
-    missingPlan: {
-      title: 'This plan is gone',
-      message: 'It may have been deleted. Choose another, or record without a plan.',
-    },
-    blocked: 'Start climb needs your location, to record your track and warn you off route.',
+    blocked:
+      'Start climb needs your precise location, to record your track and warn you off route.',
   },
   checks: {
     fix: 'Fix',
+    allow: 'Allow',
     passed: 'OK',
     map: {
       checking: 'Checking saved maps',
@@ -32,28 +31,33 @@ export const climb = {
       allowed: 'Location allowed',
       denied: 'Location not allowed',
       switchedOff: 'Location is switched off',
-      deniedDetail: 'A climb cannot start without it',
+      deniedDetail: 'A climb needs precise location',
       switchedOffDetail: 'Nothing is recorded until it is on',
-      allow: 'Allow',
     },
     notifications: {
       allowed: 'Alerts allowed',
       denied: 'Alerts not allowed',
       deniedDetail: 'You would miss off-route warnings',
-      allow: 'Allow',
     },
     battery: {
-      level: 'Battery {{percent}}',
+      level: 'Battery {{percent}}%',
       lowDetail: 'Charge it, or carry a power bank',
       tips: 'Tips',
       powerSaving: 'Power saving is on',
       optimization: 'Battery optimisation is on',
       interruptDetail: 'It can interrupt your GPS log',
     },
+    sharing: {
+      on: 'Sharing every {{intervalMin}} min',
+      off: 'Sharing is off',
+      expired: 'Sharing needs you to sign in',
+      offDetail: 'Family cannot see where you are',
+      turnOn: 'Turn on',
+    },
     daylight: {
       finish: 'Standard finish {{time}}',
       firstDayFinish: 'Overnight stop by {{time}}',
-      sunset: 'Sunset {{sunset}}',
+      ample: 'Sunset {{sunset}}',
       tight: 'Sunset {{sunset}}. With rests, as late as {{late}}',
       afterSunset: 'After sunset at {{sunset}}. Shorten the route or take a headlamp',
       review: 'Review',
@@ -91,7 +95,6 @@ export const climb = {
   },
   summary: {
     next: 'Next',
-    nextWhilePaused: 'Paused · Next',
     nextMorning: 'Next · leaving {{time}}',
     timeLeft: 'in {{duration}}',
     arrived: 'Arrived',
@@ -117,14 +120,14 @@ export const climb = {
   },
   details: {
     title: 'Arrival times',
-    slower: '{{percent}} slower than standard',
-    faster: '{{percent}} faster than standard',
+    slower: '{{percent}}% slower than standard',
+    faster: '{{percent}}% faster than standard',
     standardPace: 'Standard pace',
     overnightStop: 'Overnight stop',
-    showPassed_one: 'Show {{count}} earlier point',
-    showPassed_other: 'Show {{count}} earlier points',
-    showLater_one: 'Show {{count}} later point',
-    showLater_other: 'Show {{count}} later points',
+    afterSunset: 'dark',
+    showEarlier: 'Show points already passed',
+    showLater: 'Show later points',
+    noRouteMessage: 'Follow the route of a plan to get arrival times and off-route warnings.',
     turnBack: 'Turn back now',
     undoTurnBack: 'Undo turning back',
     changeRoute: 'Change route',
@@ -133,8 +136,7 @@ export const climb = {
   },
   changeRoute: {
     message: 'Your track, sharing and filed notification carry on.',
-    none: 'No route',
-    noneDetail: 'Keep recording, without arrival times or warnings',
+    none: 'Continue without a route',
     changed: 'Route changed',
   },
   actions: { pause: 'Pause', resume: 'Resume', finish: 'Finish' },
@@ -143,15 +145,14 @@ export const climb = {
     title: 'Finish this climb?',
     message: 'Recording and sharing stop, and a draft record is made from your track.',
     reportsDescent: 'A descent report tells your family that you are safe.',
-    notAtEnd:
-      'You are {{distance}} from the end of the route. Finish only once you are safely down.',
+    notAtEnd: '{{distance}} of the route remain',
+    onlyWhenDown: 'Finish only once you are safely down.',
+    savedForOwner: 'Finished. Sign in to the account that started this climb to send and see it.',
     keepClimbing: 'Keep climbing',
   },
   status: {
     mapSaved: 'map saved',
-    mapNotSaved: 'map not saved',
     waitingForGps: 'Waiting for GPS',
-    offRoute: { title: 'Off route', message: '{{distance}} away. Go back the way you came.' },
     gpsLost: {
       title: 'No GPS signal',
       message: 'Last position {{age}}. Times are estimates.',
@@ -162,25 +163,21 @@ export const climb = {
       title: 'Your track is not being recorded',
       message: 'Check that Shirube may use your location.',
     },
-    writeFailed: {
-      title: "Your track can't be saved",
-      message: 'Free some storage and keep Shirube open. Warnings still work.',
-    },
-    paused: { title: 'Paused', message: 'Walking on resumes the climb.' },
+    pausedMessage: 'Nothing is recorded. Walking on resumes the climb.',
     leftByVehicle: {
       title: 'Paused: you seem to be in a vehicle',
       message: 'This trip is not recorded or shared.',
     },
-    overnight: { title: 'Staying at {{name}}', message: 'Walking on starts the next day.' },
-    arrived: { title: 'You have reached {{name}}', message: 'Finish to say you are safely down.' },
-    turnedBack: { title: 'Heading back to {{name}}', undo: 'Undo' },
+    turnBackDue: 'Going on risks coming back in the dark',
+    turnedBack: 'Heading back to {{name}}',
+    undo: 'Undo',
   },
   overdue: {
     title: 'You planned to be down by {{time}}',
     report: 'Report descent',
     update: 'Update the plan',
   },
-  notifications: {
+  alerts: {
     logging: { title: 'Recording your climb', body: 'Shirube is following your position.' },
     offRoute: { title: 'Off route', body: '{{distance}} away. Go back the way you came.' },
     backOnRoute: { title: 'Back on route', body: 'You are on your planned route again.' },
@@ -235,23 +232,22 @@ export const climb = {
     introduction:
       'GPS needs no phone signal. When a log has gaps, the phone has usually stopped the app to save power.',
     needsAttention: 'Needs attention',
-    accuracy: {
+    location: {
       title: 'Use high-accuracy location',
       message: 'Switch location on, and choose the high-accuracy mode if your phone offers it.',
       action: 'Open location settings',
     },
-    permission: {
+    app: {
       title: 'Allow precise location',
       message: 'Let Shirube use your location, with Precise Location on.',
       action: "Open Shirube's settings",
     },
     powerSaving: {
       title: 'Turn off power saving',
-      message:
-        'Battery Saver and Low Power Mode can stop GPS while the screen is off. Airplane mode saves more, and GPS keeps working.',
+      message: 'Battery Saver and Low Power Mode can stop GPS while the screen is off.',
       action: 'Open power saving settings',
     },
-    optimization: {
+    batteryOptimization: {
       title: 'Exempt Shirube from battery optimisation',
       message: 'Find Shirube in the list and choose "Don\'t optimise" or "Unrestricted".',
       action: 'Open battery optimisation',
@@ -259,6 +255,11 @@ export const climb = {
     keepOpen: {
       title: 'Leave Shirube running',
       message: 'Lock the screen, but do not swipe the app away. After a restart, open it once.',
+    },
+    saveBattery: {
+      title: 'Save battery with airplane mode',
+      message:
+        'Searching for a signal drains the battery, and GPS works without one. Shared positions wait until you switch it off.',
     },
     sky: {
       title: 'Give the phone a view of the sky',

@@ -6,19 +6,17 @@ export const climb: typeof english = {
     start: '登山を開始',
     withoutPlan: '計画なしで記録する',
     choosePlan: '計画を選ぶ',
-    changePlan: '計画を変更',
-    noPlan: {
-      title: '計画なし',
-      message: '軌跡だけを記録します。到着予想とルート外れ警告は使えません。',
+    noPlanDetail: '到着予想とルート外れ警告が使えます。計画なしでも記録できます。',
+    alreadyClimbing: {
+      title: '登山中です',
+      message: '先に終了するか、「ルートを変更」でこの計画に切り替えてください。',
+      action: '登山画面へ',
     },
-    missingPlan: {
-      title: '計画が見つかりません',
-      message: '削除された可能性があります。別の計画を選ぶか、計画なしで記録してください。',
-    },
-    blocked: '軌跡の記録とルート外れ警告に使うため、開始には位置情報の許可が必要です。',
+    blocked: '軌跡の記録とルート外れ警告に使うため、開始には正確な位置情報の許可が必要です。',
   },
   checks: {
     fix: '設定',
+    allow: '許可',
     passed: '問題なし',
     map: {
       checking: '保存した地図を確認中',
@@ -34,28 +32,33 @@ export const climb: typeof english = {
       allowed: '位置情報を許可済み',
       denied: '位置情報が未許可です',
       switchedOff: '位置情報がオフです',
-      deniedDetail: '許可しないと開始できません',
+      deniedDetail: '「正確な位置情報」が必要です',
       switchedOffDetail: 'オンにするまで記録されません',
-      allow: '許可',
     },
     notifications: {
       allowed: '通知を許可済み',
       denied: '通知が未許可です',
       deniedDetail: 'ルート外れ警告が届きません',
-      allow: '許可',
     },
     battery: {
-      level: 'バッテリー残量 {{percent}}',
+      level: 'バッテリー残量 {{percent}}%',
       lowDetail: '充電するか、予備電源を持ちましょう',
       tips: 'ヒント',
       powerSaving: '省電力モードがオンです',
       optimization: '電池の最適化がオンです',
       interruptDetail: 'GPSログが途切れることがあります',
     },
+    sharing: {
+      on: '{{intervalMin}}分ごとに位置を共有',
+      off: '位置の共有がオフです',
+      expired: '共有にはログインが必要です',
+      offDetail: 'ご家族は現在地を確認できません',
+      turnOn: 'オンにする',
+    },
     daylight: {
       finish: 'コースタイムで {{time}} 到着',
       firstDayFinish: '宿泊地に {{time}} 到着',
-      sunset: '日没 {{sunset}}',
+      ample: '日没 {{sunset}}',
       tight: '日没 {{sunset}}。休憩込みでは {{late}} ごろ',
       afterSunset: '日没（{{sunset}}）を過ぎます。ルートの短縮とヘッドランプの用意を',
       review: '見直す',
@@ -92,7 +95,6 @@ export const climb: typeof english = {
   },
   summary: {
     next: '次の地点',
-    nextWhilePaused: '一時停止中 · 次の地点',
     nextMorning: '{{time}} 出発の場合',
     timeLeft: 'あと{{duration}}',
     arrived: '到着',
@@ -118,14 +120,14 @@ export const climb: typeof english = {
   },
   details: {
     title: '到着予想',
-    slower: '標準より{{percent}}遅い',
-    faster: '標準より{{percent}}速い',
+    slower: '標準より{{percent}}%遅い',
+    faster: '標準より{{percent}}%速い',
     standardPace: '標準ペース',
     overnightStop: '宿泊地',
-    showPassed_one: '前の{{count}}地点を表示',
-    showPassed_other: '前の{{count}}地点を表示',
-    showLater_one: 'この先の{{count}}地点を表示',
-    showLater_other: 'この先の{{count}}地点を表示',
+    afterSunset: '日没後',
+    showEarlier: '通過した地点を表示',
+    showLater: 'この先の地点を表示',
+    noRouteMessage: '計画のルートを選ぶと、到着予想とルート外れ警告が使えます。',
     turnBack: 'ここで引き返す',
     undoTurnBack: '引き返しを取り消す',
     changeRoute: 'ルートを変更',
@@ -134,8 +136,7 @@ export const climb: typeof english = {
   },
   changeRoute: {
     message: '軌跡、位置の共有、提出済みの登山届はそのまま続きます。',
-    none: 'ルートなし',
-    noneDetail: '到着予想と警告を使わずに記録を続けます',
+    none: 'ルートなしで続ける',
     changed: 'ルートを変更しました',
   },
   actions: { pause: '一時停止', resume: '再開', finish: '終了' },
@@ -144,17 +145,14 @@ export const climb: typeof english = {
     title: '登山を終了しますか？',
     message: '記録と位置の共有を止め、軌跡から山行記録の下書きを作ります。',
     reportsDescent: '下山報告を送り、ご家族に無事を知らせます。',
-    notAtEnd: 'ルートの終点まであと{{distance}}です。無事に下山してから終了してください。',
+    notAtEnd: '終点まであと{{distance}}です',
+    onlyWhenDown: '無事に下山してから終了してください。',
+    savedForOwner: '終了しました。送信と確認には、開始したアカウントでログインしてください。',
     keepClimbing: '登山を続ける',
   },
   status: {
     mapSaved: '地図は保存済み',
-    mapNotSaved: '地図は未保存',
     waitingForGps: 'GPSを受信中',
-    offRoute: {
-      title: 'ルートを外れています',
-      message: 'ルートから{{distance}}。来た道を戻ってください。',
-    },
     gpsLost: {
       title: 'GPSを受信できません',
       message: '最後の位置は{{age}}。時刻は目安です。',
@@ -165,25 +163,21 @@ export const climb: typeof english = {
       title: '軌跡を記録できていません',
       message: '位置情報が許可されているか確認してください。',
     },
-    writeFailed: {
-      title: '軌跡を保存できません',
-      message: 'アプリを終了せずに空き容量を増やしてください。警告は引き続き届きます。',
-    },
-    paused: { title: '一時停止中', message: '歩き出すと自動で再開します。' },
+    pausedMessage: '記録を止めています。歩き出すと自動で再開します。',
     leftByVehicle: {
       title: '乗り物での移動のため一時停止中',
       message: 'この移動は記録も共有もされません。',
     },
-    overnight: { title: '{{name}}に宿泊中', message: '歩き出すと翌日の行程が始まります。' },
-    arrived: { title: '{{name}}に到着しました', message: '終了して、無事の下山を知らせましょう。' },
-    turnedBack: { title: '{{name}}へ引き返し中', undo: '取り消す' },
+    turnBackDue: 'これ以上進むと、戻りが日没後になるおそれがあります',
+    turnedBack: '{{name}}へ引き返し中',
+    undo: '取り消す',
   },
   overdue: {
     title: '下山予定（{{time}}）を過ぎています',
     report: '下山を報告',
     update: '予定を変更',
   },
-  notifications: {
+  alerts: {
     logging: { title: '登山を記録中', body: 'Shirubeが現在地を記録しています。' },
     offRoute: {
       title: 'ルートを外れています',
@@ -241,23 +235,22 @@ export const climb: typeof english = {
     introduction:
       'GPSは圏外でも使えます。ログが途切れる原因の多くは、端末が節電のためにアプリを止めてしまうことです。',
     needsAttention: '要確認',
-    accuracy: {
+    location: {
       title: '位置情報を高精度にする',
       message: '位置情報をオンにし、高精度モードがある端末ではそれを選びます。',
       action: '位置情報の設定を開く',
     },
-    permission: {
+    app: {
       title: '正確な位置情報を許可する',
       message: 'Shirubeに位置情報の使用を許可し、「正確な位置情報」をオンにします。',
       action: 'アプリの設定を開く',
     },
     powerSaving: {
       title: '省電力モードをオフにする',
-      message:
-        'バッテリーセーバーや低電力モードは、画面オフ中にGPSを止めることがあります。節電には機内モードが有効で、GPSもそのまま使えます。',
+      message: 'バッテリーセーバーや低電力モードは、画面オフ中にGPSを止めることがあります。',
       action: '省電力の設定を開く',
     },
-    optimization: {
+    batteryOptimization: {
       title: '電池の最適化から除外する',
       message: '一覧からShirubeを探し、「最適化しない」または「制限なし」を選びます。',
       action: '電池の最適化を開く',
@@ -266,6 +259,11 @@ export const climb: typeof english = {
       title: 'アプリを終了しない',
       message:
         '画面はロックしてかまいませんが、アプリをスワイプで終了しないでください。端末を再起動したら、一度アプリを開きます。',
+    },
+    saveBattery: {
+      title: '節電には機内モードを使う',
+      message:
+        '圏外で電波を探すと電池を消耗します。機内モードでもGPSは使えます。位置の共有は、解除するまで送信されません。',
     },
     sky: {
       title: '空が見える位置で持ち歩く',

@@ -54,7 +54,7 @@ export function buildClimbNotification(
   return {
     href: '/climb',
     ...CLIMB_NOTIFICATIONS[kind],
-    title: i18n.t(`climb.notifications.${textKey}.title`, values),
-    body: i18n.t(`climb.notifications.${textKey}.body`, values),
+    title: i18n.t(`climb.alerts.${textKey}.title`, values),
+    body: i18n.t(`climb.alerts.${textKey}.body`, values),
   };
 }

@@ -27,6 +27,7 @@ import { createClimbNotifier } from './createClimbNotifier';
 import { createClimbUploadHandler } from './createClimbUploadHandler';
 import { createClimbWriter } from './createClimbWriter';
 import { createLoggingControl } from './createLoggingControl';
+import { createTrackUploadHandler } from './createTrackUploadHandler';
 import { enqueueClimbUpload } from './enqueueClimbUploads';
 import { waitForEffects } from './waitForEffects';
 
@@ -166,6 +167,7 @@ export function createClimbRecorder(dependencies: ClimbRecorderDependencies) {
   );
   session.watchSignIn(() => runInBackground('Reading the climb owner', runSerially(refreshOwner)));
   session.addAccountCleanup(discardClimbOf);
+  uploads.registerHandler('trackPoints', createTrackUploadHandler(database, uploads));
   uploads.registerHandler(
     'climb',
     createClimbUploadHandler(dependencies, (climbId, endedAt) =>

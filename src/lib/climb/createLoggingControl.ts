@@ -8,8 +8,8 @@ export function createLoggingControl(location: LocationService, store: ClimbStor
   async function startLogging(): Promise<void> {
     try {
       await location.startLogging({
-        title: i18n.t('climb.notifications.logging.title'),
-        body: i18n.t('climb.notifications.logging.body'),
+        title: i18n.t('climb.alerts.logging.title'),
+        body: i18n.t('climb.alerts.logging.body'),
       });
       store.setState({ hasLoggingFailed: false });
     } catch (error) {
