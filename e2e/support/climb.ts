@@ -5,7 +5,10 @@ import type { Phone } from './phone';
 
 /** Presses "Start climb" on the open "Ready to climb?" screen, and accepts the descent time. */
 export async function startClimb({ page }: Phone, t: TFunction = i18n.t): Promise<void> {
-  await page.getByRole('button', { name: t('climb.ready.start') }).last().click();
+  await page
+    .getByRole('button', { name: t('climb.ready.start') })
+    .last()
+    .click();
   await page.getByRole('button', { name: t('climb.descent.startNow') }).click();
   await page.getByRole('button', { name: t('climb.actions.pause'), exact: true }).waitFor();
 }

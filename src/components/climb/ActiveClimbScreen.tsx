@@ -26,9 +26,10 @@ export function ActiveClimbScreen({ climb }: { climb: Climb }) {
   const [sheetHeight, setSheetHeight] = useState(ESTIMATED_SHEET_HEIGHT);
   const [isFinishSheetOpen, setIsFinishSheetOpen] = useState(false);
   const openFinishSheet = () => setIsFinishSheetOpen(true);
-  // Off route, the map matters most.
-  const isCompact =
-    area.size.height < MIN_REGULAR_AREA_HEIGHT || Boolean(status.guidance?.offRoute);
+  // Off route, the map matters most, and the expanded sheet must not cover the banner.
+  const isOffRoute = Boolean(status.guidance?.offRoute);
+  const isCompact = area.size.height < MIN_REGULAR_AREA_HEIGHT || isOffRoute;
+  const uncoveredHeight = isOffRoute ? overlayHeight + spacing.sm : safeArea.top + spacing.xl;
 
   return (
     <View style={styles.screen}>
@@ -46,7 +47,7 @@ export function ActiveClimbScreen({ climb }: { climb: Climb }) {
           status={status}
           isCompact={isCompact}
           collapsedHeight={sheetHeight}
-          expandedHeight={area.size.height - safeArea.top - spacing.xl}
+          expandedHeight={area.size.height - uncoveredHeight}
           onCollapsedHeightChange={setSheetHeight}
         />
       </View>

@@ -14,6 +14,7 @@ import { OfflineChip } from '../common/OfflineChip';
 import { QueryState } from '../common/QueryState';
 import { Screen } from '../common/Screen';
 import { NoticeStatusRow } from '../notice/NoticeStatusRow';
+import { OpenClimbCard } from '../notice/OpenClimbCard';
 import { DaylightCheck } from './DaylightCheck';
 import { DescentTimeSheet } from './DescentTimeSheet';
 import { DeviceChecks } from './DeviceChecks';
@@ -64,6 +65,7 @@ export function ReadyScreen({ kind, planId, onSelectPlan, onStarted }: ReadyScre
 
   return (
     <Screen kind={kind} title={t('climb.ready.title')} action={<OfflineChip />} footer={footer}>
+      <OpenClimbCard />
       <QueryState query={planQuery} skeletonHeights={[106, 340]}>
         {(plan) => (
           <>

@@ -4,7 +4,8 @@ export const climb = {
     start: 'Start climb',
     withoutPlan: 'Record without a plan',
     choosePlan: 'Choose a plan',
-    noPlanDetail: 'For arrival times and off-route warnings. Or start now, and just record.',
+    noPlanDetail:
+      'For arrival times and off-route warnings. Without one, your track is still recorded.',
     alreadyClimbing: {
       title: 'A climb is in progress',
       message: 'Finish it first, or use "Change route" to follow this plan.',
