@@ -27,10 +27,15 @@ export class CreateLive1790000000005 implements MigrationInterface {
         is_after_gap boolean NOT NULL,
         PRIMARY KEY (climb_id, at)
       );
+
+      CREATE TABLE shared_plans (
+        plan_id uuid PRIMARY KEY REFERENCES plans ON DELETE CASCADE,
+        details jsonb NOT NULL
+      );
     `);
   }
 
   async down(queryRunner: QueryRunner): Promise<void> {
-    await queryRunner.query('DROP TABLE live_positions, shared_climbs');
+    await queryRunner.query('DROP TABLE shared_plans, live_positions, shared_climbs');
   }
 }

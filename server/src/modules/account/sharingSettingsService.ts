@@ -4,6 +4,7 @@ import { MoreThanOrEqual } from 'typeorm';
 import type { Context } from '../../context';
 import { Climb } from '../climbs/climb.entity';
 import { publishClimb } from '../live/publishClimb';
+import { copyWatchedPlans } from '../share/filedPlans';
 import { notifyShareChanged } from '../share/shareChannel';
 import type { SharingSettings } from './accountSchemas';
 import { User } from './user.entity';
@@ -24,6 +25,7 @@ export async function updateSharingSettings(
     });
     const isLatestChange = shareChangedAt >= user.shareChangedAt;
     const switchChanges = isLatestChange ? { shareEnabled, shareChangedAt } : {};
+    if (isLatestChange && !shareEnabled) await copyWatchedPlans(manager, user, shareChangedAt);
     await manager.update(User, userId, { shareIntervalMin, ...switchChanges });
 
     // A phone that reconnects can deliver a shared climb before the settings that allow it.

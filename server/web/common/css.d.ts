@@ -1,0 +1,2 @@
+/** esbuild bundles the stylesheets that an entry point imports. */
+declare module '*.css';
