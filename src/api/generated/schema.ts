@@ -1328,6 +1328,101 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/share/{token}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the watcher page, or by Accept its data, which is 404 while nothing is shared */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    token: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description The shared climb */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ShareSnapshot"];
+                        "text/html": string;
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/share/{token}/events": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Follow the shared climb as Server-Sent Events */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    token: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description A `snapshot` event (ShareSnapshot) at once and at each change, and `heartbeat` events */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "text/event-stream": string;
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/assets/{fileName}": {
         parameters: {
             query?: never;
@@ -2590,6 +2685,77 @@ export interface components {
             pointTimes: (string | null)[];
             /** Format: date-time */
             lateFinishEta?: string | null;
+        };
+        ShareSnapshot: {
+            /** Format: date-time */
+            serverTime: string;
+            climb: components["schemas"]["WatchedClimb"] | null;
+        };
+        WatchedClimb: {
+            title: string;
+            route: components["schemas"]["ClimbRoute"] | null;
+            /** Format: date-time */
+            plannedDescentAt: string | null;
+            partySize: number | null;
+            gear: string;
+            escapeNote: string;
+            hasTurnedBack: boolean;
+            hasChangedRoute: boolean;
+            /**
+             * Format: date-time
+             * @description At the route's last point
+             */
+            arrivedAt: string | null;
+            overnightStay: {
+                /** Format: date-time */
+                since: string;
+                name: string | null;
+                englishName: string | null;
+            } | null;
+            displayName: string;
+            shareIntervalMin: number;
+            /** Format: date-time */
+            sharingOffAt: string | null;
+            /** Format: date-time */
+            expiresAt: string;
+            /** Format: date-time */
+            startedAt: string;
+            /** Format: date-time */
+            endedAt: string | null;
+            isPaused: boolean;
+            /**
+             * Format: date-time
+             * @description Set if the time has changed
+             */
+            originalDescentAt: string | null;
+            noticeRef: string | null;
+            /** @description Set only for a filed plan whose climb has not been heard from */
+            plannedPointTimes: string[] | null;
+            position: {
+                lat: number;
+                lon: number;
+                elevationM?: number | null;
+                accuracyM?: number | null;
+                batteryPercent?: number | null;
+                isOffRoute?: boolean;
+                progress?: components["schemas"]["LiveProgress"];
+                /** Format: date-time */
+                at: string;
+            } | null;
+            trackSegments: {
+                /**
+                 * Format: date-time
+                 * @description A segment does not cross midnight in Japan
+                 */
+                endedAt: string;
+                /** @description True when the way between the points is unknown */
+                isGap: boolean;
+                /** @description [lat, lon] */
+                coordinates: [
+                    number,
+                    number
+                ][];
+            }[];
         };
         TrackPoint: {
             lat: number;
