@@ -1,7 +1,10 @@
-/** The Wear OS Data Layer. */
+/** `none`: no paired watch has the watch app. */
+export type WatchConnection = 'none' | 'outOfReach' | 'connected';
+
+/** The Wear OS Data Layer. Every call settles within a few seconds. */
 export interface Wearable {
-  isConnected(): Promise<boolean>;
-  /** Sends an urgent message, which is not retried, to every connected watch. */
+  getConnection(): Promise<WatchConnection>;
+  /** Sends a message, which is not retried, to every connected watch. */
   sendMessage(path: string, json: string): Promise<void>;
   /** Stores a data item of under 100 kB, which reaches the watch whenever it connects. */
   putData(path: string, json: string): Promise<void>;
