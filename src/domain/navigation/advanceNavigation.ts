@@ -16,7 +16,7 @@ import { addTrackFix } from './trackTotals';
 
 export const MAX_FIX_ACCURACY_M = 50;
 /** Just under 10 s, so that a receiver's timing jitter does not drop every second fix. */
-const MIN_FIX_INTERVAL_MS = 9500;
+export const MIN_FIX_INTERVAL_MS = 9500;
 
 export interface FixResult extends NavigationUpdate {
   /** False for an inaccurate, duplicate, out-of-order or too frequent fix. `state` is unchanged. */

@@ -18,7 +18,9 @@ async function readRecentTrack(
 ): Promise<Coordinate[]> {
   if (!lastFix) return [];
   try {
-    return await listTrackPoints(database, climb.id, lastFix.at - RECENT_TRACK_DURATION_MS);
+    return await listTrackPoints(database, climb.id, {
+      after: lastFix.at - RECENT_TRACK_DURATION_MS,
+    });
   } catch (error) {
     console.error('Reading the recent track for the watch failed', error);
     return [];
