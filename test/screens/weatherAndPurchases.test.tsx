@@ -1,0 +1,311 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import PurchasesScreen from '../../app/settings/purchases';
+import WeatherAccountScreen from '../../app/settings/weather-account';
+import WeatherScreen from '../../app/weather/[placeId]';
+import { AdCard } from '../../src/components/purchases/AdCard';
+import { DAY_MS, HOUR_MS } from '../../src/domain/time/instant';
+import {
+  buildEntitlements,
+  buildForecastResponse,
+  FORECAST_PLACE,
+} from '../builders/buildForecast';
+import { buildUser } from '../builders/buildUser';
+import { createApiError } from '../fakes/createFakeApi';
+import { createFakeServices, TEST_START_TIME } from '../fakes/createFakeServices';
+import { flushUpdates, renderComponent, renderRoutes } from '../renderRoutes';
+import { startRuntime } from '../startRuntime';
+
+const GET_FORECAST = 'get /weather/{placeId}';
+const WEATHER_PATH = `/weather/${FORECAST_PLACE.id}`;
+const NOT_ENTITLED = createApiError(403, 'weather_not_entitled');
+const ROUTES = {
+  'weather/[placeId]': WeatherScreen,
+  'settings/purchases': PurchasesScreen,
+  'settings/weather-account': WeatherAccountScreen,
+};
+
+async function startApp({ user = buildUser(), hasStore = true } = {}) {
+  const billing = {
+    purchase: jest.fn(async () => ({ status: 'purchased', receipt: 'receipt' })),
+    restore: jest.fn(async () => []),
+  };
+  const services = await createFakeServices({ billing: hasStore ? billing : null });
+  services.api.respond(GET_FORECAST, buildForecastResponse());
+  services.api.respond('get /places/{id}', FORECAST_PLACE);
+  services.api.respond('get /entitlements', buildEntitlements());
+  const runtime = await startRuntime({ services, user });
+  return { ...services, runtime, openScreen: (path) => renderRoutes(runtime, ROUTES, path) };
+}
+
+async function startAppWithSavedForecast() {
+  const app = await startApp();
+  await app.runtime.forecasts.refreshForecast(FORECAST_PLACE.id);
+  return app;
+}
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await flushUpdates();
+}
+
+const expectText = async (text) => expect(await screen.findByText(text)).toBeTruthy();
+
+beforeEach(() => AsyncStorage.clear());
+
+describe('the Weather screen', () => {
+  it('shows a skeleton while loading', async () => {
+    const { api, openScreen } = await startApp();
+    api.respond(GET_FORECAST, () => new Promise(() => {}));
+
+    await openScreen(WEATHER_PATH);
+
+    expect(screen.getByLabelText('Loading')).toBeTruthy();
+  });
+
+  it('shows three days with their index in words', async () => {
+    await (await startApp()).openScreen(WEATHER_PATH);
+
+    const texts = ['Today, Sat 9 Oct', 'Good for climbing', 'Take care', 'Not suitable', '−3 °C'];
+    for (const text of [...texts, '21 m/s', 'Sleet', 'Mae-Hotakadake']) await expectText(text);
+  });
+
+  it("marks the days of the plan's climb, and says when it ends after them", async () => {
+    const { runtime, openScreen } = await startApp();
+    const plan = await runtime.plans.createPlan({
+      startAt: TEST_START_TIME + DAY_MS,
+      plannedDescentAt: TEST_START_TIME + 3 * DAY_MS,
+    });
+
+    await openScreen(`${WEATHER_PATH}?planId=${plan.id}`);
+
+    expect(await screen.findAllByText('Your climb')).toHaveLength(2);
+    await expectText(/doesn't reach Tue 12 Oct/);
+  });
+
+  it('offers a plan and a link without an entitlement, and loads after the purchase', async () => {
+    const { api, openScreen } = await startApp();
+    api.respond(GET_FORECAST, NOT_ENTITLED);
+    await openScreen(WEATHER_PATH);
+    await expectText('Link a provider account');
+
+    api.respond('post /purchases', buildEntitlements({ weatherEntitled: true }));
+    api.respond(GET_FORECAST, buildForecastResponse());
+    await pressButton('Buy a forecast plan');
+
+    await expectText('Good for climbing');
+  });
+
+  it('asks a signed-out user to sign in', async () => {
+    const { api, openScreen } = await startApp({ user: null });
+
+    await openScreen(WEATHER_PATH);
+
+    await expectText('Sign in to see the forecast');
+    expect(api.getRequests(GET_FORECAST)).toEqual([]);
+  });
+
+  it('shows the saved forecast and its age offline', async () => {
+    const { clock, connectivity, openScreen } = await startAppWithSavedForecast();
+    connectivity.setOnline(false);
+    clock.advance(3 * HOUR_MS);
+
+    await openScreen(WEATHER_PATH);
+
+    await expectText('Offline · Loaded 05:12, 3 h ago');
+    await expectText('Good for climbing');
+  });
+
+  it('shows the saved forecast and its age once the entitlement has expired', async () => {
+    const { api, clock, openScreen } = await startAppWithSavedForecast();
+    api.respond(GET_FORECAST, NOT_ENTITLED);
+    clock.advance(DAY_MS);
+
+    await openScreen(WEATHER_PATH);
+
+    await expectText('Your forecast access has ended');
+    await expectText('Loaded Yesterday, 05:12, 1 day ago');
+    await expectText('Today, Sun 10 Oct');
+    await expectText('Past day · Clear');
+  });
+
+  it('labels no day "Today" once all have passed', async () => {
+    const { clock, connectivity, openScreen } = await startAppWithSavedForecast();
+    connectivity.setOnline(false);
+    clock.set(Date.parse('2027-10-12T00:00:00+09:00'));
+
+    await openScreen(WEATHER_PATH);
+
+    await expectText(/Every day of this forecast has passed/);
+    expect(screen.queryByText(/Today/)).toBeNull();
+  });
+
+  it('says that nothing is saved offline, and loads on reconnecting', async () => {
+    const { connectivity, openScreen } = await startApp();
+    connectivity.setOnline(false);
+    await openScreen(WEATHER_PATH);
+    await expectText('No forecast saved for this place');
+
+    act(() => connectivity.setOnline(true));
+
+    await expectText('Good for climbing');
+  });
+
+  it.each([
+    [404, 'forecast_not_found', 'No forecast for this place'],
+    [503, 'weather_not_configured', 'Forecasts are unavailable'],
+  ])('explains %i %s', async (status, code, expectedText) => {
+    const { api, openScreen } = await startApp();
+    api.respond(GET_FORECAST, createApiError(status, code));
+
+    await openScreen(WEATHER_PATH);
+
+    await expectText(expectedText);
+  });
+
+  it('retries after the provider was unavailable', async () => {
+    const { api, openScreen } = await startApp();
+    api.respond(GET_FORECAST, createApiError(503, 'weather_unavailable'));
+    await openScreen(WEATHER_PATH);
+    await expectText("Couldn't load the forecast");
+
+    api.respond(GET_FORECAST, buildForecastResponse());
+    await pressButton('Try again');
+
+    await expectText('Good for climbing');
+  });
+});
+
+describe('the weather membership screen', () => {
+  it('keeps the form and explains refused credentials', async () => {
+    const { api, openScreen } = await startApp();
+    api.respond('put /weather-account', createApiError(422, 'weather_credentials_refused'));
+    await openScreen('/settings/weather-account');
+
+    fireEvent.changeText(await screen.findByLabelText('E-mail address'), 'a@example.com');
+    fireEvent.changeText(screen.getByLabelText('Password'), 'wrong');
+    await pressButton('Link account');
+
+    await expectText(/didn't accept that e-mail address/);
+    expect(screen.getByDisplayValue('a@example.com')).toBeTruthy();
+  });
+
+  it.each([
+    ['2028-03-31T00:00:00Z', /Valid until Fri 31 Mar 2028/],
+    ['2027-03-31T00:00:00Z', 'No paid membership'],
+    [null, 'No paid membership'],
+  ])('describes a membership that expires at %s', async (expiresAt, expectedText) => {
+    const { api, openScreen } = await startApp();
+    const weatherAccount = { email: 'a@example.com', expiresAt };
+    api.respond('get /entitlements', buildEntitlements({ weatherAccount }));
+
+    await openScreen('/settings/weather-account');
+
+    await expectText(expectedText);
+  });
+});
+
+describe('the Purchases screen', () => {
+  describe.each([
+    ['Remove ads', { adsRemoved: true }, 'Purchased'],
+    [
+      'Buy a forecast plan',
+      { weatherEntitled: true, forecastPlanExpiresAt: '2027-11-08T00:00:00Z' },
+      'Active until Mon 8 Nov 2027',
+    ],
+  ])('"%s"', (buttonName, granted, ownedLabel) => {
+    it.each([
+      ['cancelled', 'Purchase cancelled'],
+      ['failed', "The purchase didn't go through"],
+      ['pending', 'Waiting for the store'],
+    ])('grants nothing when %s', async (status, expectedText) => {
+      const { api, billing, openScreen } = await startApp();
+      billing.purchase.mockResolvedValue({ status });
+      await openScreen('/settings/purchases');
+
+      await pressButton(buttonName);
+
+      await expectText(expectedText);
+      expect(api.getRequests('post /purchases')).toEqual([]);
+    });
+
+    it.each([
+      [buttonName, 'Purchase complete'],
+      ['Restore purchases', 'Purchases restored'],
+    ])('is owned after "%s"', async (pressedName, expectedText) => {
+      const { api, billing, openScreen } = await startApp();
+      billing.restore.mockResolvedValue(['receipt']);
+      api.respond('post /purchases', buildEntitlements(granted));
+      await openScreen('/settings/purchases');
+
+      await pressButton(pressedName);
+
+      await expectText(expectedText);
+      await expectText(ownedLabel);
+    });
+  });
+
+  it.each([
+    [422, 'receipt_refused', "The store didn't confirm this purchase"],
+    [409, 'receipt_already_used', 'This purchase belongs to another account'],
+    [503, 'receipts_unavailable', 'Paid, and waiting to activate'],
+  ])('shows no purchase after %i %s', async (status, code, expectedText) => {
+    const { api, openScreen } = await startApp();
+    api.respond('post /purchases', createApiError(status, code));
+    await openScreen('/settings/purchases');
+
+    await pressButton('Remove ads');
+
+    await expectText(expectedText);
+    expect(screen.queryByText('Purchased')).toBeNull();
+  });
+
+  it('says when there is nothing to restore', async () => {
+    await (await startApp()).openScreen('/settings/purchases');
+
+    await pressButton('Restore purchases');
+
+    await expectText('Nothing to restore');
+  });
+
+  it.each([
+    ['a build without a store', { hasStore: false }, 'Purchases are unavailable'],
+    ['a signed-out user', { user: null }, /Sign in to buy/],
+  ])('sells nothing to %s', async (_, options, expectedText) => {
+    await (await startApp(options)).openScreen('/settings/purchases');
+
+    await expectText(expectedText);
+    expect(screen.queryByRole('button', { name: 'Remove ads' })).toBeNull();
+  });
+
+  it('shows what is owned while offline', async () => {
+    const { connectivity, openScreen } = await startApp({ user: buildUser({ adsRemoved: true }) });
+    connectivity.setOnline(false);
+
+    await openScreen('/settings/purchases');
+
+    await expectText('Purchased');
+    await expectText('Offline · buying needs a signal');
+  });
+});
+
+describe('the ad card', () => {
+  it('is marked as an ad, until ads are removed', async () => {
+    const { api, runtime } = await startApp();
+    await renderComponent(runtime, <AdCard />);
+    await expectText('Ad');
+
+    api.respond('post /purchases', buildEntitlements({ adsRemoved: true }));
+    await act(() => runtime.purchases.purchaseProduct('adRemoval'));
+
+    expect(screen.queryByText('Ad')).toBeNull();
+  });
+
+  it('advertises nothing that a build without a store cannot sell', async () => {
+    await renderComponent((await startApp({ hasStore: false })).runtime, <AdCard />);
+
+    await expectText('Let family follow your climb');
+    expect(screen.queryByText('Remove ads')).toBeNull();
+  });
+});
