@@ -40,7 +40,7 @@ function sampleLine(points: L.Point[]): L.Point[] {
   });
 }
 
-/** Returns the function that replaces the map's pins, of which earlier ones have priority. */
+/** Returns the function that replaces the pins. `places` fill the room that a scene leaves. */
 export function createPinLayer(map: L.Map, language: Language) {
   const layer = L.layerGroup().addTo(map);
 
@@ -53,19 +53,19 @@ export function createPinLayer(map: L.Map, language: Language) {
     });
   }
 
-  return function drawPins({ pins, lines, position }: MapScene): void {
+  return function drawPins({ pins, lines, position }: MapScene, places: MapPin[]): void {
     const project = (coordinate: L.LatLngExpression) => map.latLngToContainerPoint(coordinate);
     const bounds = map.getBounds();
     layer.clearLayers();
-    const markers = pins
+    const markers = [...pins, ...places]
       .filter((pin) => bounds.contains([pin.lat, pin.lon]))
-      .map((pin) => createMarker(pin, language));
+      .map((pin) => ({ ...createMarker(pin, language), isOptional: places.includes(pin) }));
     for (const { marker } of markers) layer.addLayer(marker);
 
-    const measuredPins = markers.map(({ marker, element }) => {
+    const measuredPins = markers.map(({ marker, element, isOptional }) => {
       const { x, y } = project(marker.getLatLng());
       const label = element.lastElementChild?.getBoundingClientRect();
-      return { x, y, labelWidth: label?.width ?? 0, labelHeight: label?.height ?? 0 };
+      return { x, y, isOptional, labelWidth: label?.width ?? 0, labelHeight: label?.height ?? 0 };
     });
     const positionSquares = position
       ? [getSquare(project([position.lat, position.lon]), POSITION_RADIUS_PX)]

@@ -11,7 +11,7 @@ const MAX_TILE_ZOOM = 16;
 const MAX_FIT_ZOOM = 15;
 /** Below this zoom the whole route says little about where the position is. */
 const MIN_POSITION_ZOOM = 13;
-const FIT_PADDING_PX = 28;
+const FIT_PADDING_PX = 32;
 const MAX_PLACE_COUNT = 30;
 const PIN_PRIORITY: MapPin['kind'][] = ['summit', 'hut', 'trailhead', 'pass', 'junction', 'water'];
 
@@ -54,6 +54,7 @@ export function createTrailMap(element: HTMLElement, language: Language): TrailM
   const map = L.map(element, {
     zoomControl: false,
     attributionControl: false,
+    fadeAnimation: false,
     minZoom: MIN_TILE_ZOOM,
     maxZoom: MAX_TILE_ZOOM + 1,
   });
@@ -70,7 +71,7 @@ export function createTrailMap(element: HTMLElement, language: Language): TrailM
     const scenePins = [...scene.pins].sort(
       (first, second) => getPinRank(first) - getPinRank(second),
     );
-    drawPins({ ...scene, pins: [...scenePins, ...places] });
+    drawPins({ ...scene, pins: scenePins }, places);
   }
 
   async function loadPlaces(): Promise<void> {

@@ -30,6 +30,13 @@ describe('layOutPins', () => {
     expect(layouts.map(({ isVisible }) => isVisible)).toEqual([true, false]);
   });
 
+  it('hides an optional pin whose label has no room, and keeps a required one', () => {
+    const pin = { ...buildPin(200, 100), labelWidth: 500 };
+
+    expect(layOutPins([pin], CONSTRAINTS)).toEqual([{ isVisible: true, labelSide: null }]);
+    expect(layOutPins([{ ...pin, isOptional: true }], CONSTRAINTS)[0].isVisible).toBe(false);
+  });
+
   it('never lets pins and labels overlap', () => {
     const pinArbitrary = fc.tuple(fc.nat(400), fc.nat(300)).map(([x, y]) => buildPin(x, y));
     const property = fc.property(fc.array(pinArbitrary, { size: 'medium' }), (pins) => {

@@ -1,5 +1,8 @@
 export const PIN_RADIUS_PX = 12;
 const LABEL_GAP_PX = 3;
+/** The free space around an optional pin and its label, which keeps a small map quiet. */
+const OPTIONAL_MARGIN_PX = 10;
+const LABEL_MARGIN_PX = 2;
 const LABEL_SIDES = ['right', 'left', 'top', 'bottom'] as const;
 
 export type LabelSide = (typeof LABEL_SIDES)[number];
@@ -17,6 +20,8 @@ export interface MeasuredPin {
   y: number;
   labelWidth: number;
   labelHeight: number;
+  /** An optional pin is shown only where it and its label have room and cover no line. */
+  isOptional?: boolean;
 }
 
 export interface PinLayout {
@@ -68,32 +73,48 @@ export function getLabelRectangle(pin: MeasuredPin, side: LabelSide): Rectangle 
   return { ...origins[side], width, height };
 }
 
+function expand({ x, y, width, height }: Rectangle, margin: number): Rectangle {
+  return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
+}
+
 /** Chooses the pins and labels to show so that none overlap. Earlier pins have priority. */
 export function layOutPins(pins: MeasuredPin[], constraints: LayoutConstraints): PinLayout[] {
   const { viewport, obstacles, linePoints } = constraints;
-  const pinSquares = pins.map((pin) => getSquare(pin, PIN_RADIUS_PX));
+  const requiredSquares = pins
+    .filter((pin) => !pin.isOptional)
+    .map((pin) => getSquare(pin, PIN_RADIUS_PX));
   const occupied: Rectangle[] = [];
 
+  function isFree(area: Rectangle, margin: number, otherAreas: Rectangle[]): boolean {
+    return !otherAreas.some((other) => intersects(expand(area, margin), other));
+  }
+
   /** Covering a later pin hides it, which is worse than covering a line. */
-  function getCost(label: Rectangle): number {
-    const pinCount = pinSquares.filter((square) => intersects(square, label)).length;
-    const isOnLine = linePoints.some((point) => intersects(getSquare(point, 2), label));
+  function getCost(area: Rectangle): number {
+    const pinCount = requiredSquares.filter((square) => intersects(square, area)).length;
+    const isOnLine = linePoints.some((point) => intersects(getSquare(point, 2), area));
     return 2 * pinCount + Number(isOnLine);
+  }
+
+  function findBestLabel(pin: MeasuredPin) {
+    const margin = pin.isOptional ? OPTIONAL_MARGIN_PX : LABEL_MARGIN_PX;
+    const otherAreas = [...occupied, ...obstacles];
+    return LABEL_SIDES.map((side) => ({ side, area: getLabelRectangle(pin, side) }))
+      .filter(({ area }) => contains(viewport, area) && isFree(area, margin, otherAreas))
+      .map((label) => ({ ...label, cost: getCost(label.area) }))
+      .sort((first, second) => first.cost - second.cost)[0];
   }
 
   return pins.map((pin) => {
     const square = getSquare(pin, PIN_RADIUS_PX);
-    if (!intersects(viewport, square) || occupied.some((area) => intersects(area, square))) {
-      return { isVisible: false, labelSide: null };
-    }
-    occupied.push(square);
+    const label = findBestLabel(pin);
+    const isVisible = pin.isOptional
+      ? label?.cost === 0 && isFree(square, OPTIONAL_MARGIN_PX, [...occupied, ...obstacles])
+      : isFree(square, 0, occupied);
+    if (!isVisible) return { isVisible, labelSide: null };
 
-    const [best] = LABEL_SIDES.map((side) => ({ side, label: getLabelRectangle(pin, side) }))
-      .filter(({ label }) => contains(viewport, label))
-      .filter(({ label }) => ![...occupied, ...obstacles].some((area) => intersects(area, label)))
-      .map((candidate) => ({ ...candidate, cost: getCost(candidate.label) }))
-      .sort((first, second) => first.cost - second.cost);
-    if (best) occupied.push(best.label);
-    return { isVisible: true, labelSide: best?.side ?? null };
+    occupied.push(square);
+    if (label) occupied.push(label.area);
+    return { isVisible, labelSide: label?.side ?? null };
   });
 }

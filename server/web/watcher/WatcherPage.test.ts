@@ -172,6 +172,15 @@ describe('the page', () => {
     expect(renderPage(ENDED, '17:00').text).not.toContain('11:24');
   });
 
+  it('merges the legs around an unnamed point', () => {
+    const route = buildRouteWithPoint(2, { name: null, englishName: null });
+
+    const { text, headline } = renderPage({ route }, '09:00');
+
+    expect(headline).toBe('Aki is heading for Karasawa Trailhead');
+    expect(text).toContain('Dakesawa Hut 2,170 m 6:20 · 3.3 km · ↓570 m Expected 15:33 Karasawa');
+  });
+
   it("dates a time that is not today's", () => {
     expect(renderPage({}, '06:00', { dayOffset: 1 }).text).toContain('Position from 1 Aug 08:56');
   });

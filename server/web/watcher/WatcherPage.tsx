@@ -12,7 +12,19 @@ import { PageFooter } from './PageFooter';
 import { OverdueCard, RescueDisclosure } from './RescueCard';
 import { RouteTimeline } from './RouteTimeline';
 import { StatusHeader } from './StatusHeader';
-import { getWatcherStatus, isPositionStale } from './watcherStatus';
+import { getWatcherStatus, isPositionStale, type WatcherStatus } from './watcherStatus';
+
+/** In these, the details for the police come before the route's. */
+const UNCERTAIN_STATUSES: WatcherStatus[] = [
+  'sharingOff',
+  'arrived',
+  'runningLate',
+  'waiting',
+  'overnight',
+  'paused',
+  'stale',
+  'offRoute',
+];
 
 interface WatcherPageProps {
   climb: WatchedClimb | null;
@@ -89,6 +101,7 @@ export function WatcherPage({ climb, wording, disconnectedAt }: WatcherPageProps
         </section>
       )}
       <Statistics statistics={listStatistics(climb, status, wording)} />
+      {UNCERTAIN_STATUSES.includes(status) && <RescueDisclosure climb={climb} wording={wording} />}
       {route && (
         <ElevationProfile
           points={route.path}
@@ -97,9 +110,7 @@ export function WatcherPage({ climb, wording, disconnectedAt }: WatcherPageProps
         />
       )}
       <RouteTimeline climb={climb} status={status} wording={wording} />
-      {status !== 'overdue' && status !== 'descended' && (
-        <RescueDisclosure climb={climb} wording={wording} />
-      )}
+      {status === 'live' && <RescueDisclosure climb={climb} wording={wording} />}
       <p class="caption without-script">{text.mapNeedsScript}</p>
       <PageFooter climb={climb} wording={wording} />
     </main>

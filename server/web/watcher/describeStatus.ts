@@ -1,7 +1,7 @@
 import type { WatchedClimb } from '../../src/modules/share/shareSchemas';
 import { getPlaceName } from '../common/mapScene';
 import type { Wording } from './createWording';
-import { estimateLocation, findNextPoint, findStageEta, locatePosition } from './routeLocation';
+import { estimateLocation, findNextLandmark, findStageEta, locatePosition } from './routeLocation';
 import { isPastPlannedDescent, type WatcherStatus } from './watcherStatus';
 
 export interface StatusDescription {
@@ -115,7 +115,7 @@ export function describeStatus(
     case 'offRoute':
       return { headline: text.offRoute.headline(name), advice: createAdvice(text.offRoute) };
     case 'live': {
-      const nextPoint = findNextPoint(climb);
+      const nextPoint = findNextLandmark(climb);
       return { headline: text.live.headline(name, nextPoint && wording.formatPoint(nextPoint)) };
     }
   }

@@ -41,7 +41,8 @@ export function listRescueDetails(climb: WatchedClimb, wording: Wording): Rescue
       position && joinParts([formatDayAndTime(position.at, language), elevation], ' · '),
     ],
     [rescue.where, location && joinParts([wording.formatLocation(location), japaneseName], ' ')],
-    [rescue.route, joinParts([climb.title, mainPoints.map(wording.formatPoint).join(' → ')], '\n')],
+    [rescue.title, climb.title],
+    [rescue.route, mainPoints.map(wording.formatPoint).join(' → ')],
     [
       climb.plannedPointTimes ? text.statistics.plannedStart : rescue.started,
       formatDayAndTime(climb.startedAt, language),

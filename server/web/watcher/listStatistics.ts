@@ -3,16 +3,9 @@ import { formatClockTime, formatDay, formatInteger, isSameJapanDay } from '../co
 import type { Statistic } from '../common/Statistics';
 import type { Wording } from './createWording';
 import { findStageEta } from './routeLocation';
-import type { WatcherStatus } from './watcherStatus';
+import { hasValidEtas, type WatcherStatus } from './watcherStatus';
 
 const MAX_STATISTIC_COUNT = 3;
-
-/** The statuses in which the phone's last ETAs still describe what the climber is doing. */
-const STATUSES_WITH_ETAS: WatcherStatus[] = ['live', 'offRoute', 'runningLate', 'stale'];
-
-export function hasValidEtas(climb: WatchedClimb, status: WatcherStatus): boolean {
-  return STATUSES_WITH_ETAS.includes(status) && !climb.overnightStay;
-}
 
 /** Returns the figures that say most in `status`. */
 export function listStatistics(

@@ -19,11 +19,21 @@ export function isNamed(point: RoutePoint): boolean {
   return Boolean(point.name || point.englishName);
 }
 
-/** Returns the next point, or the next named one if there is any, as a name says more. */
-export function findNextPoint({ route, position }: WatchedClimb): RoutePoint | null {
+/** Returns the points worth telling a watcher about, each with its index in `route.points`. */
+export function listLandmarks(route: ClimbRoute): { point: RoutePoint; index: number }[] {
+  const entries = route.points.map((point, index) => ({ point, index }));
+  const landmarks = entries.filter(
+    ({ point, index }) =>
+      isNamed(point) || point.isOvernightStop || index === 0 || index === entries.length - 1,
+  );
+  // With nothing named between its ends, the unnamed points are all that shows progress.
+  return landmarks.length > 2 ? landmarks : entries;
+}
+
+export function findNextLandmark({ route, position }: WatchedClimb): RoutePoint | null {
   if (!route || !position?.progress) return null;
-  const pointsAhead = route.points.slice(position.progress.nextPointIndex);
-  return pointsAhead.find(isNamed) ?? pointsAhead[0] ?? null;
+  const { nextPointIndex } = position.progress;
+  return listLandmarks(route).find(({ index }) => index >= nextPointIndex)?.point ?? null;
 }
 
 /** Places the last position by a named route point. Returns null when it is off the route. */
@@ -50,12 +60,13 @@ export function estimateLocation(climb: WatchedClimb, now: number): EstimatedLoc
   const { nextPointIndex, pointTimes } = position.progress;
 
   let reached: EstimatedLocation | null = null;
-  for (const [index, point] of route.points.entries()) {
+  const landmarks = listLandmarks(route);
+  for (const [landmarkIndex, { point, index }] of landmarks.entries()) {
     if (index < nextPointIndex) continue;
     const at = pointTimes[index];
     if (!at) break;
     if (Date.parse(at) > now) {
-      const from = route.points[index - 1];
+      const from = landmarks[landmarkIndex - 1]?.point;
       return from ? { kind: 'between', from, to: point } : null;
     }
     reached = { kind: 'reached', point, at };

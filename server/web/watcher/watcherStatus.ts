@@ -60,3 +60,10 @@ export function getWatcherStatus(climb: WatchedClimb, now: number): WatcherStatu
   if (!hasRecentPosition) return 'stale';
   return position.isOffRoute ? 'offRoute' : 'live';
 }
+
+/** The statuses in which the phone's last ETAs still describe what the climber is doing. */
+const STATUSES_WITH_ETAS: WatcherStatus[] = ['live', 'offRoute', 'runningLate', 'stale'];
+
+export function hasValidEtas(climb: WatchedClimb, status: WatcherStatus): boolean {
+  return STATUSES_WITH_ETAS.includes(status) && !climb.overnightStay;
+}

@@ -153,6 +153,7 @@ export const en = {
     noPosition: 'None received',
     when: 'When',
     where: 'Where',
+    title: 'Climb',
     route: 'Route',
     started: 'Started',
     plannedDescent: 'Planned descent',

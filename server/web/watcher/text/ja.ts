@@ -151,6 +151,7 @@ export const ja: WatcherText = {
     noPosition: '受信していません',
     when: '日時',
     where: '場所',
+    title: '山行名',
     route: 'ルート',
     started: '出発',
     plannedDescent: '下山予定',
