@@ -1,5 +1,6 @@
 import type { Context } from '../../context';
 import { requireProvider } from '../../providers/requireProvider';
+import { deleteRateLimits } from '../auth/rateLimits';
 import { SignInCode } from '../auth/signInCode.entity';
 import { deleteUserFiles } from '../media/mediaFiles';
 import { cancelOpenFilings } from '../notices/cancelOpenFilings';
@@ -20,7 +21,11 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
   await cancelOpenFilings(context, userId);
 
   await dataSource.transaction(async (manager) => {
-    if (email) await manager.delete(SignInCode, { email });
+    if (email) {
+      await manager.delete(SignInCode, { email });
+      await deleteRateLimits(manager, email);
+    }
+    await deleteRateLimits(manager, userId);
     await manager.delete(User, userId);
     await deleteUserFiles(context.config, userId);
     await notifyShareChanged(manager, userId);

@@ -1,5 +1,5 @@
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import { LessThan } from 'typeorm';
+import { type EntityManager, In, LessThan } from 'typeorm';
 
 import type { Context } from '../../context';
 import { HttpError } from '../../http/httpError';
@@ -49,4 +49,10 @@ export async function consumeRateLimit(
 
 export async function deleteExpiredRateLimits({ dataSource }: Context): Promise<void> {
   await dataSource.manager.delete(RateLimitCounter, { expire: LessThan(String(Date.now())) });
+}
+
+/** Deletes the counters of `subject` for every limit. */
+export async function deleteRateLimits(manager: EntityManager, subject: string): Promise<void> {
+  const keys = Object.keys(RATE_LIMITS).map((name) => `${name}:${hashText(subject)}`);
+  await manager.delete(RateLimitCounter, { key: In(keys) });
 }
