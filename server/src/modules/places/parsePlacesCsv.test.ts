@@ -14,6 +14,14 @@ const YARIGATAKE = {
 };
 
 it.each([
+  [
+    'tabs and an empty cell',
+    'name\tkind\treading\tlat\tlon\televationM\n槍ヶ岳\t\tやりがたけ\t36.342\t137.6476\t3.18E+03',
+  ],
+  [
+    "the columns of GSI's list",
+    '連番,山名＜山頂名＞,山名よみ＜山頂名よみ＞,標高値(m),種別,緯度,経度\n1,槍ヶ岳,やりがたけ,3180,標高点,36.342,137.6476',
+  ],
   ['English headers', `${HEADER}\n槍ヶ岳,やりがたけ,summit,36.342,137.6476,3180`],
   ['Japanese headers', '名前,かな,緯度,経度,標高\r\n槍ヶ岳,ヤリガタケ,36.342,137.6476,3180\r\n'],
   ['a title and empty rows', `山の一覧\n\n${HEADER}\n,,\n槍ヶ岳,やりがたけ,,36.342,137.6476,3180`],

@@ -11,7 +11,8 @@ const HEADERS_BY_FIELD = {
   name: ['name', '名前', '名称', '山名', '山名山頂名'],
   reading: ['reading', 'かな', 'よみ', '読み', 'ふりがな', '山名よみ', '山名よみ山頂名よみ'],
   englishName: ['englishname', '英語名'],
-  kind: ['kind', '種別'],
+  // Not 種別, which in GSI's list is the type of survey point.
+  kind: ['kind'],
   lat: ['lat', 'latitude', '緯度'],
   lon: ['lon', 'lng', 'longitude', '経度'],
   elevationM: ['elevationm', 'elevation', '標高', '標高m', '標高値m'],
@@ -27,7 +28,7 @@ const nameSchema = createTextSchema(120).transform((name) =>
 function createNumberSchema(min: number, max: number) {
   return z
     .string('Required')
-    .regex(/^[+-]?(\d+|\d{1,3}(,\d{3})+)(\.\d+)?$/, 'Expected a number such as 1234.5')
+    .regex(/^[+-]?(\d+|\d{1,3}(,\d{3})+)(\.\d+)?(e[+-]?\d+)?$/i, 'Expected a number such as 1234.5')
     .transform((text) => Number(text.replaceAll(',', '')))
     .pipe(z.number().min(min).max(max));
 }
@@ -59,7 +60,7 @@ export function parsePlacesCsv(text: string): { places: PlaceFields[]; errors: R
   const header = rows[headerIndex];
   if (!header) {
     throw new Error(
-      `No comma-separated header has the columns ${REQUIRED_FIELDS.join(', ')} (or 名前, 緯度, 経度, 標高)`,
+      `No header row has the columns ${REQUIRED_FIELDS.join(', ')} (or 名前, 緯度, 経度, 標高)`,
     );
   }
 
@@ -85,6 +86,7 @@ export function parsePlacesCsv(text: string): { places: PlaceFields[]; errors: R
 function readRows(text: string): CsvRow[] {
   const rows: CsvRow[] = [];
   parse(text, {
+    delimiter: [',', '\t', ';'],
     relax_column_count: true,
     trim: true,
     record_delimiter: ['\r\n', '\n', '\r'],
