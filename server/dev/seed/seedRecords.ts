@@ -60,7 +60,7 @@ export async function seedRecords(context: Context): Promise<void> {
   );
 }
 
-function createId(name: string): string {
+export function createDemoId(name: string): string {
   return createNameBasedUuid(name, ID_NAMESPACE);
 }
 
@@ -68,7 +68,7 @@ async function seedRecord(context: Context, trip: DemoTrip, title: string, index
   const { manager } = context.dataSource;
   const language = isRomaji(title) ? 'en' : 'ja';
   const displayName = AUTHOR_NAMES[language][index % AUTHOR_NAMES[language].length] ?? '';
-  const key = { id: createId(title), userId: createId(displayName) };
+  const key = { id: createDemoId(title), userId: createDemoId(displayName) };
   if (await manager.existsBy(TripRecord, { id: key.id })) return;
 
   const nowMs = context.clock.now().getTime();
@@ -92,14 +92,14 @@ async function seedRecord(context: Context, trip: DemoTrip, title: string, index
   const notePoint = getPoint(NOTE_TRACK_RATIO);
   if (notePoint) {
     const { lat, lon, t: at } = notePoint;
-    const note = { id: createId(`${title} note`), climbId: key.id, text: trip.note[language] };
+    const note = { id: createDemoId(`${title} note`), climbId: key.id, text: trip.note[language] };
     await manager.save(Note, { ...note, lat, lon, at });
   }
 
   const captions: Record<string, string> = {};
   const photoRatios = PHOTO_TRACK_RATIOS.slice(0, index < DETAILED_RECORD_COUNT ? undefined : 1);
   for (const [photoIndex, point] of photoRatios.map(getPoint).entries()) {
-    const id = createId(`${title} photo ${photoIndex}`);
+    const id = createDemoId(`${title} photo ${photoIndex}`);
     const palette = PALETTES[(index + photoIndex) % PALETTES.length] ?? 'day';
     if (point) await uploadPhoto(context, key, { id, palette, point });
     captions[id] = CAPTIONS[language][photoIndex] ?? '';

@@ -3,6 +3,9 @@ import { z } from 'zod';
 const MIN_INSTANT_MS = Date.UTC(1970, 0, 1);
 const MAX_INSTANT_MS = Date.UTC(2200, 0, 1);
 
+/** ISO 8601 allows larger offsets than PostgreSQL does. */
+const UTC_OFFSET_PATTERN = /(Z|[+-](0\d|1[0-4]):\d\d)$/;
+
 /** PostgreSQL stores neither character. With the `u` flag, a surrogate pair does not match. */
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\p{Surrogate}]/u;
 
@@ -23,10 +26,13 @@ export const uuidSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: uuidSchema });
 
 /** An ISO 8601 instant that stays a string, for values stored inside jsonb. */
-export const isoInstantSchema = z.iso.datetime({ offset: true, abort: true }).refine((text) => {
-  const instantMs = Date.parse(text);
-  return instantMs >= MIN_INSTANT_MS && instantMs < MAX_INSTANT_MS;
-}, 'Instant must be in the years 1970 to 2199');
+export const isoInstantSchema = z.iso
+  .datetime({ offset: true, abort: true })
+  .refine((text) => UTC_OFFSET_PATTERN.test(text), 'UTC offset must be under 15 hours')
+  .refine((text) => {
+    const instantMs = Date.parse(text);
+    return instantMs >= MIN_INSTANT_MS && instantMs < MAX_INSTANT_MS;
+  }, 'Instant must be in the years 1970 to 2199');
 
 /** An ISO 8601 string on the wire, and a Date in handlers, in requests and responses alike. */
 export const instantSchema = z.codec(isoInstantSchema, z.date(), {

@@ -12,18 +12,22 @@ export function getClimbTime(minute: number): string {
 }
 
 /** One point a minute, 22 m apart, due north from 36.25, 137.65. */
-export function buildTrackPoints(pointCount = 101) {
-  return Array.from({ length: pointCount }, (_, minute) => ({
+function buildTrackPoint(minute: number) {
+  return {
     t: getClimbTime(minute),
     lat: Number((36.25 + minute * 0.0002).toFixed(6)),
     lon: 137.65,
     altM: 1500 + (minute % 1000),
     accuracyM: 8,
-  }));
+  };
+}
+
+export function buildTrackPoints(pointCount = 101) {
+  return Array.from({ length: pointCount }, (_, minute) => buildTrackPoint(minute));
 }
 
 export function buildPassage(minute: number, name: string, englishName: string | null = null) {
-  const { lat, lon, t } = buildTrackPoints(minute + 1)[minute];
+  const { lat, lon, t } = buildTrackPoint(minute);
   return { name, englishName, kind: 'summit' as const, lat, lon, elevationM: 2000, at: t };
 }
 

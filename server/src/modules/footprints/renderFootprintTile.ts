@@ -5,9 +5,9 @@ import { GRID_SIZE } from './footprintQueries';
 
 const CELL_SIZE_PX = TILE_SIZE_PX / GRID_SIZE;
 const DOT_COLOR = '#F28C28';
-const MIN_RADIUS_PX = 1.2;
+const MIN_RADIUS_PX = 1.5;
 const MAX_RADIUS_PX = CELL_SIZE_PX / 2;
-const MIN_OPACITY = 0.7;
+const MIN_OPACITY = 0.8;
 /** Dots reach their full size and opacity at this number of records. */
 const SATURATION_RECORD_COUNT = 20;
 

@@ -7,13 +7,16 @@ import type { MediaPaths } from './mediaFiles';
 import { UnsupportedMediaError } from './unsupportedMediaError';
 
 const THUMBNAIL_SIZE_PX = 960;
+const MAX_PIXEL_COUNT = 120_000_000;
 
 /** Writes the photo and its thumbnail as upright JPEG files, which sharp leaves without metadata. */
 export async function processPhoto(paths: MediaPaths): Promise<void> {
   const upload = await readFile(paths.partial);
   checkFileSignature('photo', upload);
   // Some cameras write files that decode with a warning.
-  const image = sharp(upload, { failOn: 'error' }).rotate().flatten({ background: 'white' });
+  const image = sharp(upload, { failOn: 'error', limitInputPixels: MAX_PIXEL_COUNT })
+    .rotate()
+    .flatten({ background: 'white' });
   const [content, thumbnail] = await Promise.all([
     image.clone().jpeg({ quality: 90 }).toBuffer(),
     image
@@ -22,7 +25,10 @@ export async function processPhoto(paths: MediaPaths): Promise<void> {
       .jpeg({ quality: 78 })
       .toBuffer(),
   ]).catch((error: unknown) => {
-    throw new UnsupportedMediaError('The photo cannot be decoded', error);
+    throw new UnsupportedMediaError(
+      `The photo is corrupt or has over ${MAX_PIXEL_COUNT} pixels`,
+      error,
+    );
   });
   await writeFile(paths.content, content, { flush: true });
   await writeFile(paths.thumbnail, thumbnail, { flush: true });

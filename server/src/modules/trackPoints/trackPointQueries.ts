@@ -2,27 +2,37 @@ import type { EntityManager } from 'typeorm';
 
 import type { TrackPointFields } from './trackPointSchemas';
 
+/** The driver would quote and escape each element, which numbers do not need. */
+function formatArrayLiteral(values: (number | null)[]): string {
+  return `{${JSON.stringify(values).slice(1, -1)}}`;
+}
+
 /** Ignores each point whose time is already stored, and returns the number of new points. */
 export async function insertTrackPoints(
   manager: EntityManager,
   climbId: string,
   points: TrackPointFields[],
 ): Promise<number> {
-  const rows = await manager.query<unknown[]>(
-    `INSERT INTO track_points (climb_id, t, lat, lon, alt_m, accuracy_m)
-     SELECT $1, * FROM unnest($2::timestamptz[], $3::float8[], $4::float8[], $5::float8[], $6::float8[])
-     ON CONFLICT DO NOTHING
-     RETURNING 1`,
-    [
-      climbId,
-      points.map((point) => point.t.toISOString()),
-      points.map((point) => point.lat),
-      points.map((point) => point.lon),
-      points.map((point) => point.altM),
-      points.map((point) => point.accuracyM),
-    ],
+  const columns = [
+    points.map((point) => point.t.getTime()),
+    points.map((point) => point.lat),
+    points.map((point) => point.lon),
+    points.map((point) => point.altM),
+    points.map((point) => point.accuracyM),
+  ];
+  const [{ insertedCount }] = await manager.query<[{ insertedCount: number }]>(
+    `WITH inserted AS (
+       INSERT INTO track_points (climb_id, t, lat, lon, alt_m, accuracy_m)
+       SELECT $1, to_timestamp(time_ms / 1000), lat, lon, alt_m, accuracy_m
+       FROM unnest($2::float8[], $3::float8[], $4::float8[], $5::float8[], $6::float8[])
+         AS point (time_ms, lat, lon, alt_m, accuracy_m)
+       ON CONFLICT DO NOTHING
+       RETURNING 1
+     )
+     SELECT count(*)::int AS "insertedCount" FROM inserted`,
+    [climbId, ...columns.map(formatArrayLiteral)],
   );
-  return rows.length;
+  return insertedCount;
 }
 
 export function listTrackPoints(
