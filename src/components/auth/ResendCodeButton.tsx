@@ -1,11 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { spacing, tabularNumbers } from '../../constants/theme';
 import { SECOND_MS } from '../../domain/time/instant';
 import { useNow } from '../../hooks/useNow';
 import { useRuntime } from '../../hooks/useRuntime';
 import { showToast } from '../../lib/toast/showToast';
+import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { FieldError } from '../common/FieldError';
 import { formatSignInError } from './formatSignInError';
@@ -27,14 +30,20 @@ export function ResendCodeButton({ email, onSent }: { email: string; onSent(): v
   });
 
   const remainingSeconds = Math.ceil((sentAt + RESEND_DELAY_MS - now) / SECOND_MS);
-  const isDelayed = remainingSeconds > 0;
-  const remainingTime = `0:${String(remainingSeconds).padStart(2, '0')}`;
+  if (remainingSeconds > 0) {
+    const remainingTime = `0:${String(remainingSeconds).padStart(2, '0')}`;
+    return (
+      <AppText variant="bodyMedium" tone="muted" align="center" style={styles.countdown}>
+        {t('auth.code.resendLater', { remainingTime })}
+      </AppText>
+    );
+  }
+
   return (
     <>
       <Button
-        variant={isDelayed ? 'text' : 'link'}
-        label={isDelayed ? t('auth.code.resendLater', { remainingTime }) : t('auth.code.resend')}
-        isDisabled={isDelayed}
+        variant="link"
+        label={t('auth.code.resend')}
         isLoading={codeRequest.isPending}
         onPress={codeRequest.mutate}
       />
@@ -42,3 +51,7 @@ export function ResendCodeButton({ email, onSent }: { email: string; onSent(): v
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { ...tabularNumbers, paddingVertical: spacing.md },
+});

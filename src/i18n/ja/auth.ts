@@ -13,7 +13,7 @@ export const auth: typeof english = {
     apple: 'Appleでサインイン',
   },
   code: {
-    title: 'メールをご確認ください',
+    title: 'コードを入力',
     message: '{{email}} に6桁のコードを送りました。有効期限は10分です。',
     label: '6桁のコード',
     submit: 'ログイン',

@@ -3,7 +3,7 @@ import type { sharing as english } from '../en/sharing';
 export const sharing: typeof english = {
   title: '現在地の共有',
   switchLabel: '登山中に共有する',
-  switchHint: '登山していない間は送信しません',
+  switchHint: '送信するのは登山中だけです',
   intervalLabel: '送信間隔',
   intervalOption: '{{intervalMin}}分',
   signedOut: {
