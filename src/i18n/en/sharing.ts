@@ -12,7 +12,7 @@ export const sharing = {
   consent: {
     title: 'Share your position?',
     message:
-      'Everyone who has ever had your link can watch: your position, route and arrival times, from now until 24 hours after each climb. Reset the link to shut anyone out.',
+      'Everyone who has ever had your link can watch: your position, route and arrival times, from the start of each climb or filed plan until 24 hours after it. Reset the link to shut anyone out.',
     confirm: 'Turn on sharing',
   },
   link: {
