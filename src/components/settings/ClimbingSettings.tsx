@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useSharingSummary } from '../../hooks/sharing/useSharingSummary';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
+import { WatchStatusRow } from '../watch/WatchStatusRow';
 
 export function ClimbingSettings() {
   const { t } = useTranslation();
@@ -32,6 +33,7 @@ export function ClimbingSettings() {
         title={t('settings.gpsTips')}
         onPress={() => router.push('/settings/gps-tips')}
       />
+      <WatchStatusRow />
     </ListGroup>
   );
 }
