@@ -5,6 +5,7 @@ import type { Services } from '../services/services';
 import { createDeviceConnectivity } from './createDeviceConnectivity';
 import { createDeviceLocation } from './createDeviceLocation';
 import { createDeviceNotifications } from './createDeviceNotifications';
+import { createDeviceWearable } from './createDeviceWearable';
 import { AndroidDateTimePicker } from './dateTimePicker/AndroidDateTimePicker';
 import { IosDateTimePicker } from './dateTimePicker/IosDateTimePicker';
 import { deviceAppleSignIn } from './deviceAppleSignIn';
@@ -46,6 +47,6 @@ export function createDeviceServices(): Services {
     printer: devicePrinter,
     systemSettings: deviceSystemSettings,
     tokenStore: deviceTokenStore,
-    wearable: null,
+    wearable: createDeviceWearable(),
   };
 }

@@ -6,6 +6,7 @@ import { NotificationsSection } from './NotificationsSection';
 import { PhoneSection } from './PhoneSection';
 import { TimeSection } from './TimeSection';
 import { WalkSection } from './WalkSection';
+import { WatchSection } from './WatchSection';
 
 function PanelContent() {
   return (
@@ -18,6 +19,7 @@ function PanelContent() {
       <div className="panel-column">
         <AccountSection />
         <NotificationsSection />
+        <WatchSection />
       </div>
     </aside>
   );

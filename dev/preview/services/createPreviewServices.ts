@@ -17,6 +17,7 @@ import {
   previewSystemSettings,
   previewTokenStore,
 } from './previewSystem';
+import { previewWearable } from './previewWearable';
 
 export function createPreviewServices(): Services {
   return {
@@ -37,6 +38,6 @@ export function createPreviewServices(): Services {
     printer: previewPrinter,
     systemSettings: previewSystemSettings,
     tokenStore: previewTokenStore,
-    wearable: null,
+    wearable: previewWearable,
   };
 }
