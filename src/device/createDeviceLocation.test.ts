@@ -86,6 +86,15 @@ it('keeps fixes that arrive slightly under 10 s apart, and sorts a batch', async
   expect(getLoggedSeconds()).toEqual([0, 9.5, 19]);
 });
 
+it('passes on an accurate fix that follows an inaccurate one', async () => {
+  const { runTask, getLoggedSeconds } = setUpLocation();
+
+  await runTask([0, 1].map((seconds) => buildLocation(seconds, { accuracy: 65 })));
+  await runTask([buildLocation(2), buildLocation(3)]);
+
+  expect(getLoggedSeconds()).toEqual([0, 2]);
+});
+
 it('goes on logging after a fix with a time in the future', async () => {
   const { runTask, getLoggedSeconds } = setUpLocation();
 

@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 
 import { colors } from '../constants/theme';
+import { MAX_FIX_ACCURACY_M, MIN_FIX_INTERVAL_MS } from '../domain/navigation/advanceNavigation';
 import type { Fix } from '../domain/navigation/fix';
 import { SECOND_MS } from '../domain/time/instant';
 import type { LocationService, LoggingNotificationText } from '../services/location';
@@ -14,8 +15,6 @@ import { toPermissionStatus } from './toPermissionStatus';
 export const LOGGING_TASK_NAME = 'shirube-climb-logging';
 
 const LOGGING_INTERVAL_MS = 10 * SECOND_MS;
-/** Android delivers a little early or late, which must not double the interval. */
-const MIN_LOGGED_FIX_SPACING_MS = 9.25 * SECOND_MS;
 const UNKNOWN_ACCURACY_M = 9999;
 
 // Without `distanceInterval: 0`, a resting climber gets no fixes.
@@ -64,16 +63,21 @@ export function createDeviceLocation(): LocationService {
   const limitConcurrency = pLimit(1);
   let loggingHandler: ((fixes: Fix[]) => Promise<void>) | null = null;
   let stopLoggingWatch: Unsubscribe | null = null;
-  let deliveredAt = 0;
+  let lastDeliveredAt = 0;
+  let lastAccurateAt = 0;
 
   /** Passes on one fix about every 10 s. iOS ignores `timeInterval` and reports every second. */
   async function deliverLocations(locations: Location.LocationObject[]): Promise<void> {
     if (!loggingHandler) throw new Error('A fix arrived before setLoggingHandler was called');
     const sampledFixes: Fix[] = [];
     for (const fix of locations.map(toFix).sort((left, right) => left.at - right.at)) {
+      // Navigation rejects an inaccurate fix, so one must not hold back the next accurate fix.
+      const isAccurate = fix.accuracyM <= MAX_FIX_ACCURACY_M;
+      const previousAt = isAccurate ? lastAccurateAt : lastDeliveredAt;
       // The absolute difference keeps one fix with a wrong future time from blocking the rest.
-      if (Math.abs(fix.at - deliveredAt) < MIN_LOGGED_FIX_SPACING_MS) continue;
-      deliveredAt = fix.at;
+      if (Math.abs(fix.at - previousAt) < MIN_FIX_INTERVAL_MS) continue;
+      lastDeliveredAt = fix.at;
+      if (isAccurate) lastAccurateAt = fix.at;
       sampledFixes.push(fix);
     }
     if (sampledFixes.length > 0) await loggingHandler(sampledFixes);

@@ -3,6 +3,7 @@ import { getApiUrl } from '../simulator/devServer';
 import { phoneStore } from '../simulator/phoneStore';
 import { resetPhone } from '../simulator/resetPhone';
 import { ActionButton, Choice, ExternalLink, Section } from './controls';
+import { NoticeModeActions } from './NoticeModeActions';
 import { usePhoneState, useSimulator } from './simulatorContext';
 
 const PURCHASE_OUTCOMES = ['purchased', 'pending', 'cancelled', 'failed'] as const;
@@ -25,6 +26,7 @@ export function AccountSection() {
         {user && <ExternalLink label="Watcher page" url={user.shareUrl} />}
         <ExternalLink label="Dev inbox" url={`${getApiUrl()}/dev/inbox`} />
       </div>
+      {user?.email && user.noticeAccountLinked && <NoticeModeActions email={user.email} />}
       <Choice
         label="Store"
         options={PURCHASE_OUTCOMES}

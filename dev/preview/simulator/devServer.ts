@@ -28,5 +28,5 @@ export async function requestDevRoute<Body>(
     signal: AbortSignal.timeout(TIMEOUT_MS),
   });
   if (!response.ok) throw new Error(`${method} ${path} answered ${response.status}`);
-  return responseSchema.parse(await response.json());
+  return responseSchema.parse(response.status === 204 ? undefined : await response.json());
 }
