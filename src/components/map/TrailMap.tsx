@@ -1,11 +1,8 @@
 import { useIsFocused } from 'expo-router';
-import { MapTrifoldIcon } from 'phosphor-react-native/src/icons/MapTrifold';
 import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { DEFAULT_MAP_BOUNDS, mapColors } from '../../constants/map';
-import { spacing } from '../../constants/theme';
 import { containsCoordinate, getBoundingBox } from '../../domain/geo/boundingBox';
 import type { BoundingBox, Coordinate } from '../../domain/geo/coordinate';
 import { getViewportBounds, type Viewport } from '../../domain/map/viewport';
@@ -18,9 +15,8 @@ import { usePosition } from '../../hooks/map/usePosition';
 import { useTileLayers } from '../../hooks/map/useTileLayers';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { MapMarker } from '../../services/mapView';
-import { Chip } from '../common/Chip';
 import { createAccuracyCircle, createPositionMarker } from './createPositionMarker';
-import { MapLegend } from './MapLegend';
+import { getFooterRectangles, MapOverlay } from './MapOverlay';
 import { PositionSheet } from './PositionSheet';
 import { RecenterButton } from './RecenterButton';
 import { useAnnotationMarkers, type AnnotationOptions } from './useAnnotationMarkers';
@@ -79,10 +75,10 @@ function cullMarkers(markers: MapMarker[], viewport: Viewport): MapMarker[] {
 export function TrailMap(props: TrailMapProps) {
   const { route, track, focus, showsPosition = false, isInteractive = true } = props;
   const { top = 0, bottom = 0 } = props.insets ?? {};
-  const { t } = useTranslation();
   const { MapView } = useRuntime().services;
   const isFocused = useIsFocused();
   const { size, onLayout } = useMeasuredSize();
+  const [controlsSize, setControlsSize] = useState({ width: 0, height: 0 });
   const [isPositionSheetOpen, setIsPositionSheetOpen] = useState(false);
 
   const insets = useMemo(() => ({ top, bottom, left: 0, right: 0 }), [top, bottom]);
@@ -102,9 +98,13 @@ export function TrailMap(props: TrailMapProps) {
     [camera, size],
   );
   const { offlineGap, ...tileProps } = useTileLayers(viewport, props.showsFootprints ?? false);
-  const lines = useMapLines(props);
+  const { lines, routeLine } = useMapLines(props);
+  const surface = useMemo(
+    () => ({ viewport, insets, obstacles: getFooterRectangles(size, bottom, controlsSize) }),
+    [viewport, insets, size, bottom, controlsSize],
+  );
   const markers = [
-    ...useAnnotationMarkers(viewport, insets, props),
+    ...useAnnotationMarkers(surface, routeLine, props),
     ...cullMarkers(props.markers ?? [], viewport),
     ...(position ? [createPositionMarker(position, () => setIsPositionSheetOpen(true))] : []),
   ];
@@ -133,25 +133,23 @@ export function TrailMap(props: TrailMapProps) {
         }}
       />
       {props.children}
-      <View style={[styles.overlay, { top, bottom }]}>
-        <View style={styles.notice}>
-          {offlineGap && <Chip icon={MapTrifoldIcon} label={t(`map.offline.${offlineGap}`)} />}
-        </View>
-        <View style={styles.footer}>
-          <MapLegend camera={camera} isInteractive={isInteractive} />
-          <View style={styles.controls}>
-            {props.controls}
-            {showsPosition && (
-              <RecenterButton
-                hasPosition={position !== null}
-                isOnMap={isOnMap}
-                isFollowing={isFollowing}
-                onRecenter={startFollowing}
-              />
-            )}
-          </View>
-        </View>
-      </View>
+      <MapOverlay
+        camera={camera}
+        insets={insets}
+        isInteractive={isInteractive}
+        offlineGap={offlineGap}
+        onControlsLayout={setControlsSize}
+      >
+        {props.controls}
+        {showsPosition && (
+          <RecenterButton
+            hasPosition={position !== null}
+            isOnMap={isOnMap}
+            isFollowing={isFollowing}
+            onRecenter={startFollowing}
+          />
+        )}
+      </MapOverlay>
       {position && isPositionSheetOpen && (
         <PositionSheet
           position={position}
@@ -166,17 +164,4 @@ export function TrailMap(props: TrailMapProps) {
 const styles = StyleSheet.create({
   map: { overflow: 'hidden', backgroundColor: mapColors.ground },
   fill: { flex: 1 },
-  overlay: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
-  notice: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, pointerEvents: 'none' },
-  footer: {
-    position: 'absolute',
-    left: spacing.sm,
-    right: spacing.md,
-    bottom: spacing.sm,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
-  controls: { alignItems: 'flex-end', gap: spacing.sm, pointerEvents: 'box-none' },
 });

@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Coordinate } from '../../domain/geo/coordinate';
+import type { LabelSurface } from '../../domain/map/labelLayout';
 import { placeAnnotations } from '../../domain/map/mapAnnotations';
-import type { Insets, Viewport } from '../../domain/map/viewport';
 import type { PlacePoint } from '../../domain/place/placePoint';
 import type { Route, RoutePoint } from '../../domain/route/route';
 import { useViewportPlaces } from '../../hooks/map/useViewportPlaces';
@@ -41,17 +42,17 @@ function sortByPriority<Point extends RoutePoint | PlacePoint>(points: Point[]):
   );
 }
 
-/** Returns the pins, labels and bubbles that fit in `viewport` without overlapping. */
+/** Returns the pins, labels and bubbles that fit in `surface` without overlapping. */
 export function useAnnotationMarkers(
-  viewport: Viewport,
-  insets: Insets,
+  surface: LabelSurface,
+  routeLine: Coordinate[],
   options: AnnotationOptions,
 ): MapMarker[] {
   const { route, otherRoutes, showsCourseTimes, arrivalTimes, selectedPlace, selectedSeq } =
     options;
   const { onPlacePress, onRoutePointPress } = options;
   const { t } = useTranslation();
-  const places = useViewportPlaces(viewport, options.showsPlaces ?? false);
+  const places = useViewportPlaces(surface.viewport, options.showsPlaces ?? false);
 
   const routeAnnotations = useMemo(() => {
     const points = route?.routePoints ?? [];
@@ -83,8 +84,6 @@ export function useAnnotationMarkers(
       routeAnnotations,
       ...sortByPriority(otherPlaces).map((place) => [createPlacePin(place, false, onPlacePress)]),
     ];
-    return placeAnnotations(viewport, insets, groups, route?.path ?? []).map(
-      createAnnotationMarker,
-    );
-  }, [viewport, insets, route, routeAnnotations, places, selectedPlace, onPlacePress]);
+    return placeAnnotations(surface, groups, routeLine).map(createAnnotationMarker);
+  }, [surface, routeLine, route, routeAnnotations, places, selectedPlace, onPlacePress]);
 }

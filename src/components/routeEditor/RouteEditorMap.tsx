@@ -7,7 +7,6 @@ import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { getElement } from '../../domain/geo/getElement';
 import { findTraceGap } from '../../domain/routeEditing/traceLegs';
 import { useFootprintSetting } from '../../hooks/map/useFootprintSetting';
-import { useMapAreas } from '../../hooks/map/useMapAreas';
 import type { RouteEditor } from '../../hooks/routeEditor/useRouteEditor';
 import type { MapMarker } from '../../services/mapView';
 import { IconButton } from '../common/IconButton';
@@ -23,7 +22,6 @@ export function RouteEditorMap({ editor }: { editor: RouteEditor }) {
   const { route, mode } = editor;
   const [showsFootprints] = useFootprintSetting();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
-  const lastSavedBounds = useMapAreas().at(-1)?.bbox;
   const isTracing = mode.type === 'trace';
   const gap = isTracing ? findTraceGap(route, mode.seq) : null;
   const traceTip: MapMarker | null = gap && {
@@ -41,7 +39,6 @@ export function RouteEditorMap({ editor }: { editor: RouteEditor }) {
       <TrailMap
         route={route}
         focus={editor.focus}
-        fallbackBounds={lastSavedBounds}
         insets={isTracing ? undefined : SEARCH_INSETS}
         showsPlaces={!isTracing}
         showsCourseTimes={!isTracing}

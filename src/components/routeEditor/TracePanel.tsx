@@ -7,10 +7,11 @@ import { getElement } from '../../domain/geo/getElement';
 import { getRouteLegs } from '../../domain/route/routeLegs';
 import type { RouteEditor } from '../../hooks/routeEditor/useRouteEditor';
 import { formatRoutePointName } from '../../i18n/formatName';
-import { formatTotals } from '../../i18n/formatQuantity';
+import { formatDistance, formatTotals } from '../../i18n/formatQuantity';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
+import { ConfirmSheet } from '../common/ConfirmSheet';
 
 /** The leg being traced, which ends at route point `seq`. */
 export function TracePanel({ editor, seq }: { editor: RouteEditor; seq: number }) {
@@ -45,6 +46,19 @@ export function TracePanel({ editor, seq }: { editor: RouteEditor; seq: number }
           onPress={editor.finishLeg}
         />
       </ButtonRow>
+      {editor.unconfirmedGapM !== null && (
+        <ConfirmSheet
+          isOpen
+          title={t('routeEditor.trace.gapTitle', {
+            distance: formatDistance(editor.unconfirmedGapM),
+          })}
+          message={t('routeEditor.trace.gapMessage')}
+          confirmLabel={t('routeEditor.trace.acceptGap')}
+          cancelLabel={t('routeEditor.trace.keepTracing')}
+          onConfirm={editor.acceptGap}
+          onClose={editor.rejectGap}
+        />
+      )}
     </View>
   );
 }

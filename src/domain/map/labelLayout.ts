@@ -21,7 +21,13 @@ export type LabelSide = 'right' | 'left' | 'above' | 'below';
 
 export interface Rectangle extends ScreenPoint, Size {}
 
-export type LabelLayout = ReturnType<typeof createLabelLayout>;
+/** The space that labels can use. */
+export interface LabelSurface {
+  viewport: Viewport;
+  insets: Insets;
+  /** Views on the map, such as its buttons. */
+  obstacles: Rectangle[];
+}
 
 function estimateCharacterWidthEm(character: string): number {
   // Japanese characters and arrows are a full em wide.
@@ -61,12 +67,11 @@ export function getLabelRectangle(side: LabelSide, size: Size, clearancePt: numb
 }
 
 /**
- * Places pins and labels inside `insets` so that none overlap. The first request for a space gets it,
+ * Places pins and labels on a surface so that none overlap. The first request for a space gets it,
  * so callers go in order of priority. Labels prefer the side where `isOnLine` is false.
  */
 export function createLabelLayout(
-  viewport: Viewport,
-  insets: Insets,
+  { viewport, insets, obstacles }: LabelSurface,
   isOnLine: (point: ScreenPoint) => boolean,
 ) {
   const screen = {
@@ -75,7 +80,7 @@ export function createLabelLayout(
     width: viewport.width - insets.left - insets.right,
     height: viewport.height - insets.top - insets.bottom,
   };
-  const occupiedRectangles: Rectangle[] = [];
+  const occupiedRectangles = [...obstacles];
 
   function translateToScreen(coordinate: Coordinate, rectangle: Rectangle): Rectangle {
     const { x, y } = projectToScreen(viewport, coordinate);

@@ -1,49 +1,104 @@
 import type { Coordinate } from '../geo/coordinate';
+import { getElement } from '../geo/getElement';
 import { simplifyPath } from '../geo/simplifyPath';
-import type { PathPoint } from '../route/route';
+import type { PathPoint, Route } from '../route/route';
 
 /** About one point at zoom 16. */
 const DRAWING_TOLERANCE_M = 2;
-
-export const TRACK_CHUNK_POINT_COUNT = 200;
+const TRACK_CHUNK_POINT_COUNT = 200;
 
 export interface PathRun {
   coordinates: Coordinate[];
   isUntraced: boolean;
 }
 
-/** Splits `path` into simplified runs that are wholly traced or wholly untraced. */
-export function splitPathIntoRuns(path: PathPoint[]): PathRun[] {
-  const runs: PathRun[] = [];
-  path.forEach((point, index) => {
-    const previous = path[index - 1];
-    if (!previous) return;
-    const isUntraced = point.isUntracedFromPrev === true;
-    const run = runs.at(-1);
-    if (run?.isUntraced === isUntraced) run.coordinates.push(point);
-    else runs.push({ coordinates: [previous, point], isUntraced });
-  });
-  return runs.map((run) => ({
-    ...run,
-    coordinates: simplifyPath(run.coordinates, DRAWING_TOLERANCE_M),
-  }));
+/** Simplifies each chunk of a line. A chunk unchanged since the last call keeps its result. */
+export type ChunkSimplifier = (chunks: Coordinate[][]) => Coordinate[][];
+
+function getChunkKey(chunk: Coordinate[]): string {
+  let [latSum, lonSum] = [0, 0];
+  for (const { lat, lon } of chunk) {
+    latSum += lat;
+    lonSum += lon;
+  }
+  const { lat, lon } = getElement(chunk, 0);
+  return `${chunk.length} ${lat} ${lon} ${latSum} ${lonSum}`;
+}
+
+export function createChunkSimplifier(): ChunkSimplifier {
+  let previousResults = new Map<string, Coordinate[]>();
+  return (chunks) => {
+    const results = new Map<string, Coordinate[]>();
+    const simplifiedChunks = chunks.map((chunk) => {
+      const key = getChunkKey(chunk);
+      const simplified = previousResults.get(key) ?? simplifyPath(chunk, DRAWING_TOLERANCE_M);
+      results.set(key, simplified);
+      return simplified;
+    });
+    previousResults = results;
+    return simplifiedChunks;
+  };
+}
+
+/** Splits a track into joined chunks of a fixed size, so that a new fix changes only the last. */
+export function splitTrackIntoChunks(track: Coordinate[]): Coordinate[][] {
+  const chunks = [];
+  for (let start = 0; start < track.length - 1; start += TRACK_CHUNK_POINT_COUNT) {
+    chunks.push(track.slice(start, start + TRACK_CHUNK_POINT_COUNT + 1));
+  }
+  return chunks;
+}
+
+/** Cuts the legs from `fromSeq` to `toSeq` at each route point and wherever tracing changes. */
+function splitLegsIntoChunks({ path, routePoints }: Route, fromSeq: number, toSeq: number) {
+  const chunks: PathPoint[][] = [];
+  let startIndex = routePoints[fromSeq]?.pathIndex ?? 0;
+  for (const { pathIndex: endIndex } of routePoints.slice(fromSeq + 1, toSeq + 1)) {
+    for (let index = startIndex + 1; index <= endIndex; index += 1) {
+      const isSameKind = !path[index]?.isUntracedFromPrev === !path[index + 1]?.isUntracedFromPrev;
+      if (index < endIndex && isSameKind) continue;
+      chunks.push(path.slice(startIndex, index + 1));
+      startIndex = index;
+    }
+  }
+  return chunks;
+}
+
+function getEndsKey(from: Coordinate, to: Coordinate): string {
+  return `${from.lat} ${from.lon} ${to.lat} ${to.lon}`;
 }
 
 /**
- * Returns a function that splits a growing track into joined chunks. A chunk keeps its identity
- * while its points are unchanged, so a new fix sends only the last chunk to the native map.
+ * Returns the legs from `fromSeq` to `toSeq` as simplified runs that are wholly traced or wholly
+ * untraced. An untraced line walked twice appears once, because two sets of dashes look solid.
  */
-export function createTrackChunker(): (track: Coordinate[]) => Coordinate[][] {
-  let previousChunks = new Map<string, Coordinate[]>();
-  return (track) => {
-    const chunks = new Map<string, Coordinate[]>();
-    for (let start = 0; start < track.length - 1; start += TRACK_CHUNK_POINT_COUNT) {
-      const points = track.slice(start, start + TRACK_CHUNK_POINT_COUNT + 1);
-      const [first, last] = [points[0], points.at(-1)];
-      const key = [start, points.length, first?.lat, first?.lon, last?.lat, last?.lon].join();
-      chunks.set(key, previousChunks.get(key) ?? simplifyPath(points, DRAWING_TOLERANCE_M));
+export function splitRouteIntoRuns(
+  route: Route,
+  simplifyChunks: ChunkSimplifier,
+  { fromSeq = 0, toSeq = route.routePoints.length - 1 } = {},
+): PathRun[] {
+  const chunks = splitLegsIntoChunks(route, fromSeq, toSeq);
+  const runs: PathRun[] = [];
+  const drawnUntracedKeys = new Set<string>();
+  let isAfterSkippedChunk = false;
+
+  for (const [index, coordinates] of simplifyChunks(chunks).entries()) {
+    const isUntraced = chunks[index]?.at(-1)?.isUntracedFromPrev === true;
+    if (isUntraced) {
+      const [from, to] = [getElement(coordinates, 0), getElement(coordinates, -1)];
+      if (drawnUntracedKeys.has(getEndsKey(from, to))) {
+        isAfterSkippedChunk = true;
+        continue;
+      }
+      drawnUntracedKeys.add(getEndsKey(from, to)).add(getEndsKey(to, from));
     }
-    previousChunks = chunks;
-    return [...chunks.values()];
-  };
+    const lastRun = runs.at(-1);
+    if (lastRun?.isUntraced === isUntraced && !isAfterSkippedChunk) {
+      for (const coordinate of coordinates.slice(1)) lastRun.coordinates.push(coordinate);
+    } else {
+      runs.push({ coordinates: [...coordinates], isUntraced });
+    }
+    isAfterSkippedChunk = false;
+  }
+  return runs;
 }

@@ -1,13 +1,16 @@
 import type { Coordinate } from '../geo/coordinate';
 import { findProjectionsWithin } from '../geo/pathProjection';
-import { createLabelLayout, MAX_LAID_OUT_MARKER_COUNT, type LabelSide } from './labelLayout';
+import {
+  createLabelLayout,
+  MAX_LAID_OUT_MARKER_COUNT,
+  type LabelSide,
+  type LabelSurface,
+} from './labelLayout';
 import {
   calculateMetersPerPoint,
   unprojectFromScreen,
-  type Insets,
   type ScreenPoint,
   type Size,
-  type Viewport,
 } from './viewport';
 
 const LINE_CLEARANCE_PT = 12;
@@ -34,16 +37,16 @@ export interface PlacedAnnotation<Item> {
  * priority. Within a group all pins are placed before any label, so no label hides a route point.
  */
 export function placeAnnotations<Item extends Annotation>(
-  viewport: Viewport,
-  insets: Insets,
+  surface: LabelSurface,
   groups: Item[][],
   pathToAvoid: Coordinate[],
 ): PlacedAnnotation<Item>[] {
+  const { viewport } = surface;
   const clearanceM = LINE_CLEARANCE_PT * calculateMetersPerPoint(viewport);
   const isOnLine = (point: ScreenPoint) =>
     pathToAvoid.length > 0 &&
     findProjectionsWithin(pathToAvoid, unprojectFromScreen(viewport, point), clearanceM).length > 0;
-  const layout = createLabelLayout(viewport, insets, isOnLine);
+  const layout = createLabelLayout(surface, isOnLine);
   const placed: PlacedAnnotation<Item>[] = [];
 
   for (const group of groups) {

@@ -47,16 +47,16 @@ export function revisitPoint(route: Route, seq: number): Route {
 
 /** Removes a point and its two legs, and joins its neighbours directly. */
 export function removePoint(route: Route, seq: number): Route {
-  const [previous, next] = [route.routePoints[seq - 1], route.routePoints[seq + 1]];
-  const isTurnaround = previous && next && isSamePosition(previous, next);
   const stops = splitIntoStops(route);
-  const [, secondVisit] = stops.splice(seq, isTurnaround ? 2 : 1);
-  const joined = reconnectStops(route, stops).map((stop) =>
-    stop.point === previous && secondVisit?.point.isOvernightStop
-      ? { ...stop, point: { ...previous, isOvernightStop: true } }
-      : stop,
-  );
-  return joinStops(joined);
+  const [previous, next] = [stops[seq - 1], stops[seq + 1]];
+  if (!previous || !next || !isSamePosition(previous.point, next.point)) {
+    stops.splice(seq, 1);
+    return joinStops(reconnectStops(route, stops));
+  }
+  // The point was a turnaround, so the visits before and after it become one.
+  const isOvernightStop = previous.point.isOvernightStop || next.point.isOvernightStop;
+  stops.splice(seq - 1, 3, { ...previous, point: { ...previous.point, isOvernightStop } });
+  return joinStops(stops);
 }
 
 /** Removes an inner point but keeps the path through it, so that its two legs become one. */

@@ -34,6 +34,22 @@ export function findUntracedLeg(route: Route, fromSeq = 0): number | null {
   return seqs.find((seq) => seq >= fromSeq) ?? seqs[0] ?? null;
 }
 
+export function measureTraceGapM(route: Route, seq: number): number {
+  const gap = findTraceGap(route, seq);
+  return gap
+    ? getDistanceM(getElement(route.path, gap.startIndex), getElement(route.path, gap.endIndex))
+    : 0;
+}
+
+/** Returns the leg to go on tracing after an undo, or null when the undo went back past tracing. */
+export function findLegToResume(route: Route, restoredRoute: Route, seq: number): number | null {
+  if (restoredRoute.routePoints.length !== route.routePoints.length) return null;
+  const reopenedLeg = getRouteLegs(restoredRoute).find(
+    ({ to, hasUntracedSegment }) => hasUntracedSegment && !findTraceGap(route, to.seq),
+  );
+  return reopenedLeg?.to.seq ?? (findTraceGap(restoredRoute, seq) ? seq : null);
+}
+
 function createTracedSegment(from: Coordinate, to: PathPoint): PathPoint[] {
   const spacingM = Math.max(ELEVATION_SPACING_M, getDistanceM(from, to) / MAX_SEGMENT_PART_COUNT);
   const start = { lat: from.lat, lon: from.lon, elevationM: null };

@@ -3,8 +3,13 @@ import { useMemo, useState } from 'react';
 import { mapColors } from '../../constants/map';
 import { colors } from '../../constants/theme';
 import type { BoundingBox, Coordinate } from '../../domain/geo/coordinate';
-import { createTrackChunker, splitPathIntoRuns } from '../../domain/map/lineGeometry';
-import type { PathPoint, Route } from '../../domain/route/route';
+import {
+  createChunkSimplifier,
+  splitRouteIntoRuns,
+  splitTrackIntoChunks,
+  type PathRun,
+} from '../../domain/map/lineGeometry';
+import type { Route } from '../../domain/route/route';
 import type { MapLine } from '../../services/mapView';
 
 const ROUTE_WIDTH_PT = 4.5;
@@ -22,8 +27,8 @@ export interface MapLineOptions {
   outlines?: BoundingBox[];
 }
 
-function createPathLines(id: string, path: PathPoint[], color: string, widthPt: number): MapLine[] {
-  return splitPathIntoRuns(path).map(({ coordinates, isUntraced }, index) => ({
+function createLines(id: string, runs: PathRun[], color: string, widthPt: number): MapLine[] {
+  return runs.map(({ coordinates, isUntraced }, index) => ({
     id: `${id}-${index}`,
     coordinates,
     color,
@@ -31,15 +36,6 @@ function createPathLines(id: string, path: PathPoint[], color: string, widthPt: 
     casingColor: mapColors.halo,
     isDashed: isUntraced,
   }));
-}
-
-function createRouteLines({ path, routePoints }: Route, completedLegCount: number): MapLine[] {
-  const splitIndex = routePoints[completedLegCount]?.pathIndex ?? path.length;
-  const walkedPath = path.slice(0, splitIndex + 1);
-  return [
-    ...createPathLines('walked', walkedPath, mapColors.walkedRoute, ROUTE_WIDTH_PT),
-    ...createPathLines('route', path.slice(splitIndex), colors.plannedRoute, ROUTE_WIDTH_PT),
-  ];
 }
 
 function createOutline([west, south, east, north]: BoundingBox, index: number): MapLine {
@@ -60,34 +56,49 @@ function createOutline([west, south, east, north]: BoundingBox, index: number): 
   };
 }
 
-/** Returns the lines to draw, bottom first. Each keeps its identity until its own input changes. */
-export function useMapLines(options: MapLineOptions): MapLine[] {
+/**
+ * Returns the lines to draw, bottom first, and the simplified route for labels to avoid. A line
+ * keeps its coordinates' identity until its own input changes.
+ */
+export function useMapLines(options: MapLineOptions): {
+  lines: MapLine[];
+  routeLine: Coordinate[];
+} {
   const { route, completedLegCount = 0, otherRoutes, track, outlines } = options;
-  const [splitTrack] = useState(createTrackChunker);
+  const [simplifyWalkedLegs] = useState(createChunkSimplifier);
+  const [simplifyRemainingLegs] = useState(createChunkSimplifier);
+  const [simplifyTrack] = useState(createChunkSimplifier);
 
   const backgroundLines = useMemo(
     () => [
       ...(outlines ?? []).map(createOutline),
-      ...(otherRoutes ?? []).flatMap(({ path }, index) =>
-        createPathLines(`other-${index}`, path, mapColors.otherRoute, SECONDARY_WIDTH_PT),
-      ),
+      ...(otherRoutes ?? []).flatMap((otherRoute, index) => {
+        const runs = splitRouteIntoRuns(otherRoute, createChunkSimplifier());
+        return createLines(`other-${index}`, runs, mapColors.otherRoute, SECONDARY_WIDTH_PT);
+      }),
     ],
     [outlines, otherRoutes],
   );
-  const routeLines = useMemo(
-    () => (route ? createRouteLines(route, completedLegCount) : []),
-    [route, completedLegCount],
-  );
 
-  return useMemo(() => {
-    const trackLines = splitTrack(track ?? []).map((coordinates, index) => ({
-      id: `track-${index}`,
-      coordinates,
-      color: colors.track,
-      widthPt: SECONDARY_WIDTH_PT,
-      casingColor: mapColors.halo,
-      isDashed: false,
-    }));
+  const routeLines = useMemo(() => {
+    if (!route) return [];
+    const walked = splitRouteIntoRuns(route, simplifyWalkedLegs, { toSeq: completedLegCount });
+    const remaining = splitRouteIntoRuns(route, simplifyRemainingLegs, {
+      fromSeq: completedLegCount,
+    });
+    return [
+      ...createLines('walked', walked, mapColors.walkedRoute, ROUTE_WIDTH_PT),
+      ...createLines('route', remaining, colors.plannedRoute, ROUTE_WIDTH_PT),
+    ];
+  }, [route, completedLegCount, simplifyWalkedLegs, simplifyRemainingLegs]);
+
+  const lines = useMemo(() => {
+    const chunks = simplifyTrack(splitTrackIntoChunks(track ?? []));
+    const runs = chunks.map((coordinates) => ({ coordinates, isUntraced: false }));
+    const trackLines = createLines('track', runs, colors.track, SECONDARY_WIDTH_PT);
     return [...backgroundLines, ...routeLines, ...trackLines];
-  }, [backgroundLines, routeLines, splitTrack, track]);
+  }, [backgroundLines, routeLines, simplifyTrack, track]);
+
+  const routeLine = useMemo(() => routeLines.flatMap((line) => line.coordinates), [routeLines]);
+  return { lines, routeLine };
 }

@@ -1,5 +1,6 @@
 import type { Route } from '../../domain/route/route';
 import type { MapArea } from '../../domain/tiles/mapArea';
+import { runInBackground } from '../../lib/runtime/runInBackground';
 import { useRuntime } from '../useRuntime';
 import { useDownloadAction } from './useDownloadAction';
 import { useIsPathSaved } from './useIsPathSaved';
@@ -23,7 +24,7 @@ function getStatus(area: MapArea | undefined, isSaved: boolean | null): RouteDow
 }
 
 export function useRouteDownload(planId: string | null, route: Route | null): RouteDownload {
-  const { mapAreas } = useRuntime();
+  const { mapAreas, forecasts } = useRuntime();
   const runAction = useDownloadAction();
   const area = useMapAreas()
     .filter(({ kind, sourceId }) => kind === 'route' && sourceId === planId)
@@ -34,7 +35,9 @@ export function useRouteDownload(planId: string | null, route: Route | null): Ro
     progressFraction: useAreaProgress(area).fraction,
     area,
     start() {
-      if (planId && route?.path.length) runAction(() => mapAreas.downloadRoute(planId, route));
+      if (!planId || !route?.path.length) return;
+      runAction(() => mapAreas.downloadRoute(planId, route));
+      runInBackground('Refreshing the forecast', forecasts.refreshRouteForecast(route));
     },
     cancel() {
       if (area) runAction(() => mapAreas.cancelDownload(area.id));

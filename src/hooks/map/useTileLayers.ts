@@ -31,6 +31,7 @@ export function useTileLayers(viewport: Viewport, showsFootprints: boolean) {
   const { services, mapAreas } = useRuntime();
   const isOnline = useIsOnline();
   const tileRevision = useStore(mapAreas.store, (state) => state.tileRevision);
+  const hasAreas = useStore(mapAreas.store, (state) => state.areas.length > 0);
   const isDownloading = useStore(mapAreas.store, (state) => state.progress !== null);
   const { data: coverage, isPending } = useQuery({
     queryKey: ['viewportCoverage', tileRevision, viewport],
@@ -50,7 +51,7 @@ export function useTileLayers(viewport: Viewport, showsFootprints: boolean) {
   }
 
   // The saved layer does not show a running download's tiles until `tileRevision` changes.
-  const needsNetwork = !isPending && (!coverage?.isComplete || isDownloading);
+  const needsNetwork = isPending ? !hasAreas : !coverage?.isComplete || isDownloading;
   const offlineZooms = isOnline ? undefined : coverage?.centerZooms;
   const maxOfflineZoom = (offlineZooms?.at(-1) ?? Infinity) + MAX_TILE_UPSCALE_LEVEL_COUNT;
   return {

@@ -1,7 +1,8 @@
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { containsCoordinate } from '../../domain/geo/boundingBox';
+import { DEFAULT_MAP_BOUNDS } from '../../constants/map';
+import { containsCoordinate, getBoundingBox } from '../../domain/geo/boundingBox';
 import type { Coordinate } from '../../domain/geo/coordinate';
 import { getElement } from '../../domain/geo/getElement';
 import { getViewportBounds, type Viewport } from '../../domain/map/viewport';
@@ -11,18 +12,23 @@ import { insertPoint, type NewPoint } from '../../domain/routeEditing/editPoints
 import {
   addShapePoint,
   closeTraceGap,
+  findLegToResume,
   findTraceGap,
   findUntracedLeg,
+  measureTraceGapM,
 } from '../../domain/routeEditing/traceLegs';
 import { isSamePosition } from '../../domain/routeEditing/routeStops';
 import { MIN_TRAIL_ZOOM } from '../../domain/tiles/mapArea';
 import { showToast } from '../../lib/toast/showToast';
+import { useMapAreas } from '../map/useMapAreas';
 import type { MapFocus } from '../map/useMapCamera';
 import { useRouteDraft } from './useRouteDraft';
 
 /** A point this close to the edge of the map is brought to its centre. */
 const EDGE_MARGIN_PT = 56;
 const PLACE_ZOOM = 13;
+/** Over a longer straight line, the trail can leave the off-route corridor. */
+const MAX_UNCONFIRMED_GAP_M = 300;
 
 /** In `trace`, `seq` ends the leg being traced. In the others it is the chosen point. */
 export type EditorMode =
@@ -37,15 +43,19 @@ export function useRouteEditor(plan: Plan) {
   const { t } = useTranslation();
   const { edit, undo, ...draft } = useRouteDraft(plan);
   const [mode, setMode] = useState(APPEND_MODE);
-  const [focus, setFocus] = useState<MapFocus>();
+  const lastSavedBounds = useMapAreas().at(-1)?.bbox ?? DEFAULT_MAP_BOUNDS;
+  // An explicit focus keeps the map from fitting the route again after every edit.
+  const [focus, setFocus] = useState<MapFocus>(() => ({
+    bounds: plan.route.path.length > 0 ? getBoundingBox(plan.route.path) : lastSavedBounds,
+  }));
+  const [unconfirmedGapM, setUnconfirmedGapM] = useState<number | null>(null);
   const viewportRef = useRef<Viewport | null>(null);
 
-  /** Also ends the map's fitting of the route, which would move it at every edit. */
   const revealPoint = useCallback((center: Coordinate, minZoom?: number) => {
     const viewport = viewportRef.current;
     const isInView =
       viewport && containsCoordinate(getViewportBounds(viewport, -EDGE_MARGIN_PT), center);
-    setFocus({ center: isInView && minZoom === undefined ? viewport.center : center, minZoom });
+    if (!isInView || minZoom !== undefined) setFocus({ center, minZoom });
   }, []);
 
   const addPoint = useCallback(
@@ -69,11 +79,18 @@ export function useRouteEditor(plan: Plan) {
     [revealPoint, t],
   );
 
-  const finishLeg = useCallback(() => {
+  const acceptGap = useCallback(() => {
     if (mode.type !== 'trace') return;
+    setUnconfirmedGapM(null);
     const route = edit((previousRoute) => closeTraceGap(previousRoute, mode.seq));
     if (route) startTracing(route, mode.seq);
   }, [mode, edit, startTracing]);
+
+  const gapM = mode.type === 'trace' ? measureTraceGapM(draft.route, mode.seq) : 0;
+  const finishLeg = useCallback(
+    () => (gapM > MAX_UNCONFIRMED_GAP_M ? setUnconfirmedGapM(gapM) : acceptGap()),
+    [gapM, acceptGap],
+  );
 
   const { routePoints } = draft.route;
   const pressRoutePoint = useCallback(
@@ -95,17 +112,8 @@ export function useRouteEditor(plan: Plan) {
   function undoEdit(): void {
     const route = undo();
     if (!route) return;
-    const seq = mode.type === 'trace' ? findPreviousTraceLeg(route, mode.seq) : null;
+    const seq = mode.type === 'trace' ? findLegToResume(draft.route, route, mode.seq) : null;
     setMode(seq === null ? APPEND_MODE : { type: 'trace', seq });
-  }
-
-  /** After an undo, tracing goes on in the leg that the undo changed. */
-  function findPreviousTraceLeg(route: Route, currentSeq: number): number | null {
-    if (route.routePoints.length !== routePoints.length) return null;
-    const changedPoint = route.routePoints.find(
-      ({ seq }) => seq > 0 && findTraceGap(route, seq) && !findTraceGap(draft.route, seq),
-    );
-    return changedPoint?.seq ?? (findTraceGap(route, currentSeq) ? currentSeq : null);
   }
 
   return {
@@ -120,6 +128,9 @@ export function useRouteEditor(plan: Plan) {
     addSearchResult: (target: NewPoint) => addPoint(target, PLACE_ZOOM),
     startTracing,
     finishLeg,
+    unconfirmedGapM,
+    acceptGap,
+    rejectGap: () => setUnconfirmedGapM(null),
     pressRoutePoint,
     pressMap,
     longPressMap: mode.type === 'trace' ? pressMap : addPoint,

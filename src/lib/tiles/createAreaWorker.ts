@@ -3,7 +3,8 @@ import type { MapArea } from '../../domain/tiles/mapArea';
 import { createCoalescedTask } from '../runtime/createCoalescedTask';
 import { runInBackground } from '../runtime/runInBackground';
 import { deleteAreaFiles } from './deleteAreaFiles';
-import { downloadArea, type DownloadDependencies } from './downloadArea';
+import { downloadArea } from './downloadArea';
+import type { DownloadDependencies } from './downloadDependencies';
 import type { MapAreaStore } from './mapAreaStore';
 
 /**

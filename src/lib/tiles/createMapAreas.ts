@@ -26,10 +26,11 @@ import {
   type TileSpan,
 } from '../../domain/tiles/tileSpans';
 import { mergeZoomRanges, type ZoomRange } from '../../domain/tiles/zoomRange';
+import type { PlaceCatalog } from '../places/createPlaceCatalog';
+import type { Core } from '../runtime/core';
 import { watchForeground } from '../runtime/watchForeground';
 import { createAreaWorker } from './createAreaWorker';
 import { createSavedTiles } from './createSavedTiles';
-import type { DownloadDependencies } from './downloadArea';
 import { createMapAreaStore } from './mapAreaStore';
 
 const UNNAMED = { name: null, englishName: null };
@@ -40,7 +41,7 @@ export type MapAreas = ReturnType<typeof createMapAreas>;
  * The saved maps. Each `download…` function resolves once the area is queued, and rejects with a
  * DownloadRefusedError when it exceeds a limit. The queue survives a restart and a lost signal.
  */
-export function createMapAreas(dependencies: DownloadDependencies) {
+export function createMapAreas(dependencies: Core & { places: PlaceCatalog }) {
   const { services, database } = dependencies;
   const store = createMapAreaStore();
   const worker = createAreaWorker(dependencies, store);

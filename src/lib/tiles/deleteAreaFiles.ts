@@ -2,7 +2,7 @@ import { deleteMapAreaRow, listMapAreaSpans } from '../../db/mapAreaRepository';
 import { deleteTileFileRows, releaseTileFiles } from '../../db/tileFileRepository';
 import { getTilePath } from '../../domain/tiles/tile';
 import { iterateTileBatches } from '../../domain/tiles/tileSpans';
-import type { Core } from '../runtime/core';
+import type { DownloadDependencies } from './downloadDependencies';
 
 /** Deleting files blocks the JavaScript thread, so a batch is small. */
 const BATCH_TILE_COUNT = 24;
@@ -12,7 +12,7 @@ const BATCH_TILE_COUNT = 24;
  * saved before it is deleted, so an interrupted call is safe to repeat.
  */
 export async function deleteAreaFiles(
-  { services, database }: Pick<Core, 'services' | 'database'>,
+  { services, database }: DownloadDependencies,
   areaId: string,
 ): Promise<void> {
   const spans = await listMapAreaSpans(database, areaId);

@@ -3,16 +3,13 @@ import type { MapArea } from '../../domain/tiles/mapArea';
 import { TILE_LAYERS } from '../../domain/tiles/tile';
 import { SECOND_MS } from '../../domain/time/instant';
 import { calculateBackoffMs } from '../../domain/upload/backoff';
-import type { PlaceCatalog } from '../places/createPlaceCatalog';
-import type { Core } from '../runtime/core';
 import { downloadAreaTiles, type DownloadOutcome, type TileTotals } from './downloadAreaTiles';
+import type { DownloadDependencies } from './downloadDependencies';
 import type { DownloadProgress } from './mapAreaStore';
 
 const MAX_ATTEMPT_COUNT = 3;
 const MAX_RETRY_DELAY_MS = 10 * SECOND_MS;
 const MIN_RATE_SAMPLE_MS = 2 * SECOND_MS;
-
-export type DownloadDependencies = Core & { places: PlaceCatalog };
 
 interface AreaDownload {
   area: MapArea;

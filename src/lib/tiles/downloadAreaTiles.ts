@@ -10,7 +10,7 @@ import {
 import { MIN_FREE_SPACE_BYTES, type DownloadFailure } from '../../domain/tiles/mapArea';
 import { getTilePath, getTileUrl, TILE_LAYERS, type TileFile } from '../../domain/tiles/tile';
 import { iterateTileBatches, type TileSpan } from '../../domain/tiles/tileSpans';
-import type { Core } from '../runtime/core';
+import type { DownloadDependencies } from './downloadDependencies';
 
 export const DOWNLOAD_CONCURRENCY = 8;
 
@@ -35,7 +35,7 @@ export interface TileDownload {
 
 /** Attempts each missing file of an area once, lowest zoom first. A failed file is skipped. */
 export async function downloadAreaTiles(
-  { services, database }: Pick<Core, 'services' | 'database'>,
+  { services, database }: DownloadDependencies,
   { areaId, spans, signal, onProgress }: TileDownload,
 ): Promise<DownloadOutcome> {
   const limitConcurrency = pLimit(DOWNLOAD_CONCURRENCY);
