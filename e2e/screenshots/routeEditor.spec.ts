@@ -27,6 +27,8 @@ test('route editor', async ({ page, phone, t, capture }) => {
   await pressMap(page, 0.66, 0.27);
   await capture('route-editor-trace');
   await page.getByRole('button', { name: t('routeEditor.trace.finishLeg') }).click();
+  await capture('route-editor-trace-gap');
+  await page.getByRole('button', { name: t('routeEditor.trace.acceptGap') }).click();
   await page.getByRole('button', { name: t('routeEditor.trace.stop') }).click();
 
   await page.evaluate(async (id) => {
