@@ -47,5 +47,5 @@ export function createWatchLink(dependencies: WatchLinkDependencies) {
   const waitUntilSent = wearable ? mirrorClimb(dependencies, wearable) : () => Promise.resolve();
   // Keeps the background task alive for the sends. Later fixes do not wait for them.
   dependencies.climb.addObserver({ onCommit: waitUntilSent });
-  return { waitUntilSent, async start(): Promise<void> {} };
+  return { waitUntilSent };
 }
