@@ -1,5 +1,5 @@
 import { buildMember, buildPlan } from '../../../test/builders/buildPlan';
-import { buildOutAndBackRoute, buildRoute } from '../../../test/builders/buildRoute';
+import { buildOutAndBackRoute, buildRoute, ORIGIN } from '../../../test/builders/buildRoute';
 import { buildUser, OTHER_USER_ID } from '../../../test/builders/buildUser';
 import { restartRuntime, startRuntime } from '../../../test/startRuntime';
 
@@ -34,6 +34,68 @@ describe('createPlan', () => {
     const plan = await plans.createPlan({ title: 'あ'.repeat(300) });
 
     expect(plan.title).toHaveLength(120);
+  });
+
+  it('does not cut a title inside an emoji', async () => {
+    const { plans } = await startRuntime();
+
+    const plan = await plans.createPlan({ title: `${'あ'.repeat(119)}🗻` });
+
+    expect(plan.title).toBe('あ'.repeat(119));
+  });
+});
+
+describe('missing elevations', () => {
+  const buildFlatRoute = () =>
+    buildRoute([
+      { northM: 0, elevationM: null },
+      { northM: 10_000, elevationM: null },
+    ]);
+  const buildSlope = ({ body }) => ({
+    elevationsM: body.coordinates.map(({ lat }) => (lat - ORIGIN.lat) * 10_000),
+  });
+
+  it('are filled on reconnect, in batches, and lengthen the course time', async () => {
+    const { plans, services } = await startRuntime();
+    services.api.respond('post /elevations', buildSlope);
+    services.connectivity.setOnline(false);
+    const { id, route, editedAt } = await plans.createPlan({ route: buildFlatRoute() });
+
+    services.connectivity.setOnline(true);
+    await plans.fillElevations();
+
+    const plan = await plans.getPlan(id);
+    expect(services.api.getRequests('post /elevations')).toHaveLength(2);
+    expect(route.routePoints[1].standardMinFromPrev).toBe(120);
+    expect(plan.route.routePoints[1].standardMinFromPrev).toBe(255);
+    expect(plan.editedAt).toBe(editedAt);
+  });
+
+  it('do not undo an edit made during the lookup', async () => {
+    const { plans, services } = await startRuntime();
+    const { id } = await plans.createPlan({ route: buildFlatRoute() });
+    await plans.fillElevations();
+    services.api.respond('post /elevations', async (request) => {
+      await plans.saveRoute(id, buildRoute());
+      return buildSlope(request);
+    });
+
+    await plans.fillElevations();
+
+    expect((await plans.getPlan(id)).route).toEqual(buildRoute());
+  });
+
+  it('are not requested again where the service has no data', async () => {
+    const { plans, services } = await startRuntime();
+    services.api.respond('post /elevations', ({ body }) => ({
+      elevationsM: body.coordinates.map(() => null),
+    }));
+    await plans.createPlan({ route: buildFlatRoute() });
+    await plans.fillElevations();
+
+    await plans.fillElevations();
+
+    expect(services.api.getRequests('post /elevations')).toHaveLength(2);
   });
 });
 

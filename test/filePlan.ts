@@ -1,0 +1,27 @@
+import { buildPlan } from './builders/buildPlan';
+import { buildPlanNotice } from './builders/buildPlanNotice';
+
+/** Scripts the fake Api to accept every backup, filing, descent report and deletion. */
+export function acceptPlanRequests({ services: { api } }) {
+  const getLastEditedAt = () => api.getRequests('put /plans/{id}').at(-1).body.editedAt;
+  const buildNotice = (noticeState) =>
+    buildPlanNotice({
+      noticeState,
+      noticeRef: 'N-1',
+      filedEditedAt: getLastEditedAt(),
+      noticeRevision: api.getRequests().length,
+    });
+  api.respond('put /plans/{id}', buildPlanNotice());
+  api.respond('delete /plans/{id}');
+  api.respond('post /plans/{id}/notice', () => buildNotice('filed'));
+  api.respond('post /plans/{id}/descent', () => buildNotice('descended'));
+}
+
+/** Creates a plan for the signed-in user, files it with the reference N-1, and returns it. */
+export async function fileNewPlan(runtime, fields = {}) {
+  acceptPlanRequests(runtime);
+  const { id } = await runtime.plans.createPlan(buildPlan(fields));
+  await runtime.notices.filePlan(id);
+  await runtime.uploads.flushAll();
+  return runtime.plans.getPlan(id);
+}

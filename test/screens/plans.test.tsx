@@ -1,0 +1,442 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+
+import PlansScreen from '../../app/(tabs)/plans';
+import PlanScreen from '../../app/plan/[id]';
+import EquipmentScreen from '../../app/plan/equipment/[id]';
+import ItineraryScreen from '../../app/plan/itinerary/[id]';
+import PartyScreen from '../../app/plan/party/[id]';
+import NoticeAccountScreen from '../../app/settings/notice-account';
+import { DescentReportBanner } from '../../src/components/notice/DescentReportBanner';
+import { NoticeStatusRow } from '../../src/components/notice/NoticeStatusRow';
+import { DAY_MS, HOUR_MS } from '../../src/domain/time/instant';
+import { buildGpx } from '../builders/buildGpx';
+import { buildMember, buildPlan } from '../builders/buildPlan';
+import { buildPlanNotice } from '../builders/buildPlanNotice';
+import { buildRoute } from '../builders/buildRoute';
+import { buildUser } from '../builders/buildUser';
+import { createApiError } from '../fakes/createFakeApi';
+import { acceptPlanRequests, fileNewPlan } from '../filePlan';
+import { flushUpdates, renderComponent, renderRoutes } from '../renderRoutes';
+import { startRuntime } from '../startRuntime';
+
+const ROUTES = {
+  '(tabs)/plans': PlansScreen,
+  'plan/[id]': PlanScreen,
+  'plan/party/[id]': PartyScreen,
+  'plan/equipment/[id]': EquipmentScreen,
+  'plan/itinerary/[id]': ItineraryScreen,
+  'settings/notice-account': NoticeAccountScreen,
+  'climb/ready': () => <Text>Ready</Text>,
+  'weather/[placeId]': () => <Text>Forecast</Text>,
+};
+const NOTICE = 'post /plans/{id}/notice';
+const { startAt: START_AT } = buildPlan();
+let runtime;
+
+beforeEach(async () => {
+  runtime = await startRuntime({ user: buildUser({ noticeAccountLinked: true }) });
+  acceptPlanRequests(runtime);
+});
+
+async function press(name) {
+  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+  await flushUpdates();
+}
+
+const enterText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+const openList = () => renderRoutes(runtime, ROUTES, '/plans');
+
+async function openPlan(fields = {}, path = '/plan') {
+  const { id } = await runtime.plans.createPlan(buildPlan(fields));
+  const router = await renderRoutes(runtime, ROUTES, `${path}/${id}`);
+  return { ...router, readPlan: () => runtime.plans.getPlan(id) };
+}
+
+async function openFiledPlan() {
+  const { id } = await fileNewPlan(runtime);
+  await renderRoutes(runtime, ROUTES, `/plan/${id}`);
+}
+
+function pickFile(name, text, sizeBytes = text.length) {
+  const readBytes = jest.fn(async () => new Uint8Array(Buffer.from(text)));
+  runtime.services.documentPicker.pickDocument.mockResolvedValue({ name, sizeBytes, readBytes });
+  return readBytes;
+}
+
+describe('Plans tab', () => {
+  it('lists upcoming plans before past ones, with totals and badges', async () => {
+    const dates = { startAt: START_AT - 2 * DAY_MS, plannedDescentAt: START_AT - DAY_MS };
+    await runtime.plans.createPlan(buildPlan({ title: 'Last week', ...dates }));
+    await fileNewPlan(runtime, { title: 'Today' });
+
+    await openList();
+
+    const texts = await screen.findAllByText(/^(Upcoming|Past|Today|Last week|Filed|Draft)$/);
+    expect(texts.map((text) => text.props.children)).toEqual([
+      'Upcoming',
+      'Today',
+      'Filed',
+      'Past',
+      'Last week',
+      'Draft',
+    ]);
+    expect(screen.getAllByText('4.0 km · ↑500 m · 2:55')).toHaveLength(2);
+  });
+
+  it('keeps no new plan that is left untouched', async () => {
+    await openList();
+
+    await press('New plan');
+    await press('Back');
+
+    expect(await screen.findByText('Plan your first climb')).toBeVisible();
+  });
+
+  it('imports a GPX file without a name under its file name', async () => {
+    pickFile('Yakedake.GPX', buildGpx({ name: '', points: buildRoute().path }));
+    await openList();
+
+    await press('Import GPX');
+
+    expect(await screen.findByDisplayValue('Yakedake')).toBeVisible();
+  });
+
+  it('names the cause when a GPX file has no route', async () => {
+    pickFile('empty.gpx', buildGpx({ points: [] }));
+    await openList();
+
+    await press('Import GPX');
+
+    expect(await screen.findByText('This GPX file has no route')).toBeVisible();
+  });
+
+  it('refuses a file over 30 MB without reading it', async () => {
+    const readBytes = pickFile('video.gpx', '', 40e6);
+    await openList();
+
+    await press('Import GPX');
+
+    expect(await screen.findByText('This file is too large')).toBeVisible();
+    expect(readBytes).not.toHaveBeenCalled();
+  });
+
+  it("finishes another phone's climb and reports its descent", async () => {
+    const { api } = runtime.services;
+    const plan = await fileNewPlan(runtime);
+    const climbs = [{ id: 'remote', planId: plan.id, title: '', startedAt: '2027-10-08T20:30:00Z' }];
+    api.respond('get /plans', { plans: [], deletedPlanIds: [] });
+    api.respond('get /climbs/open', () => ({ climbs: [...climbs] }));
+    api.respond('post /climbs/{id}/finish', () => climbs.pop());
+    await openList();
+
+    await press('Finish that climb');
+    await press('Finish climb');
+
+    expect(await screen.findByText('Descended')).toBeVisible();
+    expect(screen.queryByText('A climb is still open on another phone')).toBeNull();
+  });
+});
+
+describe('plan screen', () => {
+  it('asks before leaving with an unsaved title, and saves it', async () => {
+    const { readPlan } = await openPlan();
+    enterText('Title', 'Renamed');
+
+    await press('Back');
+    expect(screen.getByText('Save your changes?')).toBeVisible();
+    await press('Save');
+
+    expect((await readPlan()).title).toBe('Renamed');
+  });
+
+  it('saves before it opens the check before the start', async () => {
+    const { readPlan, getPathname } = await openPlan();
+    enterText('Title', 'Renamed');
+
+    await press('Start climb');
+
+    expect(getPathname()).toBe('/climb/ready');
+    expect((await readPlan()).title).toBe('Renamed');
+  });
+
+  it('refuses a title over the limit and keeps the input', async () => {
+    await openPlan();
+    enterText('Title', 'a'.repeat(121));
+
+    await press('Save');
+
+    expect(screen.getByText('Use at most 120 characters')).toBeVisible();
+    expect(screen.getByDisplayValue('a'.repeat(121))).toBeVisible();
+  });
+
+  it('keeps a typed title when the stored plan changes', async () => {
+    const { readPlan } = await openPlan();
+    enterText('Title', 'Typed');
+
+    await act(async () => runtime.plans.saveFields((await readPlan()).id, { startAt: START_AT + HOUR_MS }));
+
+    expect(await screen.findByRole('button', { name: 'Start, Sat 9 Oct, 06:30' })).toBeVisible();
+    expect(screen.getByDisplayValue('Typed')).toBeVisible();
+  });
+
+  it('moves the descent and the planned times with the start, and warns of sunset', async () => {
+    await openPlan();
+
+    await press(/^Start, /);
+    fireEvent(screen.getByTestId('date-time-picker'), 'confirm', START_AT + 10 * HOUR_MS);
+
+    expect(screen.getByRole('button', { name: 'Descent, Sun 10 Oct, 02:30' })).toBeVisible();
+    expect(screen.getByText('18:25')).toBeVisible();
+    expect(screen.getByText('Ends after sunset')).toBeVisible();
+  });
+
+  it('says when the route ends after the descent time', async () => {
+    await openPlan({ plannedDescentAt: START_AT + HOUR_MS });
+
+    expect(screen.getByText('The route ends at 08:25, but you plan to be down by 06:30.')).toBeVisible();
+  });
+
+  it('notes dashed legs, minimum times and missing elevations', async () => {
+    const route = buildRoute([{ elevationM: null }, { northM: 1000, elevationM: null }]);
+    route.path[1].isUntracedFromPrev = true;
+
+    await openPlan({ route: { ...route } });
+
+    expect(screen.getByText('1 leg has a dashed straight line')).toBeVisible();
+    expect(screen.getByText(/^at least 0:12/)).toBeVisible();
+    expect(screen.getByText('Times leave out some of the climb')).toBeVisible();
+  });
+
+  it('continues the next morning from a point that is marked as an overnight stop', async () => {
+    await openPlan();
+
+    await press(/Summit/);
+    await press(/Stay here overnight/);
+
+    expect(await screen.findByText('Overnight · leave 06:00')).toBeVisible();
+    expect(screen.getAllByText('Day 2')).toHaveLength(2);
+  });
+
+  it('opens the forecast of the highest known place', async () => {
+    const route = buildRoute([
+      { elevationM: 1500, placeId: 'low' },
+      { northM: 500, elevationM: 1800, placeId: 'high' },
+      { northM: 1000, elevationM: 2000 },
+    ]);
+    const { getPathname } = await openPlan({ route });
+
+    await press('Weather');
+
+    expect(getPathname()).toBe('/weather/high');
+  });
+
+  it('opens a duplicate', async () => {
+    await openPlan();
+
+    await press('Duplicate plan');
+
+    expect(await screen.findByDisplayValue('Summit day (copy)')).toBeVisible();
+  });
+
+  it('says that deleting a filed plan cancels its notification', async () => {
+    await openFiledPlan();
+
+    await press('Delete plan');
+    expect(screen.getByText(/notification is cancelled/)).toBeVisible();
+    await press('Delete');
+
+    expect(runtime.services.api.getRequests('delete /plans/{id}')).toHaveLength(1);
+  });
+});
+
+describe('party and equipment', () => {
+  it('saves a member typed with full-width digits, and goes back', async () => {
+    const { readPlan, getPathname } = await openPlan({ members: [] });
+    await press(/^Party/);
+    enterText('Name', 'Leader');
+    enterText('Age', '４２');
+    enterText('Emergency contact', '０９０ー００００ー０００２');
+
+    await press('Save');
+
+    expect((await readPlan()).members).toEqual([
+      { name: 'Leader', age: 42, emergencyContact: '090-0000-0002' },
+    ]);
+    expect(getPathname()).not.toContain('party');
+  });
+
+  it('shows each error beside its field and saves nothing', async () => {
+    const { readPlan } = await openPlan({ members: [] }, '/plan/party');
+    enterText('Name', 'Leader');
+
+    await press('Save');
+
+    expect(screen.getByText('Enter 0 to 120')).toBeVisible();
+    expect(screen.getByText('Enter a phone number or an e-mail address')).toBeVisible();
+    expect((await readPlan()).members).toEqual([]);
+  });
+
+  it('reuses the party of the last plan, and guards it as unsaved input', async () => {
+    const party = { members: [buildMember(), buildMember({ name: 'Second' })], leaderPhone: '0300000001' };
+    await runtime.plans.createPlan(buildPlan(party));
+    const { readPlan } = await openPlan({ members: [] }, '/plan/party');
+
+    await press(/Use the party from your last plan/);
+    await press('Back');
+    expect(screen.getByText('Save your changes?')).toBeVisible();
+    await press('Save');
+
+    expect(await readPlan()).toMatchObject(party);
+  });
+
+  it('reuses the equipment of the last plan, but not its escape route', async () => {
+    await runtime.plans.createPlan(buildPlan({ gear: 'Helmet', escapeNote: 'North ridge' }));
+    const { readPlan } = await openPlan({}, '/plan/equipment');
+
+    await press(/Use the equipment from your last plan/);
+    await press('Save');
+
+    expect(await readPlan()).toMatchObject({ gear: 'Helmet', escapeNote: '' });
+  });
+});
+
+describe('filing', () => {
+  it('names all four unmet conditions at once', async () => {
+    await runtime.session.signOut();
+    await openPlan({ members: [], route: { routePoints: [], path: [] }, plannedDescentAt: START_AT });
+
+    await press('File notification');
+
+    for (const title of [
+      'No route points',
+      'Descent is not after the start',
+      'No members',
+      'No notification account linked',
+    ]) {
+      expect(screen.getByText(title)).toBeVisible();
+    }
+  });
+
+  it('moves a plan whose descent time has passed to tomorrow', async () => {
+    await openPlan({ startAt: START_AT - DAY_MS, plannedDescentAt: START_AT - HOUR_MS });
+
+    await press('File notification');
+    await press(/The descent time has passed/);
+
+    expect(await screen.findByRole('button', { name: 'Start, Sun 10 Oct, 05:30' })).toBeVisible();
+  });
+
+  it('shows the reason of a refusal, and the reference after Retry', async () => {
+    const refusal = { noticeState: 'failed', noticeRefusalReason: 'Closed area', noticeRevision: 1 };
+    runtime.services.api.respond(NOTICE, buildPlanNotice(refusal));
+    await openPlan();
+    await press('File notification');
+    expect(await screen.findByText(/refused it: Closed area/)).toBeVisible();
+
+    acceptPlanRequests(runtime);
+    await press('Retry');
+
+    expect(await screen.findByText('Reference N-1')).toBeVisible();
+  });
+
+  it.each(['notice_unavailable', 'notice_not_configured'])('offers printing on %s', async (code) => {
+    runtime.services.api.respond(NOTICE, createApiError(503, code));
+    await openPlan();
+    await press('File notification');
+    await screen.findByText(/for the box at the trailhead/);
+
+    expect(screen.getAllByRole('button', { name: 'Print notification' })).toHaveLength(2);
+    await press('Print notification');
+
+    expect(runtime.services.printer.printHtml.mock.lastCall[0]).toContain('Summit day');
+  });
+
+  it('offers to send an edit of a filed plan', async () => {
+    await openFiledPlan();
+    enterText('Title', 'Renamed');
+    await press('Save');
+    expect(await screen.findByText(/filed copy is out of date/)).toBeVisible();
+
+    await press('Send update');
+
+    expect(await screen.findByText('Filed')).toBeVisible();
+  });
+
+  it('reports descent for a filed plan that was never started', async () => {
+    await openFiledPlan();
+
+    await press('Report descent');
+    await press("Report that I'm safe");
+
+    expect(await screen.findByText('Descended')).toBeVisible();
+  });
+
+  it('files from the check before the start', async () => {
+    const { id } = await runtime.plans.createPlan(buildPlan());
+    await renderComponent(runtime, <NoticeStatusRow planId={id} />);
+
+    await press(/^File/);
+
+    expect(await screen.findByText('Reference N-1')).toBeVisible();
+  });
+});
+
+describe('descent report banner', () => {
+  beforeEach(async () => {
+    const { id } = await fileNewPlan(runtime);
+    runtime.services.connectivity.setOnline(false);
+    await runtime.notices.reportDescent(id);
+    await runtime.uploads.flushAll();
+  });
+
+  it('stays until the report has gone out', async () => {
+    await renderComponent(runtime, <DescentReportBanner />);
+    expect(screen.getByText('Descent report waiting to send')).toBeVisible();
+
+    act(() => runtime.services.connectivity.setOnline(true));
+    await flushUpdates();
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('says to contact family after an hour', async () => {
+    runtime.services.clock.advance(HOUR_MS);
+
+    await renderComponent(runtime, <DescentReportBanner />);
+
+    expect(screen.getByText(/Contact your family directly/)).toBeVisible();
+  });
+});
+
+describe('notification account', () => {
+  const isLinked = () => runtime.session.store.getState().user.noticeAccountLinked;
+
+  it('is linked after a refused password is corrected', async () => {
+    const { api } = runtime.services;
+    await runtime.session.signIn(buildUser(), 'token');
+    await renderRoutes(runtime, ROUTES, '/settings/notice-account');
+    enterText('E-mail address', 'climber@example.com');
+    enterText('Password', 'wrong');
+    api.respond('put /notice-account', createApiError(422, 'notice_credentials_refused'));
+    await press('Link account');
+    expect(screen.getByText(/didn't accept that e-mail address and password/)).toBeVisible();
+
+    api.respond('put /notice-account');
+    enterText('Password', 'correct');
+    await press('Link account');
+
+    expect(api.getRequests('put /notice-account').at(-1).body.password).toBe('correct');
+    expect(isLinked()).toBe(true);
+  });
+
+  it('is unlinked after confirmation', async () => {
+    runtime.services.api.respond('delete /notice-account');
+    await renderRoutes(runtime, ROUTES, '/settings/notice-account');
+
+    await press('Unlink account');
+    await press('Unlink');
+
+    expect(isLinked()).toBe(false);
+  });
+});
