@@ -7,7 +7,9 @@ import { buildRoute, buildTwoDayRoute } from '../test/builders/buildRoute';
 const MARKUP = '</div><img src=x onerror="document.title=1"><style>*{display:none}</style>&amp;';
 
 const buildMembers = (count, fields = {}) =>
-  Array.from({ length: count }, (_, index) => buildMember({ name: `登山者 ${index + 1}`, ...fields }));
+  Array.from({ length: count }, (_, index) =>
+    buildMember({ name: `登山者 ${index + 1}`, ...fields }),
+  );
 
 const LONG_TEXT_FIELDS = {
   title: '槍'.repeat(120),

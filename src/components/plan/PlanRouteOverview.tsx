@@ -12,7 +12,7 @@ import { Chip } from '../common/Chip';
 import { TrailMap } from '../map/TrailMap';
 import { RouteStats } from './RouteStats';
 
-const MAP_HEIGHT = 200;
+const MAP_HEIGHT = 220;
 
 /** The route's map and totals, or an invitation to draw one. */
 export function PlanRouteOverview({ route, onEdit }: { route: Route; onEdit(): void }) {

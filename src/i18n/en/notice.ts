@@ -1,11 +1,10 @@
 export const notice = {
-  shortTitle: 'Notification',
-  fileShort: 'File',
   file: 'File notification',
   print: 'Print notification',
   retry: 'Retry',
   sendUpdate: 'Send update',
   reference: 'Reference {{reference}}',
+  check: { title: 'Notification: {{status}}', file: 'File', send: 'Send', view: 'View' },
   badges: {
     draft: 'Draft',
     filingQueued: 'Waiting to send',

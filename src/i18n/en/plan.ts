@@ -130,7 +130,7 @@ export const plan = {
   errors: {
     tooLong: 'Use at most {{maxLength}} characters',
     name: 'Enter a name',
-    age: 'Enter 0 to {{maxAge}}',
+    age: '0–{{maxAge}}',
     contact: 'Enter a phone number or an e-mail address',
     phone: 'Enter a phone number with its area code',
     descentBeforeStart: 'Must be after the start',

@@ -1,13 +1,12 @@
 import type { notice as english } from '../en/notice';
 
 export const notice: typeof english = {
-  shortTitle: '登山届',
-  fileShort: '提出',
   file: '登山届を提出',
   print: '登山届を印刷',
   retry: '再試行',
   sendUpdate: '変更を送信',
   reference: '受付番号 {{reference}}',
+  check: { title: '登山届：{{status}}', file: '提出', send: '送信', view: '確認' },
   badges: {
     draft: '未提出',
     filingQueued: '送信待ち',

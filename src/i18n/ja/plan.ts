@@ -130,7 +130,7 @@ export const plan: typeof english = {
   errors: {
     tooLong: '{{maxLength}}文字以内で入力してください',
     name: '氏名を入力してください',
-    age: '0〜{{maxAge}}で入力',
+    age: '0〜{{maxAge}}',
     contact: '電話番号かメールアドレスを入力してください',
     phone: '電話番号を市外局番から入力してください',
     descentBeforeStart: '入山より後にしてください',

@@ -131,7 +131,10 @@ describe('restore', () => {
 
   it('does not bring back a plan that this phone has deleted', async () => {
     const plan = await createBackedUpPlan();
-    serveBackup({ ...plan, editedAt: LATER }, { onRequest: () => runtime.plans.deletePlan(plan.id) });
+    serveBackup(
+      { ...plan, editedAt: LATER },
+      { onRequest: () => runtime.plans.deletePlan(plan.id) },
+    );
 
     await runtime.plans.restorePlans();
 

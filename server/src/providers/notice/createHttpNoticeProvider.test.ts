@@ -1,9 +1,7 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
+import type { RequestHandler } from 'express';
+import { describe, expect, it } from 'vitest';
 
-import express, { type Request, type RequestHandler } from 'express';
-import { afterAll, beforeEach, describe, expect, it } from 'vitest';
-
+import { setUpMockPartner } from '../../../test/setUpMockPartner';
 import { createHttpNoticeProvider } from './createHttpNoticeProvider';
 import { createNoticeProvider } from './createNoticeProvider';
 import type { Filing } from './noticeProvider';
@@ -24,34 +22,15 @@ const FILING: Filing = {
 const CREDENTIALS = { email: 'climber@example.com', password: 'secret' };
 const UNAVAILABLE = { status: 503, code: 'notice_unavailable' };
 
-let requests: Request[];
-let handleRequest: RequestHandler;
-
-const mockServer = express()
-  .use(express.json(), (request, response, next) => {
-    requests.push(request);
-    handleRequest(request, response, next);
-  })
-  .listen(0, '127.0.0.1');
-await once(mockServer, 'listening');
-const baseUrl = `http://127.0.0.1:${(mockServer.address() as AddressInfo).port}/v1`;
+const { baseUrl, requests, handleWith, respondWith } = await setUpMockPartner();
 const provider = createHttpNoticeProvider({ baseUrl, apiKey: 'key', timeoutMs: 5000 });
 
 function reply(status: number, body?: unknown): RequestHandler {
   return (_, response) => void response.status(status).send(body);
 }
 
-beforeEach(() => {
-  requests = [];
-});
-
-afterAll(() => {
-  mockServer.closeAllConnections();
-  mockServer.close();
-});
-
 it('files under the filing id with the API key', async () => {
-  handleRequest = reply(200, { reference: 'N-1' });
+  respondWith(200, { reference: 'N-1' });
 
   expect(await provider.putFiling('plan-1', FILING)).toEqual({
     status: 'accepted',
@@ -62,7 +41,7 @@ it('files under the filing id with the API key', async () => {
 });
 
 it("returns a refusal's reason", async () => {
-  handleRequest = reply(422, { reason: '入山規制中' });
+  respondWith(422, { reason: '入山規制中' });
 
   expect(await provider.putFiling('plan-1', FILING)).toEqual({
     status: 'refused',
@@ -71,7 +50,7 @@ it("returns a refusal's reason", async () => {
 });
 
 it('returns the id of a linked account', async () => {
-  handleRequest = reply(200, { accountId: 'account-1' });
+  respondWith(200, { accountId: 'account-1' });
 
   expect(await provider.linkAccount(CREDENTIALS)).toBe('account-1');
   expect(requests[0]).toMatchObject({
@@ -82,13 +61,13 @@ it('returns the id of a linked account', async () => {
 });
 
 it('returns null for refused credentials', async () => {
-  handleRequest = reply(422, { reason: 'wrong password' });
+  respondWith(422, { reason: 'wrong password' });
 
   expect(await provider.linkAccount(CREDENTIALS)).toBeNull();
 });
 
 it('reports a descent with its time', async () => {
-  handleRequest = reply(204);
+  respondWith(204);
 
   await provider.reportDescent('plan-1', new Date(FILING.plannedDescentAt));
 
@@ -100,7 +79,7 @@ it('reports a descent with its time', async () => {
 });
 
 it('accepts the cancellation of a filing that the system does not hold', async () => {
-  handleRequest = reply(404, { code: 'filing_not_found' });
+  respondWith(404, { code: 'filing_not_found' });
 
   await provider.cancelFiling('plan-1');
 
@@ -117,7 +96,7 @@ describe.each<[string, RequestHandler]>([
   ['a lost response', (request) => void request.socket.destroy()],
 ])('%s', (_, handler) => {
   it('makes every operation unavailable', async () => {
-    handleRequest = handler;
+    handleWith(handler);
 
     await expect(provider.linkAccount(CREDENTIALS)).rejects.toMatchObject(UNAVAILABLE);
     await expect(provider.putFiling('plan-1', FILING)).rejects.toMatchObject(UNAVAILABLE);
@@ -131,7 +110,7 @@ it.each<[string, RequestHandler]>([
   ['before the headers', () => {}],
   ['within the body', (_, response) => void response.write('{"reference":')],
 ])('times out %s', async (_, handler) => {
-  handleRequest = handler;
+  handleWith(handler);
   const shortTimeoutProvider = createHttpNoticeProvider({ baseUrl, apiKey: 'key', timeoutMs: 50 });
 
   await expect(shortTimeoutProvider.putFiling('plan-1', FILING)).rejects.toMatchObject(UNAVAILABLE);

@@ -1,19 +1,12 @@
 import { z } from 'zod';
 
 import { createTextSchema } from '../../http/fieldSchemas';
-import { createProviderUnavailableError } from '../requireProvider';
+import {
+  createPartnerClient,
+  createReplySchema,
+  type PartnerSettings,
+} from '../createPartnerClient';
 import type { NoticeProvider } from './noticeProvider';
-
-export interface HttpNoticeSettings {
-  baseUrl: string;
-  apiKey: string;
-  timeoutMs: number;
-}
-
-const createReplySchema = <Status extends number, Body extends z.ZodType>(
-  status: Status,
-  body: Body,
-) => z.object({ status: z.literal(status), body });
 
 const identifierSchema = createTextSchema(200).min(1);
 const refusedReplySchema = createReplySchema(422, z.object({ reason: createTextSchema(2000) }));
@@ -34,30 +27,8 @@ const closingReplySchema = z.union([
   createReplySchema(404, z.object({ code: z.literal('filing_not_found') })),
 ]);
 
-export function createHttpNoticeProvider(settings: HttpNoticeSettings): NoticeProvider {
-  async function sendRequest<Reply>(
-    { method, path, body }: { method: string; path: string; body?: object },
-    replySchema: z.ZodType<Reply>,
-  ): Promise<Reply> {
-    try {
-      const response = await fetch(`${settings.baseUrl}${path}`, {
-        method,
-        headers: { authorization: `Bearer ${settings.apiKey}`, 'content-type': 'application/json' },
-        body: JSON.stringify(body),
-        redirect: 'error',
-        signal: AbortSignal.timeout(settings.timeoutMs),
-      });
-      const { status } = response;
-      const reply = replySchema.safeParse({
-        status,
-        body: status === 204 ? null : await response.json(),
-      });
-      if (reply.success) return reply.data;
-      throw new Error(`${method} ${path} answered status ${status} outside the contract`);
-    } catch (error) {
-      throw createProviderUnavailableError('notice', error);
-    }
-  }
+export function createHttpNoticeProvider(settings: PartnerSettings): NoticeProvider {
+  const sendRequest = createPartnerClient('notice', settings);
 
   return {
     async linkAccount(credentials) {
