@@ -7,7 +7,6 @@ import EquipmentScreen from '../../app/plan/equipment/[id]';
 import ItineraryScreen from '../../app/plan/itinerary/[id]';
 import PartyScreen from '../../app/plan/party/[id]';
 import NoticeAccountScreen from '../../app/settings/notice-account';
-import { DescentReportBanner } from '../../src/components/notice/DescentReportBanner';
 import { NoticeStatusRow } from '../../src/components/notice/NoticeStatusRow';
 import { DAY_MS, HOUR_MS } from '../../src/domain/time/instant';
 import { buildGpx } from '../builders/buildGpx';
@@ -411,7 +410,7 @@ describe('descent report banner', () => {
   });
 
   it('stays until the report has gone out', async () => {
-    await renderComponent(runtime, <DescentReportBanner />);
+    await openList();
     expect(screen.getByText('Descent report waiting to send')).toBeVisible();
 
     act(() => runtime.services.connectivity.setOnline(true));
@@ -423,7 +422,7 @@ describe('descent report banner', () => {
   it('says to contact family after an hour', async () => {
     runtime.services.clock.advance(HOUR_MS);
 
-    await renderComponent(runtime, <DescentReportBanner />);
+    await openList();
 
     expect(screen.getByText(/Contact your family directly/)).toBeVisible();
   });

@@ -10,7 +10,6 @@ import { useFiling } from '../../hooks/notices/useFiling';
 import { useNoticeStatus } from '../../hooks/notices/useNoticeStatus';
 import { usePlanEditor } from '../../hooks/plans/usePlanEditor';
 import { useRuntime } from '../../hooks/useRuntime';
-import { renderNoticeForm } from '../../lib/notices/form/renderNoticeForm';
 import { showToast } from '../../lib/toast/showToast';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
@@ -33,7 +32,7 @@ const MIN_HEIGHT_FOR_FULL_FOOTER = 700;
 
 export function PlanEditorScreen({ plan }: { plan: Plan }) {
   const { t } = useTranslation();
-  const { printer, clock } = useRuntime().services;
+  const { notices } = useRuntime();
   const router = useRouter();
   const editor = usePlanEditor(plan);
   const { dates, saveThen, openScreen } = editor;
@@ -48,9 +47,7 @@ export function PlanEditorScreen({ plan }: { plan: Plan }) {
     saveThen(filing.filePlan);
   }
 
-  function printNotice(): void {
-    saveThen((savedPlan) => printer.printHtml(renderNoticeForm(savedPlan, clock.now())));
-  }
+  const printNotice = () => saveThen(notices.printNotice);
 
   const preparationButtons = (
     <ButtonRow>

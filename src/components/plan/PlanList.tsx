@@ -9,6 +9,7 @@ import { MINUTE_MS } from '../../domain/time/instant';
 import { useOpenClimb } from '../../hooks/climb/useOpenClimb';
 import { useNow } from '../../hooks/useNow';
 import { SectionLabel } from '../common/SectionLabel';
+import { AdCard } from '../purchases/AdCard';
 import { PlanCard } from './PlanCard';
 
 type PlanListItem = PlanSummary | 'upcoming' | 'past';
@@ -31,6 +32,7 @@ export function PlanList({ plans }: { plans: PlanSummary[] }) {
       maintainVisibleContentPosition={{ disabled: true }}
       style={styles.list}
       contentContainerStyle={styles.content}
+      ListFooterComponent={AdCard}
       renderItem={({ item }) => (
         <View style={styles.item}>
           {typeof item === 'string' ? (
@@ -46,6 +48,6 @@ export function PlanList({ plans }: { plans: PlanSummary[] }) {
 
 const styles = StyleSheet.create({
   list: { marginHorizontal: -spacing.page },
-  content: { paddingHorizontal: spacing.page },
+  content: { paddingHorizontal: spacing.page, paddingBottom: spacing.lg },
   item: { paddingBottom: spacing.md },
 });

@@ -6,7 +6,7 @@ import { findPlanDetails } from '../../db/planRepository';
 import { listUploads } from '../../db/uploadRepository';
 import type { ClimbEvent } from '../../domain/climb/climbEvent';
 import { getNoticeStatus, isAwaitingDescent } from '../../domain/plan/noticeStatus';
-import type { PlanDetails } from '../../domain/plan/plan';
+import type { Plan, PlanDetails } from '../../domain/plan/plan';
 import type { Instant } from '../../domain/time/instant';
 import type { UploadKey } from '../../domain/upload/upload';
 import type { Session } from '../auth/createSession';
@@ -15,6 +15,7 @@ import type { PlanLibrary } from '../plans/createPlanLibrary';
 import { listPlanUploadDependencies } from '../plans/createPlanWriter';
 import type { Core } from '../runtime/core';
 import type { UploadQueue } from '../uploads/createUploadQueue';
+import { renderNoticeForm } from './form/renderNoticeForm';
 import { registerNoticeUploads } from './registerNoticeUploads';
 
 type NoticeDependencies = Core & {
@@ -140,6 +141,8 @@ export function createNotices(dependencies: NoticeDependencies) {
   return {
     async start(): Promise<void> {},
     filePlan,
+    printNotice: (plan: Plan) =>
+      services.printer.printHtml(renderNoticeForm(plan, services.clock.now())),
     reportDescent,
     listRemoteClimbs,
     finishRemoteClimb,
