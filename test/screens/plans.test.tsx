@@ -83,6 +83,16 @@ describe('Plans tab', () => {
     expect(screen.getAllByText('4.0 km · ↑500 m · 2:55')).toHaveLength(2);
   });
 
+  it('keeps a filed plan in view after its descent time, until descent is reported', async () => {
+    await fileNewPlan(runtime);
+    runtime.services.clock.advance(DAY_MS);
+
+    await openList();
+
+    expect(await screen.findByText('Descent not reported')).toBeVisible();
+    expect(screen.queryByText('Past')).not.toBeOnTheScreen();
+  });
+
   it('keeps no new plan that is left untouched', async () => {
     await openList();
 

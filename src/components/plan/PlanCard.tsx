@@ -1,13 +1,16 @@
 import { useRouter } from 'expo-router';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { PersonSimpleHikeIcon } from 'phosphor-react-native/src/icons/PersonSimpleHike';
+import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { isAwaitingDescent } from '../../domain/plan/noticeStatus';
 import type { PlanSummary } from '../../domain/plan/plan';
 import type { Instant } from '../../domain/time/instant';
 import { useIsPathSaved } from '../../hooks/map/useIsPathSaved';
+import { useNoticeStatus } from '../../hooks/notices/useNoticeStatus';
 import { formatTotals } from '../../i18n/formatQuantity';
 import { formatDateRange } from '../../i18n/formatTime';
 import { AppText } from '../common/AppText';
@@ -31,6 +34,7 @@ export function PlanCard({ plan, now, isBeingClimbed }: PlanCardProps) {
   const { width } = useWindowDimensions();
   const { routePointCount, distanceM, ascentM, standardMin, thumbnailPath } = plan.overview;
   const isMapSaved = useIsPathSaved(routePointCount > 0 ? thumbnailPath : null);
+  const isDescentDue = isAwaitingDescent(useNoticeStatus(plan)) && now > plan.plannedDescentAt;
 
   return (
     <Card onPress={() => router.push(`/plan/${plan.id}`)} style={styles.card}>
@@ -55,6 +59,9 @@ export function PlanCard({ plan, now, isBeingClimbed }: PlanCardProps) {
             <Badge tone="primary" icon={PersonSimpleHikeIcon} label={t('plan.list.climbing')} />
           )}
           <NoticeBadge plan={plan} />
+          {isDescentDue && (
+            <Badge tone="warning" icon={WarningIcon} label={t('notice.descent.due')} />
+          )}
           {isMapSaved && <Badge icon={CheckIcon} label={t('plan.list.mapSaved')} />}
         </View>
       </View>

@@ -53,6 +53,7 @@ export const notice = {
     },
   },
   descent: {
+    due: 'Descent not reported',
     report: 'Report descent',
     confirm: "Report that I'm safe",
     confirmTitle: 'Report your descent?',

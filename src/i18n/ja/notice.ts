@@ -54,6 +54,7 @@ export const notice: typeof english = {
     },
   },
   descent: {
+    due: '下山報告がまだです',
     report: '下山を報告',
     confirm: '無事を報告する',
     confirmTitle: '下山を報告しますか？',

@@ -6,7 +6,7 @@ import { describeItinerary } from './describeItinerary';
 import { formatFormDate } from './formatFormDate';
 import type { FormRow } from './formLayout';
 
-const LABEL_WIDTH_PERCENT = 16;
+const LABEL_WIDTH_PERCENT = 19;
 const MIN_MEMBER_ROW_COUNT = 5;
 const MAX_SINGLE_COLUMN_MEMBER_COUNT = 12;
 const DATE_TIME_PATTERN = 'yyyy年M月d日(E) HH:mm';

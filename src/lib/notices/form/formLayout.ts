@@ -13,7 +13,7 @@ export const LINE_HEIGHT = 1.35;
 export const CELL_PADDING_EM = { horizontal: 0.4, vertical: 0.1 };
 
 /** A4 without its margins and the heading. */
-const TABLE_SIZE_PT = { width: 527, height: 700 };
+export const TABLE_SIZE_PT = { width: 527, height: 700 };
 const BORDER_WIDTH_PT = 0.75;
 const FONT_SIZES_PT = [11, 10, 9, 8, 7, 6.5, 6];
 const SMALLEST_FONT_SIZE_PT = 5.5;
@@ -40,7 +40,7 @@ function estimateHeightPt(rows: FormRow[], fontSizePt: number): number {
 
 /**
  * Returns the largest size at which `rows` fit one page. It is an estimate, because a print view
- * runs no script. Rows that fit at no size continue on a second page: nothing is cut off.
+ * runs no script. Rows that fit at no size continue on further pages: nothing is cut off.
  */
 export function selectFontSizePt(rows: FormRow[]): number {
   return (

@@ -8,6 +8,7 @@ import {
   CELL_PADDING_EM,
   LINE_HEIGHT,
   selectFontSizePt,
+  TABLE_SIZE_PT,
   type FormCell,
   type FormRow,
 } from './formLayout';
@@ -20,10 +21,11 @@ const STYLE_SHEET = `
     font: 9pt/${LINE_HEIGHT} 'Hiragino Sans', 'Noto Sans CJK JP', sans-serif; }
   h1 { margin: 0; font-size: 18pt; text-align: center; letter-spacing: 0.2em; }
   header p { display: flex; justify-content: space-between; gap: 1em; margin: 4pt 0; }
-  main { border: solid #000; border-width: 0.75pt 0 0 0.75pt; word-break: break-all; }
-  .row { display: flex; break-inside: avoid; }
+  main { border: solid #000; border-width: 0.75pt 0 0 0.75pt; overflow-wrap: anywhere;
+    display: flex; flex-direction: column; min-height: ${TABLE_SIZE_PT.height}pt; }
+  .row { display: flex; flex-grow: 1; break-inside: avoid; }
   .cell { padding: ${CELL_PADDING_EM.vertical}em ${CELL_PADDING_EM.horizontal}em; overflow: hidden;
-    border: solid #000; border-width: 0 0.75pt 0.75pt 0; }
+    display: flex; align-items: center; border: solid #000; border-width: 0 0.75pt 0.75pt 0; }
   .label { background: #eee; font-weight: bold; }
   footer { margin-top: 4pt; font-size: 8pt; }
 `;
