@@ -9,3 +9,14 @@ export function memoizeByReference<Key extends object, Value extends object>(
     return value;
   };
 }
+
+/** Like `memoizeByReference` with a further `variant` key, of which only the latest is cached. */
+export function createLatestVariantCache<Value extends object>() {
+  const cache = new WeakMap<object, { variant: string | number; value: Value }>();
+  return (key: object, variant: string | number, compute: () => Value): Value => {
+    const entry = cache.get(key);
+    const value = entry?.variant === variant ? entry.value : compute();
+    cache.set(key, { variant, value });
+    return value;
+  };
+}

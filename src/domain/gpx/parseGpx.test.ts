@@ -71,6 +71,7 @@ describe('a point', () => {
   it.each([
     ['<ele> 1500.5 </ele>', 1500.5],
     ['<ele>0</ele>', 0],
+    ['<ele unit="m">12</ele>', 12],
     ['<ele/>', null],
     ['<ele>-1.000000</ele>', null],
     ['<ele>-9999</ele>', null],
@@ -102,6 +103,12 @@ describe('names', () => {
     const text = buildGpx().replace('<trk>', '<metadata><name>Yari</name></metadata><trk>');
 
     expect(parseText(text).name).toBe('Yari');
+  });
+
+  it('decodes thousands of character references', () => {
+    const waypoints = Array(1500).fill({ ...buildCoordinate(), name: '&#39376;&amp;' });
+
+    expect(parseText(buildGpx({ waypoints })).waypoints.at(-1).name).toBe('駐&');
   });
 
   it('leaves generated names out of the waypoints', () => {

@@ -20,7 +20,9 @@ export function getChildren(parent: XmlElement, tag: string): XmlElement[] {
 
 /** Returns the trimmed text of a child or an attribute, or null when it is absent or blank. */
 export function getText(parent: XmlElement, key: string): string | null {
-  const value = parent[key];
+  const node = parent[key];
+  // A child with attributes is an element that holds its text.
+  const value = isElement(node) ? node['#text'] : node;
   return (typeof value === 'string' && value.trim()) || null;
 }
 

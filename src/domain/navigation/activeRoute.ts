@@ -1,17 +1,13 @@
-import { memoizeByReference } from '../geo/memoizeByReference';
+import { createLatestVariantCache } from '../geo/memoizeByReference';
 import type { Route } from '../route/route';
 import { reverseRoute, sliceRoute } from '../route/sliceRoute';
 import type { NavigationState } from './navigationState';
 
-const getReturnRouteCache = memoizeByReference<Route, Map<number, Route>>(() => new Map());
+const getCachedReturnRoute = createLatestVariantCache<Route>();
 
 /** Returns the way back from `turnM` along `route`. Repeated calls return the same object. */
 export function getReturnRoute(route: Route, turnM: number): Route {
-  const cache = getReturnRouteCache(route);
-  const returnRoute = cache.get(turnM) ?? reverseRoute(sliceRoute(route, 0, turnM));
-  cache.clear();
-  cache.set(turnM, returnRoute);
-  return returnRoute;
+  return getCachedReturnRoute(route, turnM, () => reverseRoute(sliceRoute(route, 0, turnM)));
 }
 
 /**

@@ -4,7 +4,7 @@ import { memoizeByReference } from '../geo/memoizeByReference';
 import { getPathLengthM } from '../geo/pathDistance';
 import { getPathPointAtDistance, hasUntracedSegment } from './path';
 import type { Route, RoutePoint } from './route';
-import { getAscentBetweenM, getDescentBetweenM, getRoutePointDistancesM } from './routeProfile';
+import { getRouteProfile } from './routeProfile';
 import { getStandardMin } from './standardTime';
 
 export interface RouteTotals {
@@ -31,14 +31,18 @@ function roundLegMin(minutes: number): number {
 }
 
 function measureLeg(route: Route, from: RoutePoint, to: RoutePoint): RouteLeg {
-  const fromM = getElement(getRoutePointDistancesM(route), from.seq);
-  const toM = getElement(getRoutePointDistancesM(route), to.seq);
-  const distanceM = toM - fromM;
-  const ascentM = getAscentBetweenM(route, fromM, toM);
-  const descentM = getDescentBetweenM(route, fromM, toM);
+  const { distancesM, ascentsM, descentsM, sampleIndexes } = getRouteProfile(route);
+  const fromIndex = getElement(sampleIndexes, from.seq);
+  const toIndex = getElement(sampleIndexes, to.seq);
+  const getChange = (series: number[]) =>
+    getElement(series, toIndex) - getElement(series, fromIndex);
+  const distanceM = getChange(distancesM);
+  const ascentM = getChange(ascentsM);
+  const descentM = getChange(descentsM);
+  const midpointM = getElement(distancesM, fromIndex) + distanceM / 2;
   const computedStandardMin = roundLegMin(getStandardMin(distanceM, ascentM, descentM));
   const timeScale = to.standardMinFromPrev / computedStandardMin;
-  const { lat, lon } = getPathPointAtDistance(route.path, (fromM + toM) / 2);
+  const { lat, lon } = getPathPointAtDistance(route.path, midpointM);
   return {
     from,
     to,

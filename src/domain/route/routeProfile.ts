@@ -1,6 +1,6 @@
 import { interpolateNumber } from '../geo/geometry';
 import { getElement } from '../geo/getElement';
-import { memoizeByReference } from '../geo/memoizeByReference';
+import { createLatestVariantCache, memoizeByReference } from '../geo/memoizeByReference';
 import { getPathDistancesM, getPathLengthM } from '../geo/pathDistance';
 import { interpolateSeries } from '../geo/series';
 import { addElevationSample, getMaxElevationStepM, INITIAL_ASCENT_STATE } from './ascent';
@@ -46,7 +46,7 @@ function sampleElevations(path: PathPoint[], sampleDistancesM: number[]): number
 }
 
 /** Samples each leg evenly, about every 50 m, so that no summit falls between two samples. */
-export const getRouteProfile = memoizeByReference((route: Route): RouteProfile => {
+function sampleRoute(route: Route): RouteProfile {
   const spacingM = Math.max(SAMPLE_SPACING_M, getPathLengthM(route.path) / MAX_SAMPLE_COUNT);
   const distancesM: number[] = [];
   const sampleIndexes = getRoutePointDistancesM(route).map((endM) => {
@@ -68,6 +68,14 @@ export const getRouteProfile = memoizeByReference((route: Route): RouteProfile =
     descentsM.push(ascent.descentM);
   }
   return { distancesM, elevationsM, ascentsM, descentsM, sampleIndexes };
+}
+
+const getCachedProfile = createLatestVariantCache<RouteProfile>();
+
+/** Routes that differ only in their names, times or overnight stops share one profile. */
+export const getRouteProfile = memoizeByReference((route: Route) => {
+  const pathIndexes = route.routePoints.map((routePoint) => routePoint.pathIndex).join();
+  return getCachedProfile(route.path, pathIndexes, () => sampleRoute(route));
 });
 
 /** Returns the samples for an elevation chart; none when the path has no elevation. */
