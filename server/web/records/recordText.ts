@@ -2,6 +2,7 @@ const en = {
   listTitle: 'Trip records',
   listDescription: 'Routes, times and photos from climbers in the mountains of Japan.',
   searchLabel: 'Search by place name',
+  searchPlaceholder: 'Place name',
   search: 'Search',
   formatResultsTitle: (query: string) => `Records of “${query}”`,
   noRecords: { title: 'No records yet', message: 'Records published in the app appear here.' },
@@ -38,6 +39,7 @@ const ja: typeof en = {
   listTitle: '山行記録',
   listDescription: '日本の山を歩いた登山者のルート、タイム、写真。',
   searchLabel: '山名・地名で検索',
+  searchPlaceholder: '山名・地名',
   search: '検索',
   formatResultsTitle: (query) => `「${query}」の記録`,
   noRecords: {

@@ -15,7 +15,7 @@ import { createLink, type PageOptions } from './pageOptions';
 import { RECORD_TEXT } from './recordText';
 
 function SearchForm({ query, language }: { query: string; language: Language }) {
-  const { searchLabel, search } = RECORD_TEXT[language];
+  const { searchLabel, searchPlaceholder, search } = RECORD_TEXT[language];
   return (
     <form class="search" action="/trips" role="search">
       <input
@@ -23,7 +23,7 @@ function SearchForm({ query, language }: { query: string; language: Language }) 
         name="q"
         value={query}
         maxLength={100}
-        placeholder={searchLabel}
+        placeholder={searchPlaceholder}
         aria-label={searchLabel}
       />
       <input type="hidden" name="lang" value={language} />
