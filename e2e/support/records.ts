@@ -1,0 +1,44 @@
+import { expect, type Page } from '@playwright/test';
+
+import { i18n } from '../../src/i18n/i18n';
+import type { Phone } from './phone';
+
+/** Starts the active plan's climb without the start check, and returns the climb's id. */
+export function startActivePlan(page: Page): Promise<string> {
+  return page.evaluate(async () => {
+    const { plans, climb, services } = window.runtime;
+    const plan = await plans.getPlan(await plans.getActivePlanId());
+    const plannedDescentAt = services.clock.now() + 14 * 3_600_000;
+    return (await climb.startClimb({ plan, plannedDescentAt })).id;
+  });
+}
+
+/** Uses the camera from the Climb tab. */
+export async function captureMedia({ page }: Phone, kind = 'photo', t = i18n.t): Promise<void> {
+  const countMedia = () =>
+    page.evaluate(async () => (await window.runtime.database.getAll('SELECT 1 FROM media')).length);
+  const previousCount = await countMedia();
+  await page.getByRole('button', { name: t('record.kind.photo'), exact: true }).click();
+  await page.getByRole('button', { name: t(`record.capture.${kind}Camera`) }).click();
+  await expect.poll(countMedia).toBe(previousCount + 1);
+}
+
+export async function writeNote({ page }: Phone, text: string, t = i18n.t): Promise<void> {
+  await page.getByRole('button', { name: t('record.kind.note'), exact: true }).click();
+  await page.getByLabel(t('record.note.label')).fill(text);
+  await page.getByRole('button', { name: t('record.note.save') }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+export function listUploadStates(page: Page): Promise<string[]> {
+  return page.evaluate(async () => {
+    const rows = await window.runtime.database.getAll('SELECT upload_state FROM media');
+    return rows.map((row) => row.upload_state);
+  });
+}
+
+export async function waitUntilUploaded(page: Page): Promise<void> {
+  const listQueue = () =>
+    page.evaluate(() => window.runtime.database.getAll('SELECT kind, error_code FROM uploads'));
+  await expect.poll(listQueue, { timeout: 60_000 }).toEqual([]);
+}
