@@ -3,7 +3,12 @@ import { createPlan } from './support/plans';
 import { captureMedia, waitUntilUploaded, writeNote } from './support/records';
 import { expect, test } from './support/test';
 
-test('a record is published without the drive home, restored, made private and deleted', async ({ page, phone, addPhone, server }) => {
+test('a record is published without the drive home, restored, made private and deleted', async ({
+  page,
+  phone,
+  addPhone,
+  server,
+}) => {
   await phone.launch('/records');
   const { user } = await phone.signInAsNewUser();
   await phone.launch(`/climb/ready?planId=${await createPlan(page)}`);
@@ -45,7 +50,9 @@ test('a record is published without the drive home, restored, made private and d
   const viewer = newPage.getByRole('dialog');
   await expect(viewer.locator('img').first()).not.toHaveJSProperty('naturalWidth', 0);
   await viewer.getByRole('button', { name: 'Next' }).click();
-  await expect.poll(() => viewer.locator('video').evaluate((video) => video.videoWidth)).toBeGreaterThan(0);
+  await expect
+    .poll(() => viewer.locator('video').evaluate((video) => video.videoWidth))
+    .toBeGreaterThan(0);
   await viewer.getByRole('button', { name: 'Close' }).click();
 
   await newPage.getByRole('button', { name: 'More' }).click();

@@ -3,7 +3,10 @@ import { fileNewPlan, getNoticeState } from '../support/plans';
 import { captureMedia } from '../support/records';
 import { expect, test } from '../support/test';
 
-test('finishing a filed climb reports the descent and drafts a record with its photos', async ({ page, phone }) => {
+test('finishing a filed climb reports the descent and drafts a record with its photos', async ({
+  page,
+  phone,
+}) => {
   await phone.launch('/records');
   await phone.signInAsNewUser();
   const planId = await fileNewPlan(page);

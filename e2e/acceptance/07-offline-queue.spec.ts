@@ -3,7 +3,10 @@ import { createPlan } from '../support/plans';
 import { captureMedia, listUploadStates } from '../support/records';
 import { expect, test } from '../support/test';
 
-test('two photos taken offline are uploaded within 2 minutes of reconnecting', async ({ page, phone }) => {
+test('two photos taken offline are uploaded within 2 minutes of reconnecting', async ({
+  page,
+  phone,
+}) => {
   await phone.launch('/records');
   await phone.signInAsNewUser();
   await phone.launch(`/climb/ready?planId=${await createPlan(page)}`);

@@ -4,7 +4,11 @@ import { expect, test } from '../support/test';
 
 const getLastPathSegment = (url: string) => url.split('/').at(-1);
 
-test('"Download route" makes a plan from the track of a public record', async ({ page, phone, server }) => {
+test('"Download route" makes a plan from the track of a public record', async ({
+  page,
+  phone,
+  server,
+}) => {
   await phone.launch('/records');
   await page.getByRole('radio', { name: 'Public' }).click();
   await page.getByRole('searchbox').fill('Chogatake');
@@ -17,9 +21,14 @@ test('"Download route" makes a plan from the track of a public record', async ({
   await page.getByRole('button', { name: 'Open plan without the map' }).click();
 
   await page.waitForURL('**/plan/*');
-  const plan = await page.evaluate((id) => window.runtime.plans.getPlan(id), getLastPathSegment(page.url()));
+  const plan = await page.evaluate(
+    (id) => window.runtime.plans.getPlan(id),
+    getLastPathSegment(page.url()),
+  );
   expect(plan).toMatchObject({ source: 'record', title: 'Dawn on Chogatake' });
-  const offsetsM = track.map((point) => findNearestProjection(plan.route.path, point).crossTrackDistanceM);
+  const offsetsM = track.map(
+    (point) => findNearestProjection(plan.route.path, point).crossTrackDistanceM,
+  );
   expect(Math.max(...offsetsM)).toBeLessThan(20);
   expect(getPathLengthM(plan.route.path) / getPathLengthM(track)).toBeCloseTo(1, 1);
   await phone.launch('/plans');

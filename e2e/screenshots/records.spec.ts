@@ -52,7 +52,9 @@ test.describe(() => {
     const getButton = (name) => page.getByRole('button', { name }).filter({ visible: true }).last();
     await phone.launch('/climb');
     await phone.signInAsNewUser();
-    await expect.poll(() => page.evaluate(() => window.runtime.plans.getActivePlanId())).toBeTruthy();
+    await expect
+      .poll(() => page.evaluate(() => window.runtime.plans.getActivePlanId()))
+      .toBeTruthy();
     await startActivePlan(page);
     await page.route('**/media', (route) => route.abort());
     await phone.walkToPoint(1);
@@ -92,7 +94,9 @@ test.describe(() => {
 
     await page.getByRole('tab', { name: t('common.tabs.records') }).click();
     await capture('records-upload-waiting');
-    await page.route('**/media', (route) => route.fulfill({ status: 400, json: { code: 'validation_failed', message: 'Refused' } }));
+    await page.route('**/media', (route) =>
+      route.fulfill({ status: 400, json: { code: 'validation_failed', message: 'Refused' } }),
+    );
     await getButton(t('record.upload.retry')).click();
     await page.getByText(t('record.upload.failed')).waitFor();
     await capture('records-upload-failed');

@@ -13,6 +13,8 @@ import { colors, spacing } from '../../constants/theme';
 import { ScreenFooter } from './ScreenFooter';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
+const SCROLL_EVENT_INTERVAL_MS = 32;
+
 interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
   footer?: ReactNode;
@@ -23,6 +25,7 @@ interface ScreenProps extends ScreenHeaderProps {
   /** Overrides the page margin and the gap between children. */
   contentStyle?: StyleProp<ViewStyle>;
   scrollRef?: Ref<ScrollView>;
+  onScroll?(offsetY: number): void;
 }
 
 export function Screen({
@@ -32,6 +35,7 @@ export function Screen({
   isFullBleed = false,
   contentStyle,
   scrollRef,
+  onScroll,
   ...headerProps
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
@@ -49,6 +53,8 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             ref={scrollRef}
+            scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+            onScroll={onScroll && ((event) => onScroll(event.nativeEvent.contentOffset.y))}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, styles.scrollContent, contentStyle]}
           >

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, sizes, spacing } from '../../constants/theme';
+import { radii, spacing } from '../../constants/theme';
 import { MAX_CAPTION_LENGTH } from '../../domain/record/attachment';
 import type { MediaView } from '../../domain/record/recordView';
 import type { RecordForm } from '../../hooks/records/useRecordEditor';
@@ -53,11 +53,9 @@ export function MediaEditorCard(props: MediaEditorCardProps) {
       <FormTextField
         control={form.control}
         name={`captions.${item.id}`}
-        multiline
         label={t('record.editor.captionLabel')}
         aria-label={t('record.editor.caption', { item: label })}
         characterLimit={MAX_CAPTION_LENGTH}
-        style={styles.caption}
       />
     </Card>
   );
@@ -69,5 +67,4 @@ const styles = StyleSheet.create({
   thumbnail: { width: '34%', aspectRatio: 4 / 3, borderRadius: radii.md },
   details: { flex: 1, gap: spacing.sm },
   coverButton: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: spacing.md },
-  caption: { minHeight: sizes.control },
 });

@@ -11,6 +11,7 @@ import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { QueryState } from '../common/QueryState';
+import { AdCard } from '../purchases/AdCard';
 import { RECORD_SKELETON_HEIGHTS, RecordList } from './RecordList';
 import { UploadStatus } from './UploadStatus';
 
@@ -66,6 +67,7 @@ export function OwnRecordList() {
     <RecordList
       records={records}
       header={header}
+      footer={<AdCard />}
       onRefresh={canSync ? sync.refetch : list.refetch}
       placeholder={
         <QueryState<unknown>

@@ -9,6 +9,7 @@ import { EmptyState } from '../common/EmptyState';
 import { QueryState } from '../common/QueryState';
 import { SearchField } from '../common/SearchField';
 import { Skeleton } from '../common/Skeleton';
+import { AdCard } from '../purchases/AdCard';
 import { RECORD_SKELETON_HEIGHTS, RecordList } from './RecordList';
 
 const MAX_SEARCH_LENGTH = 100;
@@ -41,7 +42,7 @@ export function PublicRecordList() {
 
   function renderFooter() {
     if (result.isFetchingNextPage) return <Skeleton heights={RECORD_SKELETON_HEIGHTS.slice(1)} />;
-    if (!result.isFetchNextPageError) return undefined;
+    if (!result.isFetchNextPageError) return <AdCard />;
     return (
       <Banner
         title={t('record.list.moreFailed')}

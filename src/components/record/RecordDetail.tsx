@@ -1,14 +1,12 @@
 import { GpsSlashIcon } from 'phosphor-react-native/src/icons/GpsSlash';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, spacing } from '../../constants/theme';
-import { getPathProfile } from '../../domain/record/recordTrack';
+import { spacing } from '../../constants/theme';
+import { getRecordProfile } from '../../domain/record/recordTrack';
 import type { RecordView } from '../../domain/record/recordView';
 import { AppText } from '../common/AppText';
-import { BackButton } from '../common/BackButton';
 import { Banner } from '../common/Banner';
 import { ElevationProfile } from '../common/ElevationProfile';
 import { JapanTimeHint } from '../common/JapanTimeHint';
@@ -21,15 +19,18 @@ import { NoteCard } from './NoteCard';
 import { PassingTimes } from './PassingTimes';
 import { RecordHero } from './RecordHero';
 import { RecordMap } from './RecordMap';
-import { RecordMenu } from './RecordMenu';
 import { RecordStatistics } from './RecordStatistics';
+import { RecordToolbar } from './RecordToolbar';
 import { UploadStatus } from './UploadStatus';
 import { useAttachmentMarkers } from './useAttachmentMarkers';
 
+/** The scroll distance at which the title reaches the toolbar. */
+const TITLE_SCROLL_OFFSET = 110;
+
 export function RecordDetail({ record }: { record: RecordView }) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const profile = useMemo(() => getPathProfile(record.path), [record.path]);
+  const [isOverCover, setIsOverCover] = useState(true);
+  const profile = useMemo(() => getRecordProfile(record), [record]);
   const { markers, viewer, openAttachment } = useAttachmentMarkers(record);
   const hasTrack = record.path.length > 1;
 
@@ -37,6 +38,7 @@ export function RecordDetail({ record }: { record: RecordView }) {
     <View style={styles.fill}>
       <Screen
         isFullBleed
+        onScroll={(offsetY) => setIsOverCover(offsetY < TITLE_SCROLL_OFFSET)}
         footer={hasTrack && <DownloadRouteButton record={record} />}
         contentStyle={styles.screenContent}
       >
@@ -62,13 +64,7 @@ export function RecordDetail({ record }: { record: RecordView }) {
           ))}
         </View>
       </Screen>
-      <View style={[styles.statusBarScrim, { height: insets.top }]} />
-      <View style={[styles.toolbar, { top: insets.top + spacing.xs }]}>
-        <BackButton variant="floating" />
-        <View style={styles.menu}>
-          <RecordMenu record={record} />
-        </View>
-      </View>
+      <RecordToolbar record={record} isOverCover={isOverCover} />
       {viewer}
     </View>
   );
@@ -78,14 +74,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   screenContent: { paddingHorizontal: 0 },
   sections: { gap: spacing.md, paddingHorizontal: spacing.page },
-  statusBarScrim: { position: 'absolute', left: 0, right: 0, backgroundColor: colors.scrim },
-  toolbar: {
-    position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
-  menu: { flexDirection: 'row', gap: spacing.sm },
 });

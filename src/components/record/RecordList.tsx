@@ -11,7 +11,7 @@ export const RECORD_SKELETON_HEIGHTS = [236, 236];
 interface RecordListProps {
   records: RecordSummary[];
   header?: ReactElement;
-  footer?: ReactElement;
+  footer: ReactElement;
   /** Shown instead of the list when there are no records. */
   placeholder: ReactElement;
   onRefresh(): Promise<unknown>;

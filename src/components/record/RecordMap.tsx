@@ -1,10 +1,11 @@
 import { ArrowsOutSimpleIcon } from 'phosphor-react-native/src/icons/ArrowsOutSimple';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '../../constants/theme';
 import type { RecordView } from '../../domain/record/recordView';
+import { createRoutePoint } from '../../domain/route/routePoint';
 import type { MapMarker } from '../../services/mapView';
 import { IconButton } from '../common/IconButton';
 import { Sheet } from '../common/Sheet';
@@ -24,6 +25,14 @@ function ExpandedMap({ record, onClose }: { record: RecordView; onClose(): void 
 /** The track with its pins. It stays still while the page scrolls, and expands to be explored. */
 export function RecordMap({ record, markers }: { record: RecordView; markers: MapMarker[] }) {
   const { t } = useTranslation();
+  // A route without a path labels the points passed, and leaves out the other places nearby.
+  const passedPoints = useMemo(() => {
+    const namedPassages = record.passages.filter(({ name }) => name !== null);
+    const routePoints = namedPassages.map((passage, seq) =>
+      createRoutePoint(0, { ...passage, seq }),
+    );
+    return { path: [], routePoints };
+  }, [record.passages]);
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <View>
@@ -32,7 +41,7 @@ export function RecordMap({ record, markers }: { record: RecordView; markers: Ma
         key={`${record.startedAt}-${record.endedAt}`}
         track={record.path}
         markers={markers}
-        showsPlaces
+        route={passedPoints}
         isInteractive={false}
         style={styles.map}
       />
@@ -49,7 +58,7 @@ export function RecordMap({ record, markers }: { record: RecordView; markers: Ma
 }
 
 const styles = StyleSheet.create({
-  map: { height: 220, borderRadius: radii.lg },
+  map: { height: 240, borderRadius: radii.lg },
   expandedMap: { flex: 1, borderRadius: radii.lg },
   expandButton: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
 });

@@ -10,7 +10,6 @@ import type { UploadProgress } from '../../domain/record/uploadProgress';
 import { useRecordUploads } from '../../hooks/records/useRecordUploads';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSession } from '../../hooks/useSession';
-import { formatErrorCode } from '../../i18n/formatError';
 import { formatPercent } from '../../i18n/formatQuantity';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
@@ -55,7 +54,7 @@ export function UploadStatus({ recordId, style }: UploadStatusProps) {
   const router = useRouter();
   const isOnline = useIsOnline();
   const isSignedIn = useSession().status === 'signedIn';
-  const { queuedUploads, progress, retry } = useRecordUploads(recordId);
+  const { queuedUploads, progress, isDelayed, retry } = useRecordUploads(recordId);
   if (queuedUploads.length === 0) return null;
 
   function renderStatus() {
@@ -75,7 +74,7 @@ export function UploadStatus({ recordId, style }: UploadStatusProps) {
     if (failureCode) {
       const message = UNREADABLE_FILE_CODES.includes(failureCode)
         ? t('record.upload.unreadable')
-        : formatErrorCode(failureCode);
+        : t('record.upload.refused');
       return (
         <Banner
           tone="error"
@@ -88,7 +87,7 @@ export function UploadStatus({ recordId, style }: UploadStatusProps) {
     if (!isOnline) {
       return <Banner {...waiting} tone="warning" message={t('record.upload.waitingMessage')} />;
     }
-    if (queuedUploads.some(({ errorCode }) => errorCode !== null)) {
+    if (isDelayed) {
       const message = t('record.upload.delayedMessage');
       return <Banner {...waiting} tone="warning" message={message} action={retryAction} />;
     }

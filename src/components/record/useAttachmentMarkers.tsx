@@ -17,6 +17,8 @@ import { formatMediaLabel } from './formatMediaLabel';
 import { MediaViewer } from './MediaViewer';
 
 const MARKER_SIZE = { width: sizes.touchTarget, height: sizes.touchTarget };
+/** The pin stands on a stem, clear of the GPS dot or the summit that it shares a position with. */
+const MARKER_ANCHOR = { x: MARKER_SIZE.width / 2, y: MARKER_SIZE.height };
 const PIN_SIZE = 26;
 const MEDIA_ICONS = { photo: CameraIcon, video: VideoCameraIcon };
 
@@ -27,6 +29,7 @@ function Pin({ icon: PinIcon }: { icon: Icon }) {
       <View style={styles.pin}>
         <PinIcon size={iconSizes.sm} color={colors.white} weight="fill" />
       </View>
+      <View style={styles.stem} />
     </View>
   );
 }
@@ -44,6 +47,7 @@ export function useAttachmentMarkers({ media, notes }: Attachments) {
         id: item.id,
         coordinate,
         size: MARKER_SIZE,
+        anchor: MARKER_ANCHOR,
         content: <Pin icon={icon} />,
         accessibilityLabel: label,
         onPress: () => setSelectedId(item.id),
@@ -81,7 +85,8 @@ export function useAttachmentMarkers({ media, notes }: Attachments) {
 }
 
 const styles = StyleSheet.create({
-  marker: { ...MARKER_SIZE, alignItems: 'center', justifyContent: 'center' },
+  marker: { ...MARKER_SIZE, alignItems: 'center' },
+  stem: { flex: 1, width: 2, backgroundColor: colors.track },
   pin: {
     width: PIN_SIZE,
     height: PIN_SIZE,

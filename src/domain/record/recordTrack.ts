@@ -8,6 +8,7 @@ import { addTrackFix, INITIAL_TRACK_TOTALS } from '../navigation/trackTotals';
 import { preparePath, type SourcePoint } from '../route/preparePath';
 import type { ElevationSample } from '../route/routeProfile';
 import type { Instant } from '../time/instant';
+import type { RecordView } from './recordView';
 import {
   isSameRange,
   isWithinRange,
@@ -68,14 +69,24 @@ export function getKeptPath(
     }));
 }
 
-/** Returns the samples for an elevation chart, without the GPS jitter of rests. */
-export function getPathProfile(points: SourcePoint[]): ElevationSample[] {
+/** Returns the elevations along `points`, without the GPS jitter of rests. */
+function getPathProfile(points: SourcePoint[]): ElevationSample[] {
   if (points.length === 0) return [];
   const { path } = preparePath(points);
   const distancesM = getPathDistancesM(path);
   return path.flatMap(({ elevationM }, index) =>
     elevationM === null ? [] : [{ distanceM: getElement(distancesM, index), elevationM }],
   );
+}
+
+/** Returns the samples for an elevation chart, whose axis ends at the record's stated distance. */
+export function getRecordProfile({
+  path,
+  distanceM,
+}: Pick<RecordView, 'path' | 'distanceM'>): ElevationSample[] {
+  const samples = getPathProfile(path);
+  const scale = distanceM / Math.max(samples.at(-1)?.distanceM ?? 0, 1);
+  return samples.map((sample) => ({ ...sample, distanceM: sample.distanceM * scale }));
 }
 
 function findHighestM(points: { elevationM: number | null }[]): number {

@@ -14,7 +14,7 @@ const ATTACHMENT_KINDS: UploadKind[] = ['media', 'mediaDeletion', 'note', 'noteD
 
 /** Returns what is left to upload for the record `recordId`, or for every record. */
 export function useRecordUploads(recordId?: string) {
-  const { records, uploads } = useRuntime();
+  const { records, uploads, services } = useRuntime();
   const openClimbId = useOpenClimb()?.id;
   const { data: batch = [] } = useQuery({
     queryKey: recordQueryKeys.uploadBatch,
@@ -30,10 +30,15 @@ export function useRecordUploads(recordId?: string) {
     return ATTACHMENT_KINDS.includes(kind);
   });
 
+  const failedUploads = queuedUploads.filter((upload) => upload.errorCode !== null);
+  // An upload keeps its last error during the next attempt, which shows as progress instead.
+  const isDelayed =
+    failedUploads.length > 0 &&
+    failedUploads.every((upload) => upload.nextAttemptAt > services.clock.now());
+
   function retry(): void {
-    const failedUploads = queuedUploads.filter((upload) => upload.errorCode !== null);
     Promise.all(failedUploads.map(uploads.retry)).catch(showErrorToast);
   }
 
-  return { queuedUploads, progress: getUploadProgress(media), retry };
+  return { queuedUploads, progress: getUploadProgress(media), isDelayed, retry };
 }

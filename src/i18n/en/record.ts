@@ -64,6 +64,7 @@ export const record = {
     signedOut: 'Only on this phone',
     signedOutMessage: 'Sign in to back up your records.',
     failed: 'Upload failed',
+    refused: "The server didn't accept it. Everything is still on this phone.",
     unreadable: "A file couldn't be read. Remove it from the record to finish the upload.",
     retry: 'Retry',
   },

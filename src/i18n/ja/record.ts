@@ -65,6 +65,7 @@ export const record: typeof english = {
     signedOut: 'この端末にのみ保存中',
     signedOutMessage: 'ログインすると記録をバックアップできます。',
     failed: '送信できませんでした',
+    refused: 'サーバーに受け付けられませんでした。データは端末に残っています。',
     unreadable: '読み込めないファイルがあります。記録から削除すると送信が完了します。',
     retry: '再試行',
   },
