@@ -1,7 +1,23 @@
 import { expect, type Page } from '@playwright/test';
 
 import { i18n } from '../../src/i18n/i18n';
+import { buildRoute } from '../../test/builders/buildRoute';
+import { startClimb } from './climb';
 import type { Phone } from './phone';
+
+/** Trailhead, Summit and back, 5 minutes each way. */
+export const SHORT_ROUTE = buildRoute([
+  { northM: 0, name: '登山口', englishName: 'Trailhead', kind: 'trailhead' },
+  { northM: 300, elevationM: 1540, name: '山頂', englishName: 'Summit', kind: 'summit', min: 5 },
+  { northM: 0, name: '登山口', englishName: 'Trailhead', kind: 'trailhead', min: 5 },
+]);
+
+/** Starts the climb of a stored plan from the open Climb tab. */
+export async function startPlan(phone: Phone, planId: string): Promise<void> {
+  await phone.page.evaluate((id) => window.runtime.plans.activatePlan(id), planId);
+  await phone.page.getByText('Summit day').first().waitFor();
+  await startClimb(phone);
+}
 
 /** Starts the active plan's climb without the start check, and returns the climb's id. */
 export function startActivePlan(page: Page): Promise<string> {
