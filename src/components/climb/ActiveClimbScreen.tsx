@@ -29,7 +29,7 @@ export function ActiveClimbScreen({ climb }: { climb: Climb }) {
   // Off route, the map matters most, and the expanded sheet must not cover the banner.
   const isOffRoute = Boolean(status.guidance?.offRoute);
   const isCompact = area.size.height < MIN_REGULAR_AREA_HEIGHT || isOffRoute;
-  const uncoveredHeight = isOffRoute ? overlayHeight + spacing.sm : safeArea.top + spacing.xl;
+  const uncoveredHeight = (isOffRoute ? overlayHeight : safeArea.top) + spacing.sm;
 
   return (
     <View style={styles.screen}>
@@ -41,7 +41,7 @@ export function ActiveClimbScreen({ climb }: { climb: Climb }) {
           onLayout={({ nativeEvent }) => setOverlayHeight(nativeEvent.layout.height)}
         >
           <ClimbBanner status={status} onFinish={openFinishSheet} />
-          <ClimbChips status={status} showsDaylight={isCompact} />
+          {!isOffRoute && <ClimbChips status={status} showsDaylight={isCompact} />}
         </View>
         <ClimbSheet
           status={status}

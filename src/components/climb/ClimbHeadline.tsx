@@ -75,8 +75,8 @@ function describeHeadline(status: ClimbStatus, t: TFunction): Headline {
   if (guidance?.nextPoint) return describeNextPoint(guidance.nextPoint, status, t);
   if (guidance?.arrival) return describeArrival(guidance.arrival, status, t);
   return {
-    label: t('climb.summary.noRoute'),
-    name: t(pauseReason ? 'climb.summary.paused' : 'climb.summary.recording'),
+    label: t(pauseReason ? 'climb.summary.paused' : 'climb.summary.climbing'),
+    name: t('climb.summary.noRoute'),
     detail: formatDescentTime(status, t),
     time: sunsetAt === null ? null : formatClockTime(sunsetAt),
     timeNote: t('climb.summary.sunset'),

@@ -14,8 +14,8 @@ interface ClimbMapProps {
 }
 
 export function ClimbMap({ status: { climb, guidance }, insets }: ClimbMapProps) {
-  const lastFixAt = useStore(useRuntime().climb.store, ({ lastFix }) => lastFix?.at ?? null);
-  const track = useDrawnTrack(climb.id, lastFixAt);
+  const lastFix = useStore(useRuntime().climb.store, (state) => state.lastFix);
+  const track = useDrawnTrack(climb.id, lastFix);
   const { markers, viewer } = useClimbMediaMarkers(climb.id);
   const nextPoint = guidance?.nextPoint;
   const seq = nextPoint?.routePoint.seq ?? guidance?.timeline.length ?? 1;

@@ -1,6 +1,7 @@
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { MINUTE_MS } from '../../domain/time/instant';
 import { useClimbStart } from '../../hooks/climb/useClimbStart';
@@ -24,6 +25,9 @@ import { ReadyPlanCard } from './ReadyPlanCard';
 import { RouteChecks } from './RouteChecks';
 import { SharingCheck } from './SharingCheck';
 
+/** In a lower window, a second pinned button would hide most of the checks. */
+const MIN_TALL_WINDOW_HEIGHT = 700;
+
 interface ReadyScreenProps {
   kind: 'tab' | 'stack';
   planId: string | null;
@@ -35,10 +39,19 @@ interface ReadyScreenProps {
 export function ReadyScreen({ kind, planId, onSelectPlan, onStarted }: ReadyScreenProps) {
   const { t } = useTranslation();
   const now = useNow(MINUTE_MS);
+  const isShortWindow = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
   const planQuery = usePlan(planId);
   const { isBlocked, proposedStart, requestStart, confirmStart, cancelStart } = useClimbStart();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
+  const withoutPlanButton = planQuery.data !== null && !isBlocked && (
+    <Button
+      variant="text"
+      isCompact
+      label={t('climb.ready.withoutPlan')}
+      onPress={() => requestStart(null)}
+    />
+  );
   const footer = (
     <>
       {isBlocked && (
@@ -52,14 +65,7 @@ export function ReadyScreen({ kind, planId, onSelectPlan, onStarted }: ReadyScre
         isDisabled={isBlocked || planQuery.data === undefined}
         onPress={() => requestStart(planQuery.data ?? null)}
       />
-      {planQuery.data !== null && !isBlocked && (
-        <Button
-          variant="text"
-          isCompact
-          label={t('climb.ready.withoutPlan')}
-          onPress={() => requestStart(null)}
-        />
-      )}
+      {!isShortWindow && withoutPlanButton}
     </>
   );
 
@@ -82,6 +88,7 @@ export function ReadyScreen({ kind, planId, onSelectPlan, onStarted }: ReadyScre
           </>
         )}
       </QueryState>
+      {isShortWindow && withoutPlanButton}
       {isPickerOpen && (
         <PlanPickerSheet
           title={t('climb.ready.choosePlan')}

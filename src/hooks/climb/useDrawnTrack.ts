@@ -1,18 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import type { TrackPoint } from '../../domain/climb/trackPoint';
-import type { Instant } from '../../domain/time/instant';
+import type { Coordinate } from '../../domain/geo/coordinate';
+import type { Fix } from '../../domain/navigation/fix';
 import { extendDrawnTrack } from '../../lib/climb/extendDrawnTrack';
 import { useRuntime } from '../useRuntime';
 
-/** Returns the climb's track for the map, and reads only the new points when `lastFixAt` changes. */
-export function useDrawnTrack(
-  climbId: string,
-  lastFixAt: Instant | null,
-): TrackPoint[] | undefined {
+/** Returns the climb's track for the map. It reads only the new points when `lastFix` changes. */
+export function useDrawnTrack(climbId: string, lastFix: Fix | null): Coordinate[] {
   const { database } = useRuntime();
-  const { data, refetch } = useQuery({
+  const { data: storedTrack, refetch } = useQuery({
     queryKey: ['drawnTrack', climbId],
     queryFn: ({ client, queryKey }) =>
       extendDrawnTrack(database, climbId, client.getQueryData<TrackPoint[]>(queryKey) ?? []),
@@ -20,7 +18,11 @@ export function useDrawnTrack(
     structuralSharing: false,
   });
 
-  useEffect(() => void refetch(), [lastFixAt, refetch]);
+  useEffect(() => void refetch(), [lastFix, refetch]);
 
-  return data;
+  // The line reaches the position at once, while the read is still under way.
+  return useMemo(() => {
+    const track = storedTrack ?? [];
+    return lastFix && lastFix.at !== track.at(-1)?.t ? [...track, lastFix] : track;
+  }, [storedTrack, lastFix]);
 }

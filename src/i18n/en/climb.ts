@@ -100,7 +100,7 @@ export const climb = {
     timeLeft: 'in {{duration}}',
     arrived: 'Arrived',
     noRoute: 'No route',
-    recording: 'Recording your track',
+    climbing: 'Climbing',
     paused: 'Paused',
     downBy: 'Down by {{time}}',
     sunset: 'Sunset',

@@ -23,7 +23,7 @@ export const climb: typeof english = {
       saved: 'ルート全体の地図を保存済み',
       missing: '地図が未保存です',
       failed: '地図の一部が未保存です',
-      missingDetail: '圏外では地図を表示できません',
+      missingDetail: '圏外では表示できません',
       downloading: '地図を保存中 · {{percent}}',
       waiting: '電波が戻ると再開します',
       download: '保存',
@@ -32,7 +32,7 @@ export const climb: typeof english = {
       allowed: '位置情報を許可済み',
       denied: '位置情報が未許可です',
       switchedOff: '位置情報がオフです',
-      deniedDetail: '「正確な位置情報」が必要です',
+      deniedDetail: '正確な位置情報が必要',
       switchedOffDetail: 'オンにするまで記録されません',
     },
     notifications: {
@@ -50,13 +50,13 @@ export const climb: typeof english = {
     },
     sharing: {
       on: '{{intervalMin}}分ごとに位置を共有',
-      off: '位置の共有がオフです',
+      off: '共有はオフです',
       expired: '共有にはログインが必要です',
-      offDetail: 'ご家族は現在地を確認できません',
-      turnOn: 'オンにする',
+      offDetail: '家族に位置が届きません',
+      turnOn: '共有する',
     },
     daylight: {
-      finish: 'コースタイムで {{time}} 到着',
+      finish: '到着予定 {{time}}',
       firstDayFinish: '宿泊地に {{time}} 到着',
       ample: '日没 {{sunset}}',
       tight: '日没 {{sunset}}。休憩込みでは {{late}} ごろ',
@@ -99,7 +99,7 @@ export const climb: typeof english = {
     timeLeft: 'あと{{duration}}',
     arrived: '到着',
     noRoute: 'ルートなし',
-    recording: '軌跡を記録中',
+    climbing: '登山中',
     paused: '一時停止中',
     downBy: '下山予定 {{time}}',
     sunset: '日没',
@@ -152,7 +152,7 @@ export const climb: typeof english = {
   },
   status: {
     mapSaved: '地図は保存済み',
-    waitingForGps: 'GPSを受信中',
+    waitingForGps: '現在地を測位中',
     gpsLost: {
       title: 'GPSを受信できません',
       message: '最後の位置は{{age}}。時刻は目安です。',
