@@ -41,7 +41,7 @@ const runIsolatedObserver: ObserverRunner = async (transaction, observer, events
 };
 
 /** Stores each update of the climb, with its uploads and its observers' writes, atomically. */
-export function createClimbWriter(database: Database, uploads: UploadQueue) {
+export function createClimbWriter(database: Database, uploads: Pick<UploadQueue, 'enqueue'>) {
   const observers: ClimbObserver[] = [];
 
   async function writeRows(transaction: Transaction, climb: Climb, events: ClimbEvent[]) {

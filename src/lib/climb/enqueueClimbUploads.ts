@@ -5,7 +5,7 @@ import type { UploadQueue } from '../uploads/createUploadQueue';
 type OwnedClimb = Pick<Climb, 'id' | 'userId'>;
 
 export function enqueueClimbUpload(
-  uploads: UploadQueue,
+  uploads: Pick<UploadQueue, 'enqueue'>,
   transaction: Transaction,
   { id, userId }: OwnedClimb,
 ): Promise<void> {
@@ -13,7 +13,7 @@ export function enqueueClimbUpload(
 }
 
 export function enqueueTrackUpload(
-  uploads: UploadQueue,
+  uploads: Pick<UploadQueue, 'enqueue'>,
   transaction: Transaction,
   { id, userId }: OwnedClimb,
   delayMs = 0,
