@@ -1,6 +1,7 @@
 import { min } from 'date-fns/min';
 
 import type { Context } from '../../context';
+import { createPreparedQuery } from '../../database/createPreparedQuery';
 import { SHARE_CHANNEL } from '../share/shareChannel';
 import type { LiveResult, LiveUpdate } from './liveSchemas';
 
@@ -53,6 +54,8 @@ export interface StoreResult extends LiveResult {
   needsPublishing: boolean;
 }
 
+const runStorePositions = createPreparedQuery<StoreResult>('store_positions', STORE_POSITIONS_SQL);
+
 /**
  * Stores the fixes of `update` that were recorded since sharing was last turned on and before the
  * finish. Returns null when the user has no such climb.
@@ -68,7 +71,7 @@ export async function storePositions(
   // Of two fixes with one time, the first is kept: the track's copy knows about a gap before it.
   const fixes = [...(track ?? []).filter((fix) => fix.at <= at), newestFix];
 
-  const [result] = await dataSource.query<StoreResult[]>(STORE_POSITIONS_SQL, [
+  const [result] = await runStorePositions(dataSource, [
     climbId,
     userId,
     receivedAt,

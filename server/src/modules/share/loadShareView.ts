@@ -78,9 +78,9 @@ function replacesFinishedClimb(plan: WatchedPlan, climbEndedAt: Date): boolean {
 
 /** Returns what the user's share link shows now, or null when the user no longer exists. */
 export async function loadShareView(context: Context, userId: string): Promise<ShareView | null> {
-  const { manager } = context.dataSource;
+  const { dataSource } = context;
   const now = context.clock.now();
-  const row = await findOwnerWithSharedClimb(manager, userId, now);
+  const row = await findOwnerWithSharedClimb(dataSource, userId, now);
   if (!row) return null;
 
   const { shareToken } = row;
@@ -89,7 +89,7 @@ export async function loadShareView(context: Context, userId: string): Promise<S
     return { shareToken, climb: describeClimb(sharedClimb), nextChangeAt: sharedClimb.expiresAt };
   }
 
-  const plans = await listWatchedPlans(manager, row, now);
+  const plans = await listWatchedPlans(dataSource.manager, row, now);
   const plan = plans.find(({ details }) => new Date(details.startedAt) <= now);
   const showsPlan =
     plan && (!sharedClimb?.endedAt || replacesFinishedClimb(plan, sharedClimb.endedAt));

@@ -1,5 +1,6 @@
-import type { EntityManager } from 'typeorm';
+import type { DataSource } from 'typeorm';
 
+import { createPreparedQuery } from '../../database/createPreparedQuery';
 import type { User } from '../account/user.entity';
 import type { SharedClimb } from '../live/sharedClimb.entity';
 import { CLIMB_EXPIRY_SQL } from './shareExpiry';
@@ -56,11 +57,13 @@ export interface SharedClimbRow extends Omit<
   track: TrackPoint[] | null;
 }
 
+const selectSharedClimb = createPreparedQuery<Owner & (SharedClimbRow | { climbId: null })>(
+  'select_shared_climb',
+  SHARED_CLIMB_SQL,
+);
+
 /** Reads the user and the shared climb to show in one round trip. Null when the user is deleted. */
-export async function findOwnerWithSharedClimb(manager: EntityManager, userId: string, now: Date) {
-  const [row] = await manager.query<(Owner & (SharedClimbRow | { climbId: null }))[]>(
-    SHARED_CLIMB_SQL,
-    [userId, now],
-  );
+export async function findOwnerWithSharedClimb(dataSource: DataSource, userId: string, now: Date) {
+  const [row] = await selectSharedClimb(dataSource, [userId, now]);
   return row ?? null;
 }
