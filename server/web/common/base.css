@@ -195,6 +195,10 @@ button {
   justify-content: flex-end;
 }
 
+.statistics:has(div:last-child:nth-child(2)) div {
+  flex: 1;
+}
+
 .statistics dt {
   color: var(--muted);
   font-size: 0.6875rem;

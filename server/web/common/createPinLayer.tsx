@@ -4,7 +4,14 @@ import { render } from 'preact';
 import { formatMeters } from './format';
 import { Icon } from './Icon';
 import type { Language } from './language';
-import { getSquare, layOutPins, PIN_RADIUS_PX, type Rectangle } from './layOutPins';
+import {
+  contains,
+  getSquare,
+  intersects,
+  layOutPins,
+  PIN_RADIUS_PX,
+  type Rectangle,
+} from './layOutPins';
 import { getPlaceName, type MapPin, type MapScene } from './mapScene';
 
 const POSITION_RADIUS_PX = 11;
@@ -55,10 +62,15 @@ export function createPinLayer(map: L.Map, language: Language) {
 
   return function drawPins({ pins, lines, position }: MapScene, places: MapPin[]): void {
     const project = (coordinate: L.LatLngExpression) => map.latLngToContainerPoint(coordinate);
-    const bounds = map.getBounds();
+    const viewport = { x: 0, y: 0, width: map.getSize().x, height: map.getSize().y };
+    const overlays = getOverlayRectangles();
+    const isInView = ({ lat, lon }: MapPin) => {
+      const square = getSquare(project([lat, lon]), PIN_RADIUS_PX);
+      return contains(viewport, square) && !overlays.some((area) => intersects(area, square));
+    };
     layer.clearLayers();
     const markers = [...pins, ...places]
-      .filter((pin) => bounds.contains([pin.lat, pin.lon]))
+      .filter(isInView)
       .map((pin) => ({ ...createMarker(pin, language), isOptional: places.includes(pin) }));
     for (const { marker } of markers) layer.addLayer(marker);
 
@@ -71,8 +83,8 @@ export function createPinLayer(map: L.Map, language: Language) {
       ? [getSquare(project([position.lat, position.lon]), POSITION_RADIUS_PX)]
       : [];
     const layouts = layOutPins(measuredPins, {
-      viewport: { x: 0, y: 0, width: map.getSize().x, height: map.getSize().y },
-      obstacles: [...getOverlayRectangles(), ...positionSquares],
+      viewport,
+      obstacles: [...overlays, ...positionSquares],
       linePoints: lines.flatMap((line) => sampleLine(line.coordinates.map(project))),
     });
 

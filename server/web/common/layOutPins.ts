@@ -47,7 +47,7 @@ export function intersects(first: Rectangle, second: Rectangle): boolean {
   );
 }
 
-function contains(outer: Rectangle, inner: Rectangle): boolean {
+export function contains(outer: Rectangle, inner: Rectangle): boolean {
   return (
     inner.x >= outer.x &&
     inner.y >= outer.y &&

@@ -166,6 +166,7 @@
 
 .map-frame .leaflet-control-scale-line {
   border-color: var(--elevated);
+  font-size: 11px;
   color: var(--elevated);
 }
 

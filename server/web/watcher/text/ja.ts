@@ -1,6 +1,6 @@
 import type { WatcherText } from './en';
 
-const RELATION_SUFFIXES = { near: '付近', above: 'の上', below: 'の下', past: 'の先' };
+const RELATION_SUFFIXES = { near: '付近', above: 'の上部', below: 'の下部', past: 'の先' };
 
 export const ja: WatcherText = {
   language: 'ja',
@@ -41,7 +41,7 @@ export const ja: WatcherText = {
     late: (time) => `下山予定の${time}を過ぎています。一度電話してみてください。`,
   },
   arrived: {
-    headline: 'ルートの終点に到着しました（下山は未確認）',
+    headline: 'ルートの終点に到着、下山は未確認です',
     detail: (name, time) => `${name}は${time}に到着`,
     title: '下山している可能性が高いです',
     body: '終点には着いていますが、アプリで登山の終了が操作されていません。押し忘れはよくあります。電話やメッセージで確認してください。',
