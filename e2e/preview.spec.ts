@@ -29,3 +29,40 @@ test('airplane mode blocks every kind of request, also after a relaunch', async 
   expect(await requestHealth()).toBe(true);
   expect(await server.getTime()).toBeCloseTo(await phone.getTime(), -5);
 });
+
+test.describe('in a wide window', () => {
+  test.use({
+    viewport: { width: 1280, height: 900 },
+    hasDemoPlans: true,
+    phoneState: { hasControlPanel: true, isGpsPeriodic: true },
+  });
+
+  test('a newcomer walks a demo plan from the panel, and erases the phone', async ({
+    phone: { page },
+    t,
+  }) => {
+    const app = page.frameLocator('iframe[title="Shirube"]');
+    const panel = page.getByRole('complementary', { name: 'Simulator' });
+    const pressPanelButton = (name: string) =>
+      panel.getByRole('button', { name, exact: true }).click({ timeout: 120_000 });
+    await page.goto('/');
+
+    await pressPanelButton('Open start check');
+    await app
+      .getByRole('button', { name: t('climb.ready.start') })
+      .last()
+      .click();
+    await app.getByRole('button', { name: t('climb.descent.startNow'), exact: true }).click();
+    await expect(app.getByRole('button', { name: t('climb.actions.pause') })).toBeVisible();
+    await pressPanelButton('Skip 30 min');
+    await pressPanelButton('Leave the route');
+    await expect(panel.getByRole('button', { name: /^Off route/ })).toBeVisible();
+
+    await pressPanelButton('Kill and relaunch');
+    await pressPanelButton('Return to the route');
+    await expect(panel.getByRole('button', { name: /^Back on route/ })).toBeVisible();
+
+    await pressPanelButton('Erase the phone');
+    await expect(panel.getByRole('button', { name: 'Open start check' })).toBeVisible();
+  });
+});

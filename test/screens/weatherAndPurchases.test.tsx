@@ -113,7 +113,7 @@ describe('the Weather screen', () => {
 
     await openScreen(WEATHER_PATH);
 
-    await expectText('Offline · Loaded 05:12, 3 h ago');
+    await expectText('Offline · Loaded 3 h ago (05:12)');
     await expectText('Good for climbing');
   });
 
@@ -125,7 +125,7 @@ describe('the Weather screen', () => {
     await openScreen(WEATHER_PATH);
 
     await expectText('Your forecast access has ended');
-    await expectText('Loaded Yesterday, 05:12, 1 day ago');
+    await expectText('Loaded 1 day ago (Yesterday, 05:12)');
     await expectText('Today, Sun 10 Oct');
     await expectText('Past day · Clear');
   });

@@ -30,8 +30,11 @@ function PanelBesideFrame() {
   const [container] = useState(() => window.parent.document.createElement('div'));
 
   useEffect(() => {
-    // The page outlives a reload of the iframe, and still holds the previous panel.
+    const removePanel = () => container.remove();
     window.parent.document.getElementById('panel-slot')?.replaceChildren(container);
+    // The page outlives a reload of the iframe, after which this panel's controls do nothing.
+    window.addEventListener('beforeunload', removePanel);
+    return () => window.removeEventListener('beforeunload', removePanel);
   }, [container]);
 
   return createPortal(<PanelContent />, container);

@@ -1,6 +1,8 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { spacing } from '../../constants/theme';
 import { useEntitlements } from '../../hooks/purchases/useEntitlements';
 import { useStoreAction } from '../../hooks/purchases/useStoreAction';
 import { Banner } from '../common/Banner';
@@ -33,6 +35,7 @@ export function ForecastOffer() {
         />
         <Button
           variant="secondary"
+          style={styles.linkButton}
           label={t('weather.offer.link')}
           onPress={() => router.push('/settings/weather-account')}
         />
@@ -46,3 +49,5 @@ export function ForecastOffer() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ linkButton: { marginTop: spacing.xs } });

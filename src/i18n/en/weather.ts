@@ -2,7 +2,7 @@ export const weather = {
   title: 'Weather',
   refresh: 'Refresh the forecast',
   refreshing: 'Updating',
-  loadedAt: 'Loaded {{time}}, {{age}}',
+  loadedAt: 'Loaded {{age}} ({{time}})',
   today: 'Today, {{date}}',
   pastDay: 'Past day',
   climbDay: 'Your climb',

@@ -21,7 +21,7 @@ export const weather: typeof english = {
     thunderstorm: '雷雨',
   },
   indexes: { A: '登山に適する', B: '注意が必要', C: '登山に不向き' },
-  outdated: 'この予報の期間はすでに過ぎています。判断には使わないでください。',
+  outdated: '予報の期間を過ぎています。判断には使わないでください。',
   beyondForecast: '下山予定の{{date}}は予報の期間外です。日が近づいたら確認してください。',
   caution: '山の天気は急変します。登山指数がAでも、空の様子を見ながら行動してください。',
   source: '提供：{{source}}',
@@ -57,7 +57,7 @@ export const weather: typeof english = {
   },
   offer: {
     title: '山の天気を3日分チェック',
-    message: '山岳専門の予報会社による風速・気温・登山指数。一度開けば、圏外でも読めます。',
+    message: '山岳専門の予報会社による風速・気温・登山指数。圏外でも読めます。',
     link: '予報会社の会員と連携',
   },
   account: {
