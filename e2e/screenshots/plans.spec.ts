@@ -65,6 +65,7 @@ test('a new plan', async ({ page, phone, t, capture }) => {
   await pressButton(page, t('plan.equipment.title'));
   await capture('plan-equipment');
   await phone.launch('/plan/unknown');
+  await page.getByText(t('plan.editor.missingTitle')).waitFor();
   await capture('plan-missing');
 });
 

@@ -10,7 +10,7 @@ import { EmptyState } from '../common/EmptyState';
 import { QueryState } from '../common/QueryState';
 import { Screen } from '../common/Screen';
 
-const SKELETON_HEIGHTS = [190, 48, 60, 220];
+const SKELETON_HEIGHTS = [220, 48, 140];
 
 /** Renders a screen for the plan in the route's `id`, or its loading, error or deleted state. */
 export function PlanGate({ children }: { children(plan: Plan): ReactNode }) {
