@@ -35,7 +35,7 @@ export const notice: typeof english = {
     unavailable:
       '登山届システムが応答しないため、再送を続けています。印刷して登山口のポストに出すこともできます。',
     notConfigured: 'オンライン提出は利用できません。印刷して登山口のポストに出してください。',
-    signedOut: '送信待ちです。送信するには、もう一度サインインしてください。',
+    signedOut: '送信待ちです。送信するには、もう一度ログインしてください。',
   },
   requirements: {
     title: 'まだ提出できません',
@@ -96,7 +96,7 @@ export const notice: typeof english = {
       'もう一度連携するまで、登山届の提出と変更はできません。提出済みの登山届はそのまま残り、下山報告も送信されます。',
     unlinkConfirm: '解除',
     unlinked: '連携を解除しました',
-    signedOutTitle: 'オンライン提出にはサインインが必要です',
+    signedOutTitle: 'オンライン提出にはログインが必要です',
     signedOutMessage: '登山届アカウントは、Shirubeのアカウントに連携されます。',
   },
 };
