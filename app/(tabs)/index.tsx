@@ -39,21 +39,23 @@ export default function MapScreen() {
         insets={{ top: headerHeight, bottom: hasPanel ? panelHeight : 0 }}
         onLongPress={actions.addToPlan}
         controls={
-          <>
-            <IconButton
-              variant="floating"
-              icon={FootprintsIcon}
-              label={t('map.footprints')}
-              isSelected={showsFootprints}
-              onPress={() => setShowsFootprints(!showsFootprints)}
-            />
-            <IconButton
-              variant="floating"
-              icon={DownloadSimpleIcon}
-              label={t('map.downloadArea')}
-              onPress={actions.openAreaPicker}
-            />
-          </>
+          !draft.addition && (
+            <>
+              <IconButton
+                variant="floating"
+                icon={FootprintsIcon}
+                label={t('map.footprints')}
+                isSelected={showsFootprints}
+                onPress={() => setShowsFootprints(!showsFootprints)}
+              />
+              <IconButton
+                variant="floating"
+                icon={DownloadSimpleIcon}
+                label={t('map.downloadArea')}
+                onPress={actions.openAreaPicker}
+              />
+            </>
+          )
         }
       />
       <MapTabHeader

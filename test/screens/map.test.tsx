@@ -358,6 +358,17 @@ describe('downloads', () => {
     expect(getTileCount()).toBeLessThan(initialCount / 2);
   });
 
+  it('shows a saved area on the Map tab', async () => {
+    const bbox = [138.7, 35.35, 138.72, 35.37];
+    await saveMapArea(runtime, { bbox });
+    await createActivePlan({ route: buildRoute() });
+    await renderRoutes(runtime, ROUTES, '/settings/downloads');
+
+    await press(/^Custom area/);
+
+    expect(getMap().props.cameraRequest.center.lon).toBeCloseTo(138.71);
+  });
+
   it('deletes an area after confirmation, and updates the total', async () => {
     await saveMapArea(runtime, { places: [summit] });
     await renderRoutes(runtime, ROUTES, '/settings/downloads');
@@ -472,6 +483,21 @@ describe('route editor', () => {
     await press('Back');
 
     expect(await getSavedNames()).toHaveLength(5);
+  });
+
+  it('leaves on Done when the autosave starts while that save is running', async () => {
+    const { router } = await openEditor();
+    const { saveRoute } = runtime.plans;
+    jest.spyOn(runtime.plans, 'saveRoute').mockImplementationOnce(async (planId, route) => {
+      await new Promise((resolve) => setTimeout(resolve, 800));
+      await saveRoute(planId, route);
+    });
+    await press('Return the same way');
+
+    await press('Done');
+    await advanceTimers(1000);
+
+    expect(router.getPathname()).toBe('/');
   });
 
   it('keeps the edit and offers a retry when saving fails', async () => {

@@ -87,6 +87,11 @@ export function DownloadProgress({ title, area, onRetry }: DownloadProgressProps
         fraction={progress.fraction}
         tone={isStalled ? 'warning' : 'primary'}
       />
+      {progress.isRunning && (
+        <AppText variant="small" tone="muted">
+          {t('downloads.keepOpen')}
+        </AppText>
+      )}
     </View>
   );
 }

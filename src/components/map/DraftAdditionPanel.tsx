@@ -43,12 +43,14 @@ export function DraftAdditionPanel({ addition, onUndo, onMoveToNewPlan }: DraftA
       </View>
       <ButtonRow>
         <Button
+          isCompact
           icon={PencilSimpleIcon}
           label={t('routeEditor.title')}
           onPress={() => router.push(`/plan/route/${addition.planId}`)}
         />
         <Button
           variant="secondary"
+          isCompact
           icon={ArrowUUpLeftIcon}
           label={t('routeEditor.undo')}
           onPress={onUndo}

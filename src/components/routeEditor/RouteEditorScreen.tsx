@@ -8,6 +8,7 @@ import { useRouteEditor } from '../../hooks/routeEditor/useRouteEditor';
 import { useGoBack } from '../../hooks/useGoBack';
 import { formatError } from '../../i18n/formatError';
 import { formatRoutePointName } from '../../i18n/formatName';
+import { showErrorToast } from '../../lib/toast/showToast';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Screen } from '../common/Screen';
@@ -21,7 +22,8 @@ export function RouteEditorScreen({ plan }: { plan: Plan }) {
   const goBack = useGoBack();
   const editor = useRouteEditor(plan);
   const { route, mode, save } = editor;
-  const saveAndGoBack = () => save.mutate(undefined, { onSuccess: goBack });
+  // A callback passed to `mutate` would be dropped when the autosave starts after it.
+  const saveAndGoBack = () => save.mutateAsync().then(goBack, showErrorToast);
 
   return (
     <Screen

@@ -11,7 +11,7 @@ import { formatDistance, formatTotals } from '../../i18n/formatQuantity';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
-import { ConfirmSheet } from '../common/ConfirmSheet';
+import { Sheet } from '../common/Sheet';
 
 /** The leg being traced, which ends at route point `seq`. */
 export function TracePanel({ editor, seq }: { editor: RouteEditor; seq: number }) {
@@ -47,17 +47,25 @@ export function TracePanel({ editor, seq }: { editor: RouteEditor; seq: number }
         />
       </ButtonRow>
       {editor.unconfirmedGapM !== null && (
-        <ConfirmSheet
+        <Sheet
           isOpen
           title={t('routeEditor.trace.gapTitle', {
             distance: formatDistance(editor.unconfirmedGapM),
           })}
-          message={t('routeEditor.trace.gapMessage')}
-          confirmLabel={t('routeEditor.trace.acceptGap')}
-          cancelLabel={t('routeEditor.trace.keepTracing')}
-          onConfirm={editor.acceptGap}
           onClose={editor.rejectGap}
-        />
+          footer={
+            <>
+              <Button label={t('routeEditor.trace.keepTracing')} onPress={editor.rejectGap} />
+              <Button
+                variant="text"
+                label={t('routeEditor.trace.acceptGap')}
+                onPress={editor.acceptGap}
+              />
+            </>
+          }
+        >
+          <AppText tone="secondary">{t('routeEditor.trace.gapMessage')}</AppText>
+        </Sheet>
       )}
     </View>
   );

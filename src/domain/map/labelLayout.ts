@@ -25,7 +25,7 @@ export interface Rectangle extends ScreenPoint, Size {}
 export interface LabelSurface {
   viewport: Viewport;
   insets: Insets;
-  /** Views on the map, such as its buttons. */
+  /** Views on the map, such as its buttons. Labels avoid them, but a pin is never dropped for one. */
   obstacles: Rectangle[];
 }
 
@@ -54,6 +54,10 @@ export function doRectanglesOverlap(first: Rectangle, second: Rectangle): boolea
   );
 }
 
+function overlapsAny(rectangle: Rectangle, others: Rectangle[]): boolean {
+  return others.some((other) => doRectanglesOverlap(other, rectangle));
+}
+
 /** Returns where a label lies, relative to the point that it stays `clearancePt` away from. */
 export function getLabelRectangle(side: LabelSide, size: Size, clearancePt: number): Rectangle {
   const offsetPt = clearancePt + LABEL_GAP_PT;
@@ -80,7 +84,7 @@ export function createLabelLayout(
     width: viewport.width - insets.left - insets.right,
     height: viewport.height - insets.top - insets.bottom,
   };
-  const occupiedRectangles = [...obstacles];
+  const occupiedRectangles: Rectangle[] = [];
 
   function translateToScreen(coordinate: Coordinate, rectangle: Rectangle): Rectangle {
     const { x, y } = projectToScreen(viewport, coordinate);
@@ -93,10 +97,7 @@ export function createLabelLayout(
   }
 
   function isAvailable(rectangle: Rectangle): boolean {
-    return (
-      doRectanglesOverlap(rectangle, screen) &&
-      !occupiedRectangles.some((occupied) => doRectanglesOverlap(occupied, rectangle))
-    );
+    return doRectanglesOverlap(rectangle, screen) && !overlapsAny(rectangle, occupiedRectangles);
   }
 
   function calculateCost({ x, y, width, height }: Rectangle): number {
@@ -114,7 +115,8 @@ export function createLabelLayout(
   /** Returns false, and reserves nothing, when the pin is off the screen or its space is taken. */
   function reservePin(coordinate: Coordinate, radiusPt: number): boolean {
     const rectangle = getPinRectangle(coordinate, radiusPt);
-    if (!isAvailable(rectangle)) return false;
+    const isCenterOnScreen = doRectanglesOverlap(getPinRectangle(coordinate, 0), screen);
+    if (!isCenterOnScreen || !isAvailable(rectangle)) return false;
     occupiedRectangles.push(rectangle);
     return true;
   }
@@ -126,7 +128,7 @@ export function createLabelLayout(
         side,
         rectangle: translateToScreen(coordinate, getLabelRectangle(side, size, clearancePt)),
       }))
-      .filter(({ rectangle }) => isAvailable(rectangle))
+      .filter(({ rectangle }) => isAvailable(rectangle) && !overlapsAny(rectangle, obstacles))
       .map((candidate) => ({ ...candidate, cost: calculateCost(candidate.rectangle) }))
       .sort((first, second) => first.cost - second.cost);
     if (!best || best.cost >= OFF_SCREEN_COST) return null;

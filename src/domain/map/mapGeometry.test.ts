@@ -115,6 +115,14 @@ describe('annotations', () => {
     expect(pin.labelSide).toBe('left');
   });
 
+  it('keeps a pin under a button, and drops only its label', () => {
+    const obstacles = [{ x: 150, y: 300, width: 90, height: 100 }];
+
+    expect(placeAnnotations({ ...surface, obstacles }, [[buildPin(ORIGIN)]], [])).toMatchObject([
+      { labelSide: null },
+    ]);
+  });
+
   it('leaves out a pin under a sheet', () => {
     const insets = { ...NO_INSETS, bottom: 400 };
 

@@ -18,6 +18,7 @@ import type { CameraRequest } from '../../services/mapView';
 const FIT_PADDING_FRACTION = 0.14;
 /** The camera stays still, and a pinch is not interrupted, until the dot has moved this far. */
 const FOLLOW_TOLERANCE_PT = 12;
+const LEGEND_CLEARANCE_PT = 16;
 const MIN_RECENTER_ZOOM = 13;
 
 /** A box stays fitted until the user pans. A point is shown once, at `minZoom` or closer. */
@@ -39,11 +40,12 @@ function getFocusCamera(focus: MapFocus, zoom: number, size: Size, insets: Inset
     return offsetCamera({ center: focus.center, zoom: Math.max(zoom, focus.minZoom ?? 0) }, insets);
   }
   const width = size.width - insets.left - insets.right;
-  const height = size.height - insets.top - insets.bottom;
+  const bottom = insets.bottom + LEGEND_CLEARANCE_PT;
+  const height = size.height - insets.top - bottom;
   const paddingPt = 2 * FIT_PADDING_FRACTION * Math.min(width, height);
   const fitted = fitCamera(focus.bounds, { width: width - paddingPt, height: height - paddingPt });
   const fittedZoom = Math.min(Math.max(fitted.zoom, MIN_TILE_ZOOM), MIN_TRAIL_ZOOM);
-  return offsetCamera({ center: fitted.center, zoom: fittedZoom }, insets);
+  return offsetCamera({ center: fitted.center, zoom: fittedZoom }, { ...insets, bottom });
 }
 
 /** Decides where the camera goes: to a fitted box, after the position, or where the user left it. */

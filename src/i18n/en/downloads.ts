@@ -10,6 +10,7 @@ export const downloads = {
   timeLeft: 'about {{duration}} left',
   queued: 'Next in line',
   waitingForSignal: 'Continues when you have a signal',
+  keepOpen: 'Keep Shirube open until it finishes.',
   retry: 'Retry',
   estimatedSize: 'about {{size}}',
   savedOn: 'saved {{date}}',

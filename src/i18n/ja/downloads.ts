@@ -12,6 +12,7 @@ export const downloads: typeof english = {
   timeLeft: '残り約{{duration}}',
   queued: '順番を待っています',
   waitingForSignal: '電波が届くと再開します',
+  keepOpen: '保存が終わるまでShirubeを開いたままにしてください。',
   retry: '再試行',
   estimatedSize: '約{{size}}',
   savedOn: '{{date}}に保存',
@@ -19,7 +20,7 @@ export const downloads: typeof english = {
   storage: '使用中 {{used}}・空き {{free}}',
   failures: {
     incomplete: '地図の一部を保存できませんでした。保存できた分は残っています。',
-    lowStorage: '空き容量が500 MBを下回ったため停止しました。容量を空けて再試行してください。',
+    lowStorage: '空きが500 MB未満のため停止しました。容量を空けてください。',
   },
   refusals: {
     tooManyTiles: '一度に保存できるのは60,000タイルまでです。範囲を小さくしてください。',
@@ -38,7 +39,7 @@ export const downloads: typeof english = {
     download: '{{name}}をダウンロード',
     openMap: '地図で開く',
     saved: '{{name}}は保存済み',
-    boxAdvice: '地図を動かし、枠の角をドラッグして調整します。',
+    boxAdvice: '地図と枠の角を動かして調整します。',
     tileCount_one: '{{tiles}}タイル',
     tileCount_other: '{{tiles}}タイル',
     downloadBox: 'この範囲をダウンロード',

@@ -21,7 +21,7 @@ export const routeEditor: typeof english = {
     advice: '登山道の曲がり角を順にタップしてください。ルート外れの警告はこの線が基準です。',
     finishLeg: '区間を確定',
     stop: '中断する',
-    gapTitle: '残り{{distance}}が直線のままです',
+    gapTitle: '残り{{distance}}が直線です',
     gapMessage:
       '登山道が曲がっていると、ルート外れの誤警告が出たり、タイムが実際より短くなったりします。',
     acceptGap: '直線のまま確定',

@@ -42,21 +42,28 @@ export function createAreaWorker(dependencies: DownloadDependencies, store: MapA
     }
   }
 
+  /** Returns false when there is nothing to do. */
+  async function runNextJob(): Promise<boolean> {
+    // Taken before the read, so that a cancellation which the read misses still aborts the job.
+    const { signal } = abortController;
+    const areas = await loadAreas();
+    const areaToDelete = areas.find(({ status }) => status === 'deleting');
+    const areaToDownload = areas.find(({ status }) => status === 'downloading');
+    if (areaToDelete) await deleteAreaFiles(dependencies, areaToDelete.id);
+    else if (areaToDownload && services.connectivity.isOnline()) {
+      await runDownload(areaToDownload, signal);
+    } else return false;
+    return true;
+  }
+
   const processAreas = createCoalescedTask(async () => {
-    let areas = await loadAreas();
-    for (;;) {
-      const areaToDelete = areas.find(({ status }) => status === 'deleting');
-      const areaToDownload = areas.find(({ status }) => status === 'downloading');
-      try {
-        if (areaToDelete) await deleteAreaFiles(dependencies, areaToDelete.id);
-        else if (areaToDownload && services.connectivity.isOnline()) {
-          await runDownload(areaToDownload, abortController.signal);
-        } else return;
-        areas = await loadAreas();
-        store.setState(({ tileRevision }) => ({ tileRevision: tileRevision + 1 }));
-      } finally {
-        store.setState({ progress: null });
+    try {
+      while (await runNextJob()) {
+        await loadAreas();
+        store.setState(({ tileRevision }) => ({ tileRevision: tileRevision + 1, progress: null }));
       }
+    } finally {
+      store.setState({ progress: null });
     }
   });
 
