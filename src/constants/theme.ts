@@ -55,7 +55,7 @@ export const sizes = { touchTarget: 44, control: 50, climbTarget: 56 } as const;
 
 export const iconSizes = { sm: 14, md: 20, lg: 24, xl: 32 } as const;
 
-export const opacities = { pressed: 0.7, disabled: 0.4 } as const;
+export const opacities = { pressed: 0.7, disabled: 0.5 } as const;
 
 /** Lifts a control off the map. */
 export const floatingShadow = { boxShadow: '0 2px 8px rgba(5, 8, 7, 0.35)' } as const;

@@ -49,11 +49,19 @@ export function Sheet({
           aria-hidden
           tabIndex={-1}
           onPress={() => onClose()}
-          style={[isScrollable && styles.fill, { minHeight: insets.top + spacing.xl }]}
+          style={[
+            styles.backdrop,
+            isScrollable && styles.fill,
+            { minHeight: insets.top + spacing.xl },
+          ]}
         />
         <View
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, !isScrollable && styles.fill, { paddingBottom: insets.bottom }]}
+          style={[
+            styles.sheet,
+            !isScrollable && styles.fill,
+            { paddingBottom: insets.bottom + spacing.sm },
+          ]}
         >
           <View style={styles.header}>
             <AppText role="heading" variant="heading" style={styles.fill}>
@@ -77,6 +85,7 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
+  backdrop: { outlineStyle: 'solid', outlineWidth: 0 },
   fill: { flex: 1 },
   sheet: {
     flexShrink: 1,
@@ -96,6 +105,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
   },
-  content: { gap: spacing.md, paddingHorizontal: spacing.page, paddingBottom: spacing.lg },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingBottom: spacing.md },
+  content: { gap: spacing.md, paddingHorizontal: spacing.page, paddingBottom: spacing.sm },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingTop: spacing.sm },
 });
