@@ -36,6 +36,17 @@ describe('navigation', () => {
     expect(getPathname()).toBe('/plans');
   });
 
+  it('opens the route of the notification that launched the app', async () => {
+    const runtime = await startRuntime();
+    runtime.services.notifications.watchTaps = jest
+      .fn()
+      .mockImplementationOnce((listener) => void listener('/plans'));
+
+    const { getPathname } = await renderRoutes(runtime, routes);
+
+    expect(getPathname()).toBe('/plans');
+  });
+
   it('leads from an unknown address to the map', async () => {
     const { getPathname } = await renderRoutes(await startRuntime(), routes, '/unknown');
 

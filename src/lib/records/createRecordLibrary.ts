@@ -35,6 +35,5 @@ export function createRecordLibrary(dependencies: RecordDependencies) {
     syncRecords: sync.syncRecords,
     createPlanFromRecord,
     getPublicUrl: (recordId: string) => `${services.api.baseUrl}/trips/${recordId}`,
-    async start(): Promise<void> {},
   };
 }
