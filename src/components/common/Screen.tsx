@@ -53,6 +53,7 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             ref={scrollRef}
+            tabIndex={0}
             scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
             onScroll={onScroll && ((event) => onScroll(event.nativeEvent.contentOffset.y))}
             keyboardShouldPersistTaps="handled"

@@ -70,7 +70,11 @@ export function Sheet({
             <IconButton icon={XIcon} label={t('common.close')} tone="secondary" onPress={onClose} />
           </View>
           {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
           ) : (
