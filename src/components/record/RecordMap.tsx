@@ -12,11 +12,20 @@ import { Sheet } from '../common/Sheet';
 import { TrailMap } from '../map/TrailMap';
 import { useAttachmentMarkers } from './useAttachmentMarkers';
 
+/** Keeps the pin of a photo at the top of the track inside the map. */
+const PIN_CLEARANCE = { top: spacing.xl };
+
 function ExpandedMap({ record, onClose }: { record: RecordView; onClose(): void }) {
   const { markers, viewer } = useAttachmentMarkers(record);
   return (
     <Sheet isOpen isScrollable={false} title={record.title} onClose={onClose}>
-      <TrailMap track={record.path} markers={markers} showsPlaces style={styles.expandedMap} />
+      <TrailMap
+        track={record.path}
+        markers={markers}
+        insets={PIN_CLEARANCE}
+        showsPlaces
+        style={styles.expandedMap}
+      />
       {viewer}
     </Sheet>
   );
@@ -41,6 +50,7 @@ export function RecordMap({ record, markers }: { record: RecordView; markers: Ma
         key={`${record.startedAt}-${record.endedAt}`}
         track={record.path}
         markers={markers}
+        insets={PIN_CLEARANCE}
         route={passedPoints}
         isInteractive={false}
         style={styles.map}

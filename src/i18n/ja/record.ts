@@ -95,7 +95,7 @@ export const record: typeof english = {
     deleted: '記録を削除しました',
     downloadRoute: 'ルートをダウンロード',
     routeTooShort: '軌跡が短すぎるため、ルートを作成できません。',
-    planCreatedTitle: 'ルートを計画に追加しました',
+    planCreatedTitle: '計画に追加しました',
     planCreatedMessage: '地図も保存しておくと、圏外でも使えます。',
     downloadMap: '地図をダウンロード',
     skipMap: '地図は保存せず計画を開く',
@@ -116,7 +116,7 @@ export const record: typeof english = {
     cover: '表紙',
     setCover: '表紙にする',
     addMedia: '写真・動画を追加',
-    cutBadge: 'カット区間・公開されません',
+    cutBadge: 'カット・非公開',
     remove: '{{item}}を削除',
     removeTitle: {
       photo: 'この写真を削除しますか？',
