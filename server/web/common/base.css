@@ -219,6 +219,18 @@ button {
   font-weight: 500;
 }
 
+/* Wrapping the labels keeps three statistics in one row. */
+@media (max-width: 370px) {
+  .statistics:has(div:last-child:nth-child(3)) div {
+    width: min-content;
+    overflow-wrap: normal;
+  }
+
+  .statistics dd {
+    white-space: nowrap;
+  }
+}
+
 .profile {
   width: 100%;
   max-height: 170px;

@@ -29,7 +29,7 @@ export const en = {
 
   descended: {
     headline: (name: string) => `${name} is safely down`,
-    detail: (time: string) => `Descent reported for ${time}`,
+    detail: (time: string) => `Finished at ${time}`,
     title: 'The climb is over',
     body: (time: string) => `This page stops showing it at ${time}.`,
   },
