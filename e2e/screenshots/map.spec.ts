@@ -1,4 +1,4 @@
-import { pressMap, saveBox } from '../support/map';
+import { saveBox } from '../support/map';
 import { expect, test } from './test';
 
 const KAMIKOCHI_BOX = [137.62, 36.235, 137.66, 36.265];
@@ -37,9 +37,14 @@ test('position', async ({ page, phone, t, capture }) => {
   await phone.advanceTime(12 * 60_000);
   await phone.setAirplaneMode(true);
   await expect(page.getByText(t('map.offline.notSaved'))).toBeVisible();
-  await pressMap(page, 0.3, 0.4, { isLong: true });
   await expect(page.getByText(t('common.time.minutes', { minutes: 12 }))).toBeVisible();
   await capture('map-offline-stale');
+
+  await page.mouse.move(70, 240);
+  await page.mouse.down();
+  await expect(page.getByText(t('map.draft.added'))).toBeVisible();
+  await page.mouse.up();
+  await capture('map-new-draft');
 });
 
 test.describe('without location permission', () => {
@@ -65,6 +70,10 @@ test('downloads', async ({ page, phone, t, capture }) => {
   await expect(downloadButton).toBeVisible();
   await capture('picker-list');
   await page.getByRole('radio', { name: t('downloads.picker.drawBox') }).click();
+  await page.getByTestId('box-corner-topLeft').hover();
+  await page.mouse.down();
+  await page.mouse.move(130, 220, { steps: 3 });
+  await page.mouse.up();
   await capture('picker-box');
   await page.getByRole('radio', { name: t('downloads.picker.readyMade') }).click();
 
