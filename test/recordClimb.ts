@@ -1,6 +1,7 @@
 import { buildFix } from './builders/buildFix';
 import { buildPickedMedia } from './builders/buildRecord';
 import { buildUser } from './builders/buildUser';
+import { createApiError } from './fakes/createFakeApi';
 import { deliverFixes, startClimb, walkRoute } from './startClimb';
 import { startRuntime } from './startRuntime';
 
@@ -33,6 +34,7 @@ export async function startRecordRuntime({ user = buildUser(), isOnline = true }
   api.respond('put /climbs/{id}', ({ body }) => body);
   api.respond('post /media', acknowledgeChunk);
   api.respond('get /records/mine', { items: [], nextCursor: null });
+  api.respond('get /records/mine/{id}', createApiError(404, 'not_found'));
   connectivity.setOnline(isOnline);
   return runtime;
 }
