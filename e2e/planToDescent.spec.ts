@@ -21,7 +21,7 @@ test('a plan drawn on the map is filed offline, climbed and descended', async ({
   await pressMap(page, 0.3, 0.6, { isLong: true });
   await pressMap(page, 0.4, 0.5, { isLong: true });
   await pressButton(page, 'Done');
-  await expect(page.getByRole('button', { name: /2 points/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Route 2 points/ })).toBeVisible();
   const planId = new URL(page.url()).pathname.split('/').at(-1);
   const readFiling = () => server.request('GET', `/dev/notice/filings/${planId}`);
 
