@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 export const MAX_MEMBER_AGE = 120;
 
-const MAX_CONTACT_LENGTH = 254;
+const MAX_EMAIL_LENGTH = 254;
 const PHONE_NUMBER_PATTERN = /^\+?[\d() -]{1,24}$/;
 const PHONE_DIGIT_COUNT = { min: 10, max: 15 };
 
@@ -24,9 +24,13 @@ export function isPhoneNumber(text: string): boolean {
   );
 }
 
+/** Follows the HTML rule, which admits the consecutive dots of older Japanese mobile addresses. */
+export function isEmailAddress(text: string): boolean {
+  return text.length <= MAX_EMAIL_LENGTH && z.regexes.html5Email.test(text);
+}
+
 export function isEmergencyContact(text: string): boolean {
-  if (text.length > MAX_CONTACT_LENGTH) return false;
-  return isPhoneNumber(text) || z.email().safeParse(text).success;
+  return isPhoneNumber(text) || isEmailAddress(text);
 }
 
 export function isAge(text: string): boolean {

@@ -60,7 +60,7 @@ export const notice = {
     confirmMessage:
       'This closes the notification and tells your emergency contacts that you are safe. Report only when you are down, or if you did not go.',
     waitingTitle: 'Descent report waiting to send',
-    waitingMessage: 'We keep trying until it goes out. Keep the app open when you have a signal.',
+    waitingMessage: 'Open the app when you have a signal.',
     failedTitle: "Descent report hasn't gone out",
     failedMessage: 'We keep trying until it does.',
     lateMessage: 'Contact your family directly and tell them you are safe, or they may be alerted.',

@@ -61,7 +61,7 @@ export const notice: typeof english = {
     confirmMessage:
       '登山届を終了し、緊急連絡先に無事を知らせます。下山したとき、または登山を中止したときだけ報告してください。',
     waitingTitle: '下山報告は送信待ちです',
-    waitingMessage: '届くまで再送します。電波のある場所でアプリを開いておいてください。',
+    waitingMessage: '電波のある場所でアプリを開いてください。',
     failedTitle: '下山報告を送信できていません',
     failedMessage: '届くまで再送を続けます。',
     lateMessage: 'ご家族に直接、無事を伝えてください。下山遅れの通知が届くおそれがあります。',

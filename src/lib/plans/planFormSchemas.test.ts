@@ -38,6 +38,12 @@ it.each(['110', 'home', '----------', '0'.repeat(16)])('refuses the contact "%s"
   ]);
 });
 
+it('accepts an older mobile address with consecutive dots', () => {
+  const row = { ...LEADER_ROW, emergencyContact: 'home..1.@example.ne.jp' };
+
+  expect(parseParty([row]).success).toBe(true);
+});
+
 it('drops blank rows', () => {
   expect(parseParty([BLANK_MEMBER_ROW, LEADER_ROW]).data.members).toHaveLength(1);
 });
