@@ -37,12 +37,14 @@ export function usePlanEditor(plan: Plan) {
 
   /** Resolves to the saved plan, or to null when the input is invalid. */
   async function save(): Promise<Plan | null> {
-    if (!isDirty) return plan;
-    if (!(await form.trigger(undefined, { shouldFocus: true }))) return null;
-    const fields = outlineFormSchema.parse(form.getValues());
-    await plans.saveFields(plan.id, fields);
-    form.reset(fields, { keepDirtyValues: false });
-    return { ...plan, ...fields };
+    if (isDirty) {
+      if (!(await form.trigger(undefined, { shouldFocus: true }))) return null;
+      const fields = outlineFormSchema.parse(form.getValues());
+      await plans.saveFields(plan.id, fields);
+      form.reset(fields, { keepDirtyValues: false });
+    }
+    // `plan` can still lack what another screen saved a moment ago.
+    return plans.getPlan(plan.id);
   }
 
   function saveThen(action: (savedPlan: Plan) => unknown): void {
