@@ -235,6 +235,14 @@ describe('during the climb', () => {
     expect(listShownTitles()).toEqual(['You will finish after sunset', 'Time to turn back']);
   });
 
+  it('turns back from the banner that the turn-back time raises', async () => {
+    await openClimb({ startTime: '14:45', walk: { toM: 1700, durationMin: 86 } });
+
+    await press('Turn back now');
+
+    expect(screen.getByText('Heading back to Trailhead')).toBeVisible();
+  });
+
   it('turns back, tells watchers, and undoes it', async () => {
     await openClimb({ walk: { toM: 1400 } });
     await press(/^Show arrival times/);
@@ -370,7 +378,7 @@ describe('during the climb', () => {
       await press('Save new time');
 
       const expectedAt = parseTime('11:30');
-      expect(screen.queryByText(/^You planned to be down/)).toBeNull();
+      expect(screen.queryByText(/^Planned descent has passed/)).toBeNull();
       expect((await runtime.plans.getPlan(getClimb().planId)).plannedDescentAt).toBe(expectedAt);
       expect(runtime.services.notifications.scheduled.get('climb-overdue').at).toBe(expectedAt);
       expect(Date.parse((await getLastClimbUpload()).plannedDescentAt)).toBe(expectedAt);

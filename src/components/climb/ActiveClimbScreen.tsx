@@ -16,6 +16,8 @@ import { FinishSheet } from './FinishSheet';
 
 /** In a lower area, the daylight card would leave too little of the map. */
 const MIN_REGULAR_AREA_HEIGHT = 530;
+/** Banners above the tabs can shrink the area on a small phone to below this. */
+const MIN_AREA_HEIGHT_FOR_STATS = 350;
 const ESTIMATED_SHEET_HEIGHT = 260;
 
 export function ActiveClimbScreen({ climb }: { climb: Climb }) {
@@ -46,6 +48,7 @@ export function ActiveClimbScreen({ climb }: { climb: Climb }) {
         <ClimbSheet
           status={status}
           isCompact={isCompact}
+          showsStats={area.size.height >= MIN_AREA_HEIGHT_FOR_STATS}
           collapsedHeight={sheetHeight}
           expandedHeight={area.size.height - uncoveredHeight}
           onCollapsedHeightChange={setSheetHeight}

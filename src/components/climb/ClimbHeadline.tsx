@@ -79,7 +79,7 @@ function describeHeadline(status: ClimbStatus, t: TFunction): Headline {
     name: t('climb.summary.noRoute'),
     detail: formatDescentTime(status, t),
     time: sunsetAt === null ? null : formatClockTime(sunsetAt),
-    timeNote: t('climb.summary.sunset'),
+    timeNote: sunsetAt === null ? null : t('climb.summary.sunset'),
     timeTone: 'default',
   };
 }
@@ -89,35 +89,38 @@ export function ClimbHeadline({ status }: { status: ClimbStatus }) {
   const { t } = useTranslation();
   const { label, name, detail, time, timeNote, timeTone } = describeHeadline(status, t);
   return (
-    <View style={styles.row}>
-      <View style={styles.point}>
-        <AppText variant="label" numberOfLines={1}>
-          {label}
-        </AppText>
-        <AppText variant="heading" numberOfLines={2}>
-          {name}
-        </AppText>
-        <AppText variant="caption" tone="secondary">
-          {detail}
-        </AppText>
-      </View>
-      {time !== null && (
-        <View>
-          <AppText variant="display" tone={timeTone} align="right">
+    <View>
+      <View style={styles.row}>
+        <View style={styles.fill}>
+          <AppText variant="label" numberOfLines={1}>
+            {label}
+          </AppText>
+          <AppText variant="heading" numberOfLines={2} style={styles.name}>
+            {name}
+          </AppText>
+        </View>
+        {time !== null && (
+          <AppText variant="display" tone={timeTone}>
             {time}
           </AppText>
-          {timeNote !== null && (
-            <AppText variant="caption" tone="secondary" align="right">
-              {timeNote}
-            </AppText>
-          )}
-        </View>
-      )}
+        )}
+      </View>
+      <View style={styles.row}>
+        <AppText variant="caption" tone="secondary" style={styles.fill}>
+          {detail}
+        </AppText>
+        {timeNote !== null && (
+          <AppText variant="caption" tone="secondary">
+            {timeNote}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  point: { flex: 1, gap: 2 },
+  fill: { flex: 1 },
+  name: { marginVertical: 2 },
 });

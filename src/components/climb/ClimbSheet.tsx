@@ -24,6 +24,7 @@ interface ClimbSheetProps {
   status: ClimbStatus;
   /** Moves the daylight card from the collapsed sheet to the expanded one. */
   isCompact: boolean;
+  showsStats: boolean;
   collapsedHeight: number;
   expandedHeight: number;
   onCollapsedHeightChange(height: number): void;
@@ -96,7 +97,7 @@ export function ClimbSheet(props: ClimbSheetProps) {
           style={styles.content}
         >
           <ClimbHeadline status={status} />
-          <ClimbStats status={status} />
+          {props.showsStats && <ClimbStats status={status} />}
           {!isCompact && <DaylightCard status={status} />}
         </Touchable>
       )}
