@@ -9,7 +9,7 @@ export async function startClimb({ page }: Phone, t: TFunction = i18n.t): Promis
     .getByRole('button', { name: t('climb.ready.start') })
     .last()
     .click();
-  await page.getByRole('button', { name: t('climb.descent.startNow') }).click();
+  await page.getByRole('button', { name: t('climb.descent.startNow'), exact: true }).click();
   await page.getByRole('button', { name: t('climb.actions.pause'), exact: true }).waitFor();
 }
 
