@@ -35,6 +35,7 @@ export function readConfig(environment: Environment) {
     port: variables.PORT,
     trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
     mediaDirectory: path.resolve(variables.DATA_DIRECTORY, 'media'),
+    chunkDirectory: path.resolve(variables.DATA_DIRECTORY, 'chunks'),
     tileCacheDirectory: path.resolve(variables.DATA_DIRECTORY, 'tiles'),
     tileCacheMaxBytes: variables.TILE_CACHE_MAX_MB * BYTES_PER_MB,
     webAssetsDirectory: path.resolve(variables.WEB_ASSETS_DIRECTORY),

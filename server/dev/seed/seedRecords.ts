@@ -1,3 +1,7 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
 import { subDays } from 'date-fns/subDays';
 import { v5 as createNameBasedUuid } from 'uuid';
 import { isRomaji } from 'wanakana';
@@ -124,16 +128,19 @@ async function uploadPhoto(
   { id: climbId, userId }: ClimbKey,
   { id, palette, point }: { id: string; palette: PhotoPalette; point: TrackPointFields },
 ) {
-  const chunk = await renderRidgePhoto(palette, id);
+  const photo = await renderRidgePhoto(palette, id);
+  const directory = await mkdtemp(path.join(tmpdir(), 'shirube-seed-'));
+  const chunk = { path: path.join(directory, id), size: photo.length };
+  await writeFile(chunk.path, photo);
   await receiveChunk(context, userId, {
     remoteKey: id,
     climbId,
     kind: 'photo',
-    sizeBytes: chunk.length,
+    sizeBytes: chunk.size,
     offsetBytes: 0,
     takenAt: point.t,
     lat: point.lat,
     lon: point.lon,
     chunk,
-  });
+  }).finally(() => rm(directory, { recursive: true }));
 }

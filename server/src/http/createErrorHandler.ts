@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import { z } from 'zod';
 
 import { isConnectionError } from '../database/isConnectionError';
+import { hasErrorCode } from '../files/hasErrorCode';
 import { createNotFoundError, HttpError } from './httpError';
 
 export const errorBodySchema = z
@@ -39,6 +40,9 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
 
 function classifyError(error: unknown): HttpError {
   if (error instanceof HttpError) return error;
+  if (hasErrorCode(error, 'ENOSPC', 'EDQUOT')) {
+    return new HttpError(507, 'storage_full', "The server's storage is full");
+  }
   if (isConnectionError(error)) {
     return new HttpError(503, 'database_unavailable', 'The database is unavailable');
   }

@@ -1,3 +1,6 @@
+import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
+
 import type { MediaKind } from './mediaSchemas';
 import { UnsupportedMediaError } from './unsupportedMediaError';
 
@@ -10,9 +13,10 @@ const FORMATS_BY_KIND = {
 };
 
 /** Keeps every other format, SVG included, away from the decoders. */
-export function checkFileSignature(kind: MediaKind, firstBytes: Buffer): void {
+export async function checkFileSignature(kind: MediaKind, filePath: string): Promise<void> {
+  const signature = await buffer(createReadStream(filePath, { end: SIGNATURE_LENGTH - 1 }));
   const { names, pattern } = FORMATS_BY_KIND[kind];
-  if (!pattern.test(firstBytes.toString('hex', 0, SIGNATURE_LENGTH))) {
+  if (!pattern.test(signature.toString('hex'))) {
     throw new UnsupportedMediaError(`The content of a ${kind} must be ${names}`);
   }
 }

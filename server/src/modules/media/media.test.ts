@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import { appendFile, readdir } from 'node:fs/promises';
+import { readdir, rename, utimes, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { buffer } from 'node:stream/consumers';
 
 import fc from 'fast-check';
 import sharp from 'sharp';
@@ -14,17 +15,18 @@ import { createSignedInUser } from '../../../test/createSignedInUser';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 import { startTestServer } from '../../../test/startTestServer';
 import { buildMediaUpload, sendChunk, uploadMedia } from '../../../test/uploadMedia';
+import { deleteOrphanedChunks } from './chunkFiles';
 import { deleteAbandonedUploads } from './mediaService';
 
 vi.mock('node:fs/promises', async (importOriginal) => {
   const original = await importOriginal();
-  return { ...original, appendFile: vi.fn(original.appendFile) };
+  return { ...original, writeFile: vi.fn(original.writeFile) };
 });
 
 const FRAMES = randomBytes(4000);
 const VIDEO = buildVideo(FRAMES);
 
-const writeToDisk = appendFile.getMockImplementation();
+const writeToDisk = writeFile.getMockImplementation();
 const server = await setUpTestServer();
 const user = await createSignedInUser(server, { shareEnabled: true });
 const climbId = await createFinishedClimb(user);
@@ -95,8 +97,8 @@ describe('resuming', () => {
     const savedId = await uploadMedia(user, buildVideoUpload());
     const upload = buildVideoUpload();
     await sendChunk(user, upload, 0, 1000);
-    appendFile.mockImplementationOnce(async (filePath, chunk) => {
-      await writeToDisk(filePath, chunk.subarray(0, 300));
+    writeFile.mockImplementationOnce(async (filePath, chunk, options) => {
+      await writeToDisk(filePath, (await buffer(chunk)).subarray(0, 300), options);
       throw Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
     });
 
@@ -110,16 +112,47 @@ describe('resuming', () => {
   });
 });
 
+describe('chunk files', () => {
+  const { chunkDirectory } = server.context.config;
+
+  it.each([
+    ['accepted', {}],
+    ['invalid', { sizeBytes: 10 }],
+    ['too large', { bytes: Buffer.alloc(5 * 2 ** 20) }],
+  ])('leaves none after a chunk that is %s', async (_, fields) => {
+    await sendChunk(user, buildMediaUpload({ climbId, ...fields }));
+
+    await expect.poll(() => readdir(chunkDirectory)).toEqual([]);
+  });
+
+  it('answers with a retryable status when a chunk cannot be written', async () => {
+    await rename(chunkDirectory, `${chunkDirectory}.moved`);
+
+    const response = await sendChunk(user, buildVideoUpload());
+
+    await rename(`${chunkDirectory}.moved`, chunkDirectory);
+    expect(response.status).toBe(500);
+  });
+
+  it('deletes an old chunk file and keeps a recent one', async () => {
+    await writeFile(path.join(chunkDirectory, 'recent'), '');
+    await writeFile(path.join(chunkDirectory, 'old'), '');
+    await utimes(path.join(chunkDirectory, 'old'), 0, 0);
+
+    await deleteOrphanedChunks(server.context);
+
+    expect(await readdir(chunkDirectory)).toEqual(['recent']);
+  });
+});
+
 it('accepts a live position while more uploads than database connections wait', async () => {
   const liveClimbId = crypto.randomUUID();
   await user.http.put(`/climbs/${liveClimbId}`).send(buildClimbUpload()).expect(200);
   let releaseDisk;
   const diskReady = new Promise((resolve) => (releaseDisk = resolve));
-  appendFile
-    .mockClear()
-    .mockImplementation((...args) => diskReady.then(() => writeToDisk(...args)));
+  writeFile.mockClear().mockImplementation((...args) => diskReady.then(() => writeToDisk(...args)));
   const uploads = Array.from({ length: 15 }, () => uploadMedia(user, buildVideoUpload()));
-  await expect.poll(() => appendFile.mock.calls.length, { timeout: 10_000 }).toBeGreaterThan(2);
+  await expect.poll(() => writeFile.mock.calls.length, { timeout: 10_000 }).toBeGreaterThan(2);
 
   const position = { climbId: liveClimbId, lat: 36.26, lon: 137.65, at: server.clock.now() };
   const response = await user.http.put('/live').send(position);

@@ -9,12 +9,12 @@ import { idParamsSchema } from '../../http/fieldSchemas';
 import { createNotFoundError } from '../../http/httpError';
 import type { Route } from '../../http/route';
 import type { ModuleDefinition } from '../serverModule';
+import { createChunkDirectory, createChunkFormParser, deleteOrphanedChunks } from './chunkFiles';
 import { getMediaPaths } from './mediaFiles';
 import { MediaItem } from './mediaItem.entity';
 import { mediaChunkSchema, mediaUploadStatusSchema } from './mediaSchemas';
 import { deleteAbandonedUploads, deleteOwnMedia, isMediaPublic } from './mediaService';
 import { isSignatureValid, signatureQuerySchema } from './mediaUrls';
-import { parseChunkForm } from './parseChunkForm';
 import { receiveChunk } from './receiveChunk';
 
 /** An upload holds a database connection while it writes. The rest stay free for live positions. */
@@ -34,7 +34,7 @@ export const mediaModule: ModuleDefinition = {
             'Upload one chunk of a photo or video; the answer is the offset to continue from',
           auth: 'required',
           request: { body: mediaChunkSchema },
-          multipartParser: parseChunkForm,
+          multipartParser: createChunkFormParser(context),
           response: mediaUploadStatusSchema,
           handle: ({ body, session }) =>
             limitUploads(() => receiveChunk(context, session.userId, body)),
@@ -57,7 +57,13 @@ export const mediaModule: ModuleDefinition = {
           intervalMs: CLEANUP_INTERVAL_MS,
           run: () => deleteAbandonedUploads(context),
         },
+        {
+          name: 'deleteOrphanedChunks',
+          intervalMs: CLEANUP_INTERVAL_MS,
+          run: () => deleteOrphanedChunks(context),
+        },
       ],
+      start: () => createChunkDirectory(context),
     };
   },
 };

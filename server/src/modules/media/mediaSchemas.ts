@@ -11,7 +11,7 @@ const mediaKindSchema = z.enum(['photo', 'video']);
 
 export type MediaKind = z.output<typeof mediaKindSchema>;
 
-/** Multipart fields are strings. */
+/** Multipart fields are strings, and `chunk` is the temporary file that the parser wrote. */
 export const mediaChunkSchema = z
   .object({
     remoteKey: uuidSchema.meta({ description: 'The id of the media item' }),
@@ -22,9 +22,11 @@ export const mediaChunkSchema = z
     takenAt: instantSchema,
     lat: z.coerce.number().pipe(latitudeSchema).optional(),
     lon: z.coerce.number().pipe(longitudeSchema).optional(),
-    chunk: z.instanceof(Buffer).meta({ type: 'string', format: 'binary' }),
+    chunk: z
+      .object({ path: z.string(), size: z.number() })
+      .meta({ type: 'string', format: 'binary' }),
   })
-  .refine(({ offsetBytes, chunk, sizeBytes }) => offsetBytes + chunk.length <= sizeBytes, {
+  .refine(({ offsetBytes, chunk, sizeBytes }) => offsetBytes + chunk.size <= sizeBytes, {
     path: ['chunk'],
     message: 'chunk must end at or before sizeBytes',
   });

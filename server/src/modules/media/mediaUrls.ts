@@ -1,11 +1,10 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 
+import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
 import type { MediaItem } from './mediaItem.entity';
 import type { MediaItemView } from './mediaSchemas';
-
-const DAY_MS = 86_400_000;
 
 export const signatureQuerySchema = z.object({
   expiresAt: z.coerce.number().int().optional(),
@@ -33,7 +32,7 @@ export function describePublicMedia(item: MediaItem, queryString = ''): MediaIte
 /** Signs the URLs, because image and video views cannot always send a bearer token. */
 export function describeOwnMedia(item: MediaItem, now: Date): MediaItemView {
   // The URL changes only once a day, so that it stays in the phone's image cache.
-  const expiresAt = (Math.floor(now.getTime() / DAY_MS) + 2) * DAY_MS;
+  const expiresAt = (Math.floor(now.getTime() / millisecondsInDay) + 2) * millisecondsInDay;
   const signature = createSignature(item, expiresAt).toString('hex');
   return describePublicMedia(item, `?expiresAt=${expiresAt}&signature=${signature}`);
 }

@@ -2,7 +2,6 @@ import { readFile, writeFile } from 'node:fs/promises';
 
 import sharp from 'sharp';
 
-import { checkFileSignature } from './checkFileSignature';
 import type { MediaPaths } from './mediaFiles';
 import { UnsupportedMediaError } from './unsupportedMediaError';
 
@@ -12,7 +11,6 @@ const MAX_PIXEL_COUNT = 120_000_000;
 /** Writes the photo and its thumbnail as upright JPEG files, which sharp leaves without metadata. */
 export async function processPhoto(paths: MediaPaths): Promise<void> {
   const upload = await readFile(paths.partial);
-  checkFileSignature('photo', upload);
   // Some cameras write files that decode with a warning.
   const image = sharp(upload, { failOn: 'error', limitInputPixels: MAX_PIXEL_COUNT })
     .rotate()

@@ -1,6 +1,5 @@
 import { constants, copyFile, type FileHandle, open } from 'node:fs/promises';
 
-import { checkFileSignature } from './checkFileSignature';
 import type { MediaPaths } from './mediaFiles';
 import {
   type Box,
@@ -46,7 +45,6 @@ export async function processVideo(paths: MediaPaths): Promise<void> {
 }
 
 async function eraseMetadata(file: FileHandle): Promise<void> {
-  checkFileSignature('video', await readRange(file, { start: 0, end: MAX_BOX_HEADER_BYTES }));
   const { size } = await file.stat();
   const boxes = await listTopLevelBoxes(file, size);
   const [movieBox, ...otherMovieBoxes] = boxes.filter((box) => box.type === 'moov');

@@ -1,11 +1,12 @@
 import { randomBytes } from 'node:crypto';
-import { appendFile, mkdir, rm } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
 
 import type { EntityManager } from 'typeorm';
 
 import type { Context } from '../../context';
-import { hasErrorCode } from '../../files/hasErrorCode';
 import { statIfExists } from '../../files/statIfExists';
 import { createNotFoundError, HttpError } from '../../http/httpError';
 import { lockClimbContent } from '../records/lockClimbContent';
@@ -36,15 +37,12 @@ export async function receiveChunk(
       details: { maxBytes },
     });
   }
-  if (offsetBytes === 0 && chunk.length > 0) checkFileSignature(kind, chunk);
+  if (offsetBytes === 0 && chunk.size > 0) await checkFileSignature(kind, chunk.path);
 
   await registerItem(context, userId, upload);
-  const status = await context.dataSource
-    .transaction((manager) => appendChunk(context, manager, upload))
-    .catch((error: unknown) => {
-      if (!hasErrorCode(error, 'ENOSPC', 'EDQUOT')) throw error;
-      throw new HttpError(507, 'storage_full', 'The media storage is full', { cause: error });
-    });
+  const status = await context.dataSource.transaction((manager) =>
+    appendChunk(context, manager, upload),
+  );
   if (status.isComplete) {
     const paths = getMediaPaths(context.config, { id: upload.remoteKey, userId, kind });
     await rm(paths.partial, { force: true });
@@ -89,16 +87,21 @@ async function appendChunk(
   let receivedBytes = (await statIfExists(paths.partial))?.size ?? 0;
   if (offsetBytes === receivedBytes) {
     await mkdir(path.dirname(paths.partial), { recursive: true });
-    await appendFile(paths.partial, chunk, { flush: true });
-    receivedBytes += chunk.length;
+    await pipeline(createReadStream(chunk.path), (bytes) =>
+      writeFile(paths.partial, bytes, { flag: 'a', flush: true }),
+    );
+    receivedBytes += chunk.size;
   }
   if (receivedBytes < sizeBytes) return { receivedBytes, isComplete: false };
 
-  await PROCESSORS_BY_KIND[kind](paths).catch(async (error: unknown) => {
+  try {
+    await checkFileSignature(kind, paths.partial);
+    await PROCESSORS_BY_KIND[kind](paths);
+  } catch (error) {
     if (error instanceof UnsupportedMediaError) await deleteMediaFiles(config, item);
     else await rm(paths.content, { force: true });
     throw error;
-  });
+  }
   await manager.update(MediaItem, id, { isComplete: true });
   return { receivedBytes, isComplete: true };
 }
