@@ -8,7 +8,7 @@ import { MAX_ZOOM, MIN_ZOOM } from '../tiles/tileResponse';
 /** The number of cells along each side of a tile. */
 export const GRID_SIZE = 56;
 
-/** A record adds to the density of a cell once, however long the climber stayed there. */
+/** Stores the cells that `track` enters, at every zoom. */
 export async function insertFootprints(
   manager: EntityManager,
   recordId: string,
@@ -41,22 +41,32 @@ export async function insertFootprints(
   );
 }
 
-/** Returns the number of records for each cell in row-major order, or null for an empty tile. */
-export async function countFootprints(
+/** Returns the number of users for each cell in row-major order, or null for an empty tile. */
+export async function countUsersByCell(
   manager: EntityManager,
   { z, x, y }: TileCoordinate,
 ): Promise<Uint32Array | null> {
-  const [{ cells }] = await manager.query<[{ cells: Buffer | null }]>(
-    `SELECT string_agg(cells, '') AS cells FROM footprints WHERE z = $1 AND x = $2 AND y = $3`,
+  const userRows = await manager.query<{ cells: Buffer }[]>(
+    `SELECT string_agg(cells, '') AS cells
+     FROM footprints JOIN trip_records record ON record.id = record_id
+     WHERE z = $1 AND x = $2 AND y = $3 GROUP BY record.user_id`,
     [z, x, y],
   );
-  if (!cells) return null;
-  const recordCounts = new Uint32Array(GRID_SIZE * GRID_SIZE);
-  for (let offset = 0; offset < cells.length; offset += 2) {
-    const cellIndex = cells.readUInt16BE(offset);
-    recordCounts[cellIndex] = (recordCounts[cellIndex] ?? 0) + 1;
+  if (userRows.length === 0) return null;
+  const userCounts = new Uint32Array(GRID_SIZE * GRID_SIZE);
+  for (const { cells } of userRows) {
+    for (const cellIndex of decodeCells(cells)) {
+      userCounts[cellIndex] = (userCounts[cellIndex] ?? 0) + 1;
+    }
   }
-  return recordCounts;
+  return userCounts;
+}
+
+function decodeCells(bytes: Buffer): Set<number> {
+  const cellIndexes = new Set<number>();
+  for (let offset = 0; offset < bytes.length; offset += 2)
+    cellIndexes.add(bytes.readUInt16BE(offset));
+  return cellIndexes;
 }
 
 function encodeCells(cellIndexes: number[]): Buffer {

@@ -11,9 +11,9 @@ const server = await setUpTestServer();
 const user = await createSignedInUser(server);
 
 /** Each test walks at a longitude of its own. */
-function createRecordAt(lon, overrides = {}) {
+function createRecordAt(lon, author = user) {
   const points = buildTrackPoints().map((point) => ({ ...point, lon }));
-  return createRecord(user, overrides, points);
+  return createRecord(author, {}, points);
 }
 
 async function loadTileAtStart(lon, z = 15) {
@@ -39,9 +39,20 @@ it('is denser where more people walked', async () => {
   await createRecordAt(131);
   const singleAlpha = await measureMeanAlpha(131);
 
-  await Promise.all([1, 2, 3].map(() => createRecordAt(131)));
+  await Promise.all(
+    [1, 2, 3].map(async () => createRecordAt(131, await createSignedInUser(server))),
+  );
 
   expect(await measureMeanAlpha(131)).toBeGreaterThan(1.5 * singleAlpha);
+});
+
+it('is no denser where one person walked again', async () => {
+  await createRecordAt(135);
+  const singleAlpha = await measureMeanAlpha(135);
+
+  await createRecordAt(135);
+
+  expect(await measureMeanAlpha(135)).toBe(singleAlpha);
 });
 
 it.each([

@@ -2,7 +2,7 @@ import { defineRawRoute } from '../../http/defineRoute';
 import type { ModuleDefinition } from '../serverModule';
 import { sendTile, TILE_RESPONSES, tileParamsSchema } from '../tiles/tileResponse';
 import { Footprint } from './footprint.entity';
-import { countFootprints } from './footprintQueries';
+import { countUsersByCell } from './footprintQueries';
 import { renderFootprintTile } from './renderFootprintTile';
 
 export const footprintsModule: ModuleDefinition = {
@@ -17,9 +17,9 @@ export const footprintsModule: ModuleDefinition = {
         request: { params: tileParamsSchema },
         responses: TILE_RESPONSES,
         async handle({ params, response }) {
-          const recordCounts = await countFootprints(dataSource.manager, params);
+          const userCounts = await countUsersByCell(dataSource.manager, params);
           // Nothing is cached, so a record that becomes private is gone from the next request.
-          sendTile(response, recordCounts && (await renderFootprintTile(recordCounts)), 'no-cache');
+          sendTile(response, userCounts && (await renderFootprintTile(userCounts)), 'no-cache');
         },
       }),
     ],

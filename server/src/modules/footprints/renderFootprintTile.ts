@@ -8,20 +8,18 @@ const DOT_COLOR = '#F28C28';
 const MIN_RADIUS_PX = 1.5;
 const MAX_RADIUS_PX = CELL_SIZE_PX / 2;
 const MIN_OPACITY = 0.8;
-/** Dots reach their full size and opacity at this number of records. */
-const SATURATION_RECORD_COUNT = 20;
+/** Dots reach their full size and opacity at this number of users. */
+const SATURATION_USER_COUNT = 20;
 
-/** Draws one dot in each cell that has a record, larger and more opaque for more records. */
-export function renderFootprintTile(recordCounts: Uint32Array): Promise<Buffer> {
-  const dots = [...recordCounts].map((count, cellIndex) =>
-    count ? drawDot(cellIndex, count) : '',
-  );
+/** Draws one dot in each cell that a user entered, larger and more opaque for more users. */
+export function renderFootprintTile(userCounts: Uint32Array): Promise<Buffer> {
+  const dots = [...userCounts].map((count, cellIndex) => (count ? drawDot(cellIndex, count) : ''));
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${TILE_SIZE_PX}" height="${TILE_SIZE_PX}" fill="${DOT_COLOR}">${dots.join('')}</svg>`;
   return sharp(Buffer.from(svg)).png().toBuffer();
 }
 
-function drawDot(cellIndex: number, recordCount: number): string {
-  const density = Math.min(1, Math.log(recordCount) / Math.log(SATURATION_RECORD_COUNT));
+function drawDot(cellIndex: number, userCount: number): string {
+  const density = Math.min(1, Math.log(userCount) / Math.log(SATURATION_USER_COUNT));
   const radius = MIN_RADIUS_PX + (MAX_RADIUS_PX - MIN_RADIUS_PX) * density;
   const opacity = MIN_OPACITY + (1 - MIN_OPACITY) * density;
   // A fixed offset hides the grid. The dot stays in its cell, so no tile edge cuts it.
