@@ -30,6 +30,27 @@ it.each([
   expect(parsePlacesCsv(text)).toEqual({ places: [YARIGATAKE], errors: [] });
 });
 
+it.each([',', '\t', ';'])(
+  'keeps the other delimiters as text when cells end at %j',
+  (delimiter) => {
+    const englishName = delimiter === ',' ? 'Yari; north' : 'Yari, north';
+    const rows = [
+      ['name', 'lat', 'lon', 'elevationM', 'englishName'],
+      ['槍ヶ岳', '36.342', '137.6476', '3180', englishName],
+    ];
+
+    const { places } = parsePlacesCsv(rows.map((row) => row.join(delimiter)).join('\n'));
+
+    expect(places[0].englishName).toBe(englishName);
+  },
+);
+
+it('refuses an unquoted thousands separator before an empty last cell', () => {
+  const { places, errors } = parsePlacesCsv('名前,緯度,経度,標高,英語名\n槍ヶ岳,36.3,137.6,3,180,');
+
+  expect([places, errors[0].message]).toEqual([[], 'Expected 5 cells, received 6']);
+});
+
 it("rewrites GSI's brackets around a peak's name", () => {
   const { places } = parsePlacesCsv('名前,緯度,経度,標高\n丹沢山<塔ノ岳,35.454,139.163,1491');
 

@@ -18,6 +18,7 @@ const HEADERS_BY_FIELD = {
   elevationM: ['elevationm', 'elevation', '標高', '標高m', '標高値m'],
 };
 const REQUIRED_FIELDS = ['name', 'lat', 'lon', 'elevationM'];
+const DELIMITERS = [',', '\t', ';'];
 const [WEST, SOUTH, EAST, NORTH] = JAPAN_BOUNDING_BOX;
 
 /** GSI writes a massif's peak as 富士山<剣ヶ峯>, and sometimes leaves out the closing bracket. */
@@ -55,8 +56,9 @@ interface CsvRow {
 
 /** Returns the valid rows and an error for each other row. Throws if the file has no header. */
 export function parsePlacesCsv(text: string): { places: PlaceFields[]; errors: RowError[] } {
-  const rows = readRows(text);
-  const headerIndex = rows.findIndex((row) => listMissingFields(row).length === 0);
+  const delimiter = findDelimiter(text);
+  const rows = delimiter ? readRows(text, delimiter) : [];
+  const headerIndex = rows.findIndex((row) => isHeader(row.cells));
   const header = rows[headerIndex];
   if (!header) {
     throw new Error(
@@ -68,7 +70,8 @@ export function parsePlacesCsv(text: string): { places: PlaceFields[]; errors: R
   const places: PlaceFields[] = [];
   const errors: RowError[] = [];
   for (const { lineNumber, cells } of rows.slice(headerIndex + 1)) {
-    if (cells.slice(fields.length).some(Boolean)) {
+    // Even an empty extra cell can mean that an unquoted 3,180 has shifted the others.
+    if (cells.length > fields.length) {
       const message = `Expected ${fields.length} cells, received ${cells.length}`;
       errors.push({ lineNumber, message });
       continue;
@@ -83,10 +86,16 @@ export function parsePlacesCsv(text: string): { places: PlaceFields[]; errors: R
   return { places, errors };
 }
 
-function readRows(text: string): CsvRow[] {
+/** Returns the delimiter of the header row. Within a cell, the others are text. */
+function findDelimiter(text: string): string | undefined {
+  const lines = text.normalize('NFKC').split(/[\r\n]+/);
+  return DELIMITERS.find((delimiter) => lines.some((line) => isHeader(line.split(delimiter))));
+}
+
+function readRows(text: string, delimiter: string): CsvRow[] {
   const rows: CsvRow[] = [];
   parse(text, {
-    delimiter: [',', '\t', ';'],
+    delimiter,
     relax_column_count: true,
     trim: true,
     record_delimiter: ['\r\n', '\n', '\r'],
@@ -110,9 +119,9 @@ function findField(header: string): string | undefined {
   )?.[0];
 }
 
-function listMissingFields({ cells }: CsvRow): string[] {
+function isHeader(cells: string[]): boolean {
   const fields = cells.map(findField);
-  return REQUIRED_FIELDS.filter((field) => !fields.includes(field));
+  return REQUIRED_FIELDS.every((field) => fields.includes(field));
 }
 
 function convertKatakanaToHiragana(text: string): string {

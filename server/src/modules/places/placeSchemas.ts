@@ -2,9 +2,7 @@ import { z } from 'zod';
 
 import { latitudeSchema, longitudeSchema } from '../../http/fieldSchemas';
 
-export const PLACE_KINDS = ['summit', 'pass', 'junction', 'trailhead', 'hut', 'water'] as const;
-
-export const placeKindSchema = z.enum(PLACE_KINDS);
+export const placeKindSchema = z.enum(['summit', 'pass', 'junction', 'trailhead', 'hut', 'water']);
 
 export type PlaceKind = z.output<typeof placeKindSchema>;
 
