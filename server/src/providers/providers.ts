@@ -26,35 +26,17 @@ export interface Providers {
   receipts: ReceiptVerifier | null;
 }
 
-/** Every factory has this signature, and may leave out the parameters that it does not use. */
-type ProviderFactories = {
-  [Name in keyof Providers]: (
-    environment: Environment,
-    dependencies: ProviderDependencies,
-  ) => Providers[Name];
-};
-
-const FACTORIES: ProviderFactories = {
-  tiles: createTileProvider,
-  elevation: createElevationProvider,
-  mail: createMailProvider,
-  apple: createAppleProvider,
-  notice: createNoticeProvider,
-  weather: createWeatherProvider,
-  receipts: createReceiptVerifier,
-};
-
 export function createProviders(
   environment: Environment,
   dependencies: ProviderDependencies,
 ): Providers {
   return {
-    tiles: FACTORIES.tiles(environment, dependencies),
-    elevation: FACTORIES.elevation(environment, dependencies),
-    mail: FACTORIES.mail(environment, dependencies),
-    apple: FACTORIES.apple(environment, dependencies),
-    notice: FACTORIES.notice(environment, dependencies),
-    weather: FACTORIES.weather(environment, dependencies),
-    receipts: FACTORIES.receipts(environment, dependencies),
+    tiles: createTileProvider(environment, dependencies),
+    elevation: createElevationProvider(environment, dependencies),
+    mail: createMailProvider(environment),
+    apple: createAppleProvider(environment, dependencies),
+    notice: createNoticeProvider(environment),
+    weather: createWeatherProvider(environment),
+    receipts: createReceiptVerifier(),
   };
 }
