@@ -61,6 +61,13 @@ describe('account', () => {
     expect(await isLinked()).toBe(false);
   });
 
+  it.each(['ａｏｉ＠example.com', 'aoi..mori@example.com'])(
+    'accepts the address %s',
+    async (email) => {
+      await user.http.put('/notice-account').send({ email, password: 'secret' }).expect(204);
+    },
+  );
+
   it('refuses a wrong password without ending the session', async () => {
     const { body } = await linkAccount(REFUSED_NOTICE_PASSWORD).expect(422);
 

@@ -4,6 +4,7 @@ import type { Context } from '../../context';
 import { defineJsonRoute } from '../../http/defineRoute';
 import { createTextSchema, idParamsSchema, instantSchema } from '../../http/fieldSchemas';
 import type { Route } from '../../http/route';
+import { emailSchema } from '../auth/authSchemas';
 import { planNoticeSchema } from '../plans/planSchemas';
 import type { ModuleDefinition } from '../serverModule';
 import { forwardWaitingDescentReports, reportDescent } from './descentService';
@@ -14,7 +15,7 @@ import { linkNoticeAccount, unlinkNoticeAccount } from './noticeAccountService';
 const DESCENT_RETRY_INTERVAL_MS = 60_000;
 
 const credentialsSchema = z.object({
-  email: z.email().max(254),
+  email: emailSchema,
   password: createTextSchema(200).min(1),
 });
 
