@@ -35,6 +35,8 @@ function createMetroCommand(name: string, options: string): ConcurrentlyCommandI
       BROWSER: 'none',
       EXPO_NO_TELEMETRY: '1',
       EXPO_OFFLINE: '1',
+      // Metro would otherwise download React Native DevTools and announce itself on the LAN.
+      EXPO_UNSTABLE_HEADLESS: '1',
       EXPO_PUBLIC_API_URL: apiUrl,
     },
   };

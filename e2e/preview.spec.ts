@@ -1,5 +1,8 @@
 import { expect, test } from './support/test';
 
+/** The panel's walk runs in real time, and slows down on a busy machine. */
+const SLOW_WAIT = { timeout: 90_000 };
+
 test('airplane mode blocks every kind of request, also after a relaunch', async ({
   page,
   phone,
@@ -44,7 +47,7 @@ test.describe('in a wide window', () => {
     const app = page.frameLocator('iframe[title="Shirube"]');
     const panel = page.getByRole('complementary', { name: 'Simulator' });
     const pressPanelButton = (name: string) =>
-      panel.getByRole('button', { name, exact: true }).click({ timeout: 120_000 });
+      panel.getByRole('button', { name, exact: true }).click(SLOW_WAIT);
     await page.goto('/');
 
     await pressPanelButton('Open start check');
@@ -54,15 +57,16 @@ test.describe('in a wide window', () => {
       .click();
     await app.getByRole('button', { name: t('climb.descent.startNow'), exact: true }).click();
     await expect(app.getByRole('button', { name: t('climb.actions.pause') })).toBeVisible();
-    await pressPanelButton('Skip 30 min');
+    await pressPanelButton('Walk');
+    await expect(panel.getByRole('progressbar')).not.toHaveAttribute('value', '0', SLOW_WAIT);
     await pressPanelButton('Leave the route');
-    await expect(panel.getByRole('button', { name: /^Off route/ })).toBeVisible();
+    await expect(panel.getByRole('button', { name: /^Off route/ })).toBeVisible(SLOW_WAIT);
 
     await pressPanelButton('Kill and relaunch');
     await pressPanelButton('Return to the route');
-    await expect(panel.getByRole('button', { name: /^Back on route/ })).toBeVisible();
+    await expect(panel.getByRole('button', { name: /^Back on route/ })).toBeVisible(SLOW_WAIT);
 
     await pressPanelButton('Erase the phone');
-    await expect(panel.getByRole('button', { name: 'Open start check' })).toBeVisible();
+    await expect(panel.getByRole('button', { name: 'Open start check' })).toBeVisible(SLOW_WAIT);
   });
 });

@@ -69,3 +69,11 @@ test('purchases and the weather membership', async ({ page, phone, capture, t })
   await expect(page.getByText('member@example.com')).toBeVisible();
   await capture('weather-account-linked');
 });
+
+test('the ad card', async ({ page, phone, capture, t }) => {
+  await phone.launch('/plans');
+  await page.evaluate(() => window.runtime.plans.createPlan({ title: 'Yakedake' }));
+
+  await page.getByText(t('purchases.ad.forecast.message')).scrollIntoViewIfNeeded();
+  await capture('ad-card');
+});

@@ -84,3 +84,8 @@ const INITIAL_STATE: PhoneState = {
 export const phoneStore = createStore<PhoneState>()(
   persist(() => INITIAL_STATE, { name: 'preview.phone' }),
 );
+
+/** Keeps the server's address, which stands for the build and not for the phone's data. */
+export function resetPhoneState(): void {
+  phoneStore.setState(({ apiUrl }) => ({ ...INITIAL_STATE, apiUrl }));
+}

@@ -1,5 +1,6 @@
 import { clearPreviewFiles } from '../services/previewFiles';
 import { setAirplaneMode } from './airplaneMode';
+import { resetPhoneState } from './phoneStore';
 
 const RESET_FLAG_KEY = 'preview.shouldReset';
 
@@ -21,5 +22,6 @@ export async function completeReset(): Promise<void> {
   await rootDirectory.removeEntry('expo-sqlite', { recursive: true });
   await clearPreviewFiles();
   localStorage.clear();
+  resetPhoneState();
   window.location.reload();
 }
