@@ -1,9 +1,11 @@
 import { min } from 'date-fns/min';
-import { type EntityManager, IsNull } from 'typeorm';
+import { type EntityManager, IsNull, LessThanOrEqual, MoreThanOrEqual } from 'typeorm';
 
 import type { Context } from '../../context';
 import { createNotFoundError } from '../../http/httpError';
 import { publishClimb } from '../live/publishClimb';
+import { Plan } from '../plans/plan.entity';
+import type { PlanKey } from '../plans/planQueries';
 import { notifyShareChanged } from '../share/shareChannel';
 import { Climb } from './climb.entity';
 import type { ClimbStatus, ClimbUpload, OpenClimb } from './climbSchemas';
@@ -37,6 +39,19 @@ function convertUpload(upload: ClimbUpload, receivedAt: Date): Omit<Climb, keyof
   };
 }
 
+/** Returns the time of a descent report that the climb's plan received after the climb started. */
+async function findDescentTime(
+  manager: EntityManager,
+  { userId, planId, startedAt }: Pick<Climb, 'userId' | 'planId' | 'startedAt'>,
+): Promise<Date | null> {
+  if (planId === null) return null;
+  const plan = await manager.findOne(Plan, {
+    select: { id: true, descendedAt: true },
+    where: { id: planId, userId, descendedAt: MoreThanOrEqual(startedAt) },
+  });
+  return plan?.descendedAt ?? null;
+}
+
 /** Creates or updates the climb. A finished climb stays finished, and its end never moves later. */
 export function saveClimb(
   { dataSource, clock }: Context,
@@ -54,8 +69,10 @@ export function saveClimb(
     const stored = await lockClimb(manager, key);
     if (upload.revision < stored.revision) return stored;
 
-    const status: ClimbStatus = stored.endedAt
-      ? { state: 'finished', endedAt: min([stored.endedAt, fields.endedAt ?? stored.endedAt]) }
+    // Descent can be reported from another phone while the one that holds the climb is dead.
+    const knownEndedAt = stored.endedAt ?? (await findDescentTime(manager, { ...key, ...fields }));
+    const status: ClimbStatus = knownEndedAt
+      ? { state: 'finished', endedAt: min([knownEndedAt, fields.endedAt ?? knownEndedAt]) }
       : { state: fields.state, endedAt: fields.endedAt };
     await manager.update(Climb, key, { ...fields, ...status });
     if (upload.isShared) await publishClimb(manager, key.id);
@@ -74,6 +91,19 @@ export function finishClimb({ dataSource, clock }: Context, key: ClimbKey): Prom
     await notifyShareChanged(manager, key.userId);
     return status;
   });
+}
+
+/** A descent report can arrive without the climb's finish, and must not leave it to go overdue. */
+export async function finishClimbsOfPlan(
+  manager: EntityManager,
+  { id: planId, userId }: PlanKey,
+  descendedAt: Date,
+): Promise<void> {
+  await manager.update(
+    Climb,
+    { userId, planId, endedAt: IsNull(), startedAt: LessThanOrEqual(descendedAt) },
+    { state: 'finished', endedAt: descendedAt },
+  );
 }
 
 export async function listOpenClimbs(

@@ -1,6 +1,7 @@
 import { Not } from 'typeorm';
 
 import type { Context } from '../../context';
+import { finishClimbsOfPlan } from '../climbs/climbService';
 import { Plan } from '../plans/plan.entity';
 import type { PlanKey } from '../plans/planQueries';
 import type { PlanNotice } from '../plans/planSchemas';
@@ -20,6 +21,7 @@ export function updateNotice(
       { id, userId, noticeState: Not('descended') },
       { ...changes, hasUnconfirmedFiling: false, noticeRevision: () => 'notice_revision + 1' },
     );
+    if (changes.descendedAt) await finishClimbsOfPlan(manager, { id, userId }, changes.descendedAt);
     await notifyShareChanged(manager, userId);
     return manager.findOneBy(Plan, { id, userId });
   });

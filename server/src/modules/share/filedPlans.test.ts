@@ -157,6 +157,40 @@ describe('a filed plan and a climb', () => {
     expect(await climber.getWatchedClimb()).toBeNull();
   });
 
+  it('ends the climb when only the descent report arrives', async () => {
+    const { climber, plan } = await createClimberWithPlan();
+    await climber.uploadClimb({ planId: plan.id });
+    setTime('15:00');
+
+    await climber.http.post(`/plans/${plan.id}/descent`).expect(200);
+
+    expect((await climber.getWatchedClimb()).endedAt).toBe(getJapanTime('15:00'));
+  });
+
+  it('stays descended when a recharged phone uploads the climb as active', async () => {
+    const { climber, plan } = await createClimberWithPlan();
+    setTime('15:00');
+    await climber.http.post(`/plans/${plan.id}/descent`).expect(200);
+    setTime('20:00');
+
+    const { body } = await climber.uploadClimb({ planId: plan.id });
+
+    expect(body).toEqual({ state: 'finished', endedAt: getJapanTime('15:00') });
+    expect((await climber.getWatchedClimb()).endedAt).toBe(getJapanTime('15:00'));
+  });
+
+  it('leaves open a climb of the same plan that started after the descent', async () => {
+    const { climber, plan } = await createClimberWithPlan();
+    const secondClimb = { planId: plan.id, startedAt: getJapanTime('05:00', 1) };
+    setTime('06:00', 1);
+    await climber.uploadClimb(secondClimb);
+
+    const report = { descendedAt: getJapanTime('15:00') };
+    await climber.http.post(`/plans/${plan.id}/descent`).send(report).expect(200);
+
+    expect((await climber.uploadClimb(secondClimb)).body.state).toBe('active');
+  });
+
   it("replaces yesterday's finished climb", async () => {
     const { climber } = await createClimberWithPlan();
     const times = { startedAt: getJapanTime('05:00', -1), endedAt: getJapanTime('15:00', -1) };
