@@ -1,6 +1,6 @@
 import type { Language } from './language';
 
-const TIME_ZONE = 'Asia/Tokyo';
+export const TIME_ZONE = 'Asia/Tokyo';
 
 const clockTimeFormat = new Intl.DateTimeFormat('en-GB', {
   timeZone: TIME_ZONE,

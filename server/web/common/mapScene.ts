@@ -1,3 +1,4 @@
+import type { PlaceKind } from '../../src/modules/places/placeSchemas';
 import type { Language } from './language';
 
 export type LatLon = [lat: number, lon: number];
@@ -14,7 +15,7 @@ export interface MapPin {
   lon: number;
   name: string | null;
   englishName: string | null;
-  kind: 'summit' | 'pass' | 'junction' | 'trailhead' | 'hut' | 'water' | null;
+  kind: PlaceKind | null;
   elevationM: number | null;
 }
 

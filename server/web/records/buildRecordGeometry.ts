@@ -1,4 +1,5 @@
 import { type Coordinate, measureDistanceM } from '../../src/geo/coordinate';
+import { sampleEvenly } from '../../src/geo/sampleEvenly';
 import type { PublicRecord, PublicTrackPoint } from '../../src/modules/records/recordSchemas';
 import type { ProfilePoint } from '../common/ElevationProfile';
 import type { MapScene } from '../common/mapScene';
@@ -9,12 +10,6 @@ const MAX_PHOTO_PIN_COUNT = 20;
 
 export interface PhotoPin extends Coordinate {
   id: string;
-}
-
-/** Keeps about `maxCount` evenly spaced elements, with both ends. */
-function sampleEvenly<Element>(elements: Element[], maxCount: number): Element[] {
-  const stride = Math.ceil(elements.length / maxCount);
-  return elements.filter((_, index) => index % stride === 0 || index === elements.length - 1);
 }
 
 export function buildRecordScene({ track, passages }: PublicRecord): MapScene {

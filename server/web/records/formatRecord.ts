@@ -2,11 +2,9 @@ import { tz } from '@date-fns/tz';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import type { PublicRecordSummary } from '../../src/modules/records/recordSchemas';
-import { formatCourseTime, formatKilometers, formatMeters } from '../common/format';
+import { formatCourseTime, formatKilometers, formatMeters, TIME_ZONE } from '../common/format';
 import type { Language } from '../common/language';
 import { RECORD_TEXT } from './recordText';
-
-const TIME_ZONE = 'Asia/Tokyo';
 
 const DATE_FORMATS = {
   en: new Intl.DateTimeFormat('en-GB', { timeZone: TIME_ZONE, dateStyle: 'medium' }),

@@ -8,6 +8,7 @@ import {
   isoInstantSchema,
   uuidSchema,
 } from '../../http/fieldSchemas';
+import { placeKindSchema } from '../places/placeSchemas';
 
 export const MAX_ROUTE_POINT_COUNT = 500;
 const MAX_PATH_POINT_COUNT = 2000;
@@ -37,7 +38,7 @@ export const climbRouteSchema = z
         pathPointSchema.extend({
           name: nameSchema,
           englishName: nameSchema,
-          kind: z.enum(['summit', 'pass', 'junction', 'trailhead', 'hut', 'water']).nullable(),
+          kind: placeKindSchema.nullable(),
           standardMinFromPrev: z.number().min(0),
           isOvernightStop: z.boolean(),
         }),

@@ -1,10 +1,7 @@
+import { sampleEvenly } from '../../geo/sampleEvenly';
 import type { ClimbRoute } from '../climbs/climbSchemas';
 import type { WatchedClimb } from './shareSchemas';
 import { roundDegrees } from './trackSegments';
-
-function keepEveryNth<Item>(items: Item[], step: number): Item[] {
-  return items.filter((_, index) => index % step === 0 || index === items.length - 1);
-}
 
 function roundPathPoint(point: ClimbRoute['path'][number]) {
   const { lat, lon, elevationM, distanceM } = point;
@@ -28,13 +25,11 @@ export function limitGeometry(climb: WatchedClimb, maxPointCount: number): Watch
     ...climb,
     route: route && {
       ...route,
-      path: keepEveryNth(route.path, Math.ceil(route.path.length / maxPointCount)).map(
-        roundPathPoint,
-      ),
+      path: sampleEvenly(route.path, maxPointCount).map(roundPathPoint),
     },
     trackSegments: trackSegments.map((segment) => ({
       ...segment,
-      coordinates: keepEveryNth(segment.coordinates, Math.ceil(trackPointCount / maxPointCount)),
+      coordinates: sampleEvenly(segment.coordinates, maxPointCount, trackPointCount),
     })),
   };
 }
