@@ -1,10 +1,11 @@
 export const MAX_GPX_POINT_COUNT = 20_000;
-export const MAX_GPX_SIZE_MB = 30;
+const MAX_GPX_SIZE_MB = 30;
 
 const MAX_GPX_SIZE_BYTES = MAX_GPX_SIZE_MB * 1024 * 1024;
 
 const MESSAGES_BY_CODE = {
   unreadable: 'Not a readable GPX file',
+  invalidCoordinate: 'Not a readable GPX file: a point has no valid latitude and longitude',
   tooFewPoints: 'The GPX file has fewer than 2 distinct points',
   tooManyPoints: 'The GPX file has more than 20,000 points',
   tooLarge: `The GPX file is larger than ${MAX_GPX_SIZE_MB} MB`,

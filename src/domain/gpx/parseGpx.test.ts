@@ -142,6 +142,33 @@ describe('names', () => {
   });
 });
 
+describe('exporter quirks', () => {
+  it('reads decimal commas as decimal points', () => {
+    const text = buildGpxDocument(buildTrack([0, 100, 200]));
+    const commaText = text.replace(/(lat="\d+|lon="\d+)\./g, '$1,');
+
+    expect(parseText(commaText)).toEqual(parseText(text));
+  });
+
+  it.each([
+    ['1500,5', 1500.5],
+    ['1,500', null],
+  ])('reads the elevation %s as %s', (text, elevationM) => {
+    expect(parseFirstPoint(`<ele>${text}</ele>`).elevationM).toBe(elevationM);
+  });
+
+  it('leaves out a point at 0, 0', () => {
+    const text = buildGpxDocument(buildTrack([0, 100, 200]));
+    const zeroText = text.replace('<trkseg>', '<trkseg><trkpt lat="0.0" lon="0.0"/>');
+
+    expect(parseText(zeroText)).toEqual(parseText(text));
+  });
+
+  it('ignores blank lines before the XML declaration', () => {
+    expect(parseText(`\r\n\n${buildGpx()}`)).toEqual(parseText(buildGpx()));
+  });
+});
+
 describe('refusals', () => {
   it.each([
     ['an empty file', ''],
@@ -149,10 +176,15 @@ describe('refusals', () => {
     ['another format', '<kml><Document/></kml>'],
     ['a missing closing tag', buildGpx().replace('</trkpt>', '')],
     ['a stray closing tag', buildGpx().replace('</trkpt>', '</trkpt></trkpt>')],
-    ['a latitude out of range', buildGpx().replace('lat="36.25', 'lat="136.25')],
-    ['a point without a longitude', buildGpx().replace(/ lon="[^"]*"/, '')],
   ])('finds %s unreadable', (_, text) => {
     expect(getErrorCode(text)).toBe('unreadable');
+  });
+
+  it.each([
+    ['a latitude out of range', buildGpx().replace('lat="36.25', 'lat="136.25')],
+    ['a point without a longitude', buildGpx().replace(/ lon="[^"]*"/, '')],
+  ])('names the coordinate as the cause for %s', (_, text) => {
+    expect(getErrorCode(text)).toBe('invalidCoordinate');
   });
 
   it('finds a file that was cut anywhere unreadable', () => {
@@ -191,7 +223,9 @@ describe('refusals', () => {
       fc.property(fc.nat(bytes.length), insertions, (index, insertion) => {
         const content = Buffer.concat([bytes.subarray(0, index), insertion, bytes.subarray(index)]);
 
-        expect([null, 'unreadable', 'tooFewPoints']).toContain(getErrorCode(content));
+        expect([null, 'unreadable', 'invalidCoordinate', 'tooFewPoints']).toContain(
+          getErrorCode(content),
+        );
       }),
       { seed: 1, numRuns: 300 },
     );

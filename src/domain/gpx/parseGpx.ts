@@ -5,7 +5,13 @@ import type { Waypoint } from '../route/landmarks';
 import type { SourcePoint } from '../route/preparePath';
 import type { Instant } from '../time/instant';
 import { assertGpxSize, GpxError } from './gpxError';
-import { getChildren, getText, parseGpxElement, type XmlElement } from './parseXml';
+import {
+  getAttribute,
+  getChildren,
+  getChildText,
+  parseGpxElement,
+  type XmlElement,
+} from './parseXml';
 
 const MAX_TRACED_JOIN_M = 500;
 const MAX_WAYPOINT_NAME_LENGTH = 120;
@@ -16,6 +22,8 @@ const UNKNOWN_ELEVATIONS_M = [-1, -0.001];
 /** Numbers that devices and editors assign, such as 001, #001, No. 5, AM0004 and WPT 12. */
 const GENERATED_NAME_PATTERN =
   /^(?:#|no\.?|wpt?|rpt?|pt|(?:way ?)?point)?[\s_-]*\d+$|^[a-z]{1,4}\d{3,}$/i;
+/** In an elevation such as 1,500, the comma can be a thousands separator. */
+const AMBIGUOUS_COMMA_PATTERN = /^\d,\d{3}$/;
 const TIME_ZONE_PATTERN = /(?:Z|[+-]\d\d:?\d\d)$/i;
 
 export interface GpxPoint extends SourcePoint {
@@ -31,18 +39,21 @@ export interface Gpx {
   waypoints: Waypoint[];
 }
 
-function readNumber(element: XmlElement, key: string): number {
-  return Number(getText(element, key) ?? NaN);
+/** Accepts a decimal comma, which exporters write under a European locale. */
+function parseDecimal(text: string | null): number {
+  return text === null ? NaN : Number(text.replace(',', '.'));
 }
 
 function readElevationM(element: XmlElement): number | null {
-  const elevationM = readNumber(element, 'ele');
+  const text = getChildText(element, 'ele');
+  if (text === null || AMBIGUOUS_COMMA_PATTERN.test(text)) return null;
+  const elevationM = parseDecimal(text);
   const isPossible = elevationM >= MIN_ELEVATION_M && elevationM <= MAX_ELEVATION_M;
   return isPossible && !UNKNOWN_ELEVATIONS_M.includes(elevationM) ? elevationM : null;
 }
 
 function readTime(element: XmlElement): Instant | null {
-  const text = getText(element, 'time');
+  const text = getChildText(element, 'time');
   if (text === null) return null;
   // GPX times are UTC, but Date.parse reads a time without a zone as local.
   const at = Date.parse(TIME_ZONE_PATTERN.test(text) ? text : `${text}Z`);
@@ -50,22 +61,27 @@ function readTime(element: XmlElement): Instant | null {
 }
 
 function readPoint(element: XmlElement): GpxPoint {
-  const lat = readNumber(element, '@lat');
-  const lon = readNumber(element, '@lon');
+  const lat = parseDecimal(getAttribute(element, 'lat'));
+  const lon = parseDecimal(getAttribute(element, 'lon'));
   if (!(Math.abs(lat) <= 90 && Math.abs(lon) <= 180)) {
     const cause = new RangeError(`lat and lon must be valid degrees, received ${lat} and ${lon}`);
-    throw new GpxError('unreadable', { cause });
+    throw new GpxError('invalidCoordinate', { cause });
   }
-  const name = getText(element, 'name');
+  const name = getChildText(element, 'name');
   return { lat, lon, elevationM: readElevationM(element), at: readTime(element), name };
+}
+
+/** Receivers write 0, 0 until their first fix. */
+function hasPosition({ lat, lon }: GpxPoint): boolean {
+  return lat !== 0 || lon !== 0;
 }
 
 function joinSegments(segments: XmlElement[], pointTag: string): GpxPoint[] {
   const points: GpxPoint[] = [];
   for (const segment of segments) {
     const previous = points[points.length - 1];
-    getChildren(segment, pointTag).forEach((element, index) => {
-      const point = readPoint(element);
+    const segmentPoints = getChildren(segment, pointTag).map(readPoint).filter(hasPosition);
+    segmentPoints.forEach((point, index) => {
       const isUntraced =
         index === 0 && previous && getDistanceM(previous, point) > MAX_TRACED_JOIN_M;
       points.push(isUntraced ? { ...point, isUntracedFromPrev: true } : point);
@@ -107,7 +123,7 @@ export function parseGpx(bytes: Uint8Array): Gpx {
   if (!points) throw new GpxError('tooFewPoints');
 
   const names = [...getChildren(root, 'metadata'), root, ...tracks, ...routes].map((element) =>
-    getText(element, 'name'),
+    getChildText(element, 'name'),
   );
   return {
     name: names.find((name) => name !== null) ?? null,

@@ -4,25 +4,45 @@ import { GpxError, MAX_GPX_POINT_COUNT } from './gpxError';
 
 const POINT_TAGS = ['trkpt', 'rtept', 'wpt'];
 
-export type XmlElement = Record<string, unknown>;
+const ATTRIBUTES_KEY = ':@';
+const TEXT_KEY = '#text';
 
-function isElement(node: unknown): node is XmlElement {
-  return typeof node === 'object' && node !== null;
+/** The parser's ordered form: `{ [tag]: childNodes, ':@': attributes }` or `{ '#text': text }`. */
+type XmlNode = Record<string, unknown>;
+
+export interface XmlElement {
+  attributes: unknown;
+  childNodes: XmlNode[];
 }
 
-/** Returns the children named `tag`. An empty child has no properties. */
+function isNodeList(value: unknown): value is XmlNode[] {
+  return Array.isArray(value);
+}
+
+function isRecord(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null;
+}
+
 export function getChildren(parent: XmlElement, tag: string): XmlElement[] {
-  const value = parent[tag];
-  if (value === undefined) return [];
-  const nodes: unknown[] = Array.isArray(value) ? value : [value];
-  return nodes.map((node) => (isElement(node) ? node : {}));
+  const children: XmlElement[] = [];
+  for (const node of parent.childNodes) {
+    const childNodes = node[tag];
+    if (isNodeList(childNodes)) children.push({ attributes: node[ATTRIBUTES_KEY], childNodes });
+  }
+  return children;
 }
 
-/** Returns the trimmed text of a child or an attribute, or null when it is absent or blank. */
-export function getText(parent: XmlElement, key: string): string | null {
-  const node = parent[key];
-  // A child with attributes is an element that holds its text.
-  const value = isElement(node) ? node['#text'] : node;
+/** Returns the trimmed text of the first child named `tag`, or null when it is absent or blank. */
+export function getChildText(parent: XmlElement, tag: string): string | null {
+  const childNodes = parent.childNodes.find((node) => tag in node)?.[tag];
+  if (!isNodeList(childNodes)) return null;
+  // A comment or a CDATA section splits the text into several nodes.
+  return childNodes.reduce((text, node) => `${text}${node[TEXT_KEY] ?? ''}`, '').trim() || null;
+}
+
+/** Returns null when the attribute is absent or blank. */
+export function getAttribute({ attributes }: XmlElement, name: string): string | null {
+  const value = isRecord(attributes) ? attributes[name] : null;
   return (typeof value === 'string' && value.trim()) || null;
 }
 
@@ -37,10 +57,12 @@ function createPointCounter() {
   };
 }
 
-function parseDocument(text: string): unknown {
+function parseDocument(text: string): XmlElement {
   const parser = new XMLParser({
     ignoreAttributes: false,
-    attributeNamePrefix: '@',
+    attributeNamePrefix: '',
+    // The ordered form saves the parser a pass that groups the children by tag.
+    preserveOrder: true,
     removeNSPrefix: true,
     parseTagValue: false,
     htmlEntities: true,
@@ -49,7 +71,7 @@ function parseDocument(text: string): unknown {
     updateTag: createPointCounter(),
   });
   try {
-    return parser.parse(text);
+    return { attributes: null, childNodes: parser.parse(text) };
   } catch (cause) {
     throw cause instanceof GpxError ? cause : new GpxError('unreadable', { cause });
   }
@@ -60,8 +82,9 @@ export function parseGpxElement(text: string): XmlElement {
   // The parser accepts unbalanced tags, and its validator doubles the time. With a truncated file
   // or a stray closing tag, the end marker is not a child of the wrapper.
   const document = parseDocument(`<wrapper>${text}<endMarker/></wrapper>`);
-  const [wrapper] = isElement(document) ? getChildren(document, 'wrapper') : [];
-  const [root] = wrapper && 'endMarker' in wrapper ? getChildren(wrapper, 'gpx') : [];
+  const [wrapper] = getChildren(document, 'wrapper');
+  const isBalanced = wrapper && getChildren(wrapper, 'endMarker').length > 0;
+  const [root] = isBalanced ? getChildren(wrapper, 'gpx') : [];
   if (!root) throw new GpxError('unreadable');
   return root;
 }

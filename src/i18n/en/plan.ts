@@ -18,6 +18,11 @@ export const plan = {
       title: 'Not a readable GPX file',
       message: "{{fileName}} wasn't imported. Export the route as GPX again and retry.",
     },
+    invalidCoordinate: {
+      title: 'Not a readable GPX file',
+      message:
+        'A point in {{fileName}} has no valid latitude and longitude. Fix or remove it, then try again.',
+    },
     tooFewPoints: {
       title: 'This GPX file has no route',
       message: 'A route needs a track, a route or waypoints with at least two different points.',

@@ -19,6 +19,11 @@ export const plan: typeof english = {
       title: 'GPXファイルとして読み込めません',
       message: '{{fileName}}は取り込まれていません。GPX形式で書き出し直してください。',
     },
+    invalidCoordinate: {
+      title: 'GPXファイルとして読み込めません',
+      message:
+        '{{fileName}}に緯度・経度が正しくない地点があります。その地点を修正するか削除してから、もう一度お試しください。',
+    },
     tooFewPoints: {
       title: 'このGPXファイルにはルートがありません',
       message: '異なる2地点以上を含むトラック、ルート、またはウェイポイントが必要です。',
