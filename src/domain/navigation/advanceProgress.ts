@@ -25,6 +25,8 @@ const JUMP_DISTANCE_M = 100;
 /** Over a longer interval between fixes, the straight line says little about the distance walked. */
 const GAP_MS = 2 * MINUTE_MS;
 const MAX_WALKING_SPEED_M_PER_MIN = 100;
+/** A ropeway's speed. Faster movement is a GPS error, and does not count as distance covered. */
+const MAX_TRAVEL_SPEED_M_PER_MIN = 600;
 const APPROACH_DISTANCE_M = 500;
 /** A climb that has covered less than this is starting at the route's end, not arriving there. */
 const MIN_ARRIVAL_TRACK_DISTANCE_M = 300;
@@ -46,6 +48,13 @@ function excludeApproach(route: Route, fix: Fix, candidates: PathProjection[]): 
   if (!isLoop || getDistanceM(start, fix) > APPROACH_DISTANCE_M) return candidates;
   const halfLengthM = getPathLengthM(route.path) / 2;
   return candidates.filter((candidate) => candidate.alongTrackDistanceM <= halfLengthM);
+}
+
+/** Returns the farthest that the climber can have gone between two consecutive fixes. */
+function getMaxStepM(displacementM: number, intervalMs: number): number {
+  const intervalMin = intervalMs / MINUTE_MS;
+  const gapWalkedM = intervalMs > GAP_MS ? intervalMin * MAX_WALKING_SPEED_M_PER_MIN : 0;
+  return Math.max(Math.min(displacementM, intervalMin * MAX_TRAVEL_SPEED_M_PER_MIN), gapWalkedM);
 }
 
 function addStepTiming(route: Route, progress: RouteProgress, step: Step): LegTiming[] {
@@ -113,10 +122,7 @@ export function advanceProgress(route: Route, state: NavigationState, fix: Fix):
   const elapsedMs = getElapsedMs(state.clock, fix.at);
   const previousFix = progress.previousFix ?? fix;
   const displacementM = getDistanceM(previousFix, fix);
-  const intervalMs = fix.at - previousFix.at;
-  const gapWalkedM =
-    intervalMs > GAP_MS ? (intervalMs / MINUTE_MS) * MAX_WALKING_SPEED_M_PER_MIN : 0;
-  const maxWalkedM = progress.maxWalkedM + Math.max(displacementM, gapWalkedM);
+  const maxWalkedM = progress.maxWalkedM + getMaxStepM(displacementM, fix.at - previousFix.at);
   const position = { lat: fix.lat, lon: fix.lon, at: fix.at };
 
   const nearbyProjections = findProjectionsWithin(route.path, fix, OFF_ROUTE_DISTANCE_M);

@@ -210,6 +210,14 @@ describe('arrival', () => {
     expect(climb.getGuidance().arrival).not.toBeNull();
   });
 
+  it('does not pause for a GPS jump on the way down from a summit', () => {
+    const climb = simulateClimb(buildRoute()).walkRoute();
+
+    climb.walkThrough([{ northM: 2000 }, { northM: 1880 }]).visit({ northM: 1880, eastM: 45 });
+
+    expect(climb.getStatus().pauseReason).toBeNull();
+  });
+
   it('does not pause for a ropeway before the last point', () => {
     const climb = simulateClimb(buildStraightRoute());
 

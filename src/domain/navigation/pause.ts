@@ -3,6 +3,7 @@ import { getElement } from '../geo/getElement';
 import { findNearestProjection } from '../geo/pathProjection';
 import type { Route } from '../route/route';
 import { type Instant, SECOND_MS } from '../time/instant';
+import { getArrival } from './arrival';
 import {
   endPause,
   excludeStop,
@@ -14,7 +15,6 @@ import {
 import type { Fix } from './fix';
 import type { NavigationState } from './navigationState';
 import { INITIAL_OFF_ROUTE_STATE } from './offRoute';
-import { hasArrived } from './routeProgress';
 
 const RESUME_WALK_DISTANCE_M = 200;
 const RESUME_AREA_RADIUS_M = 1000;
@@ -71,9 +71,10 @@ function isAtVehicleSpeed(previousFix: Fix | null, fix: Fix): boolean {
   return getDistanceM(previousFix, fix) / durationS > VEHICLE_SPEED_M_PER_S;
 }
 
+/** False after a summit or a hut, where one GPS jump would silence the alerts of the descent. */
 export function isLeavingByVehicle(activeRoute: Route, state: NavigationState, fix: Fix): boolean {
   return (
-    hasArrived(activeRoute, state.progress) &&
+    getArrival(activeRoute, state.progress)?.offersFinish === true &&
     isAtVehicleSpeed(state.lastFix, fix) &&
     getDistanceM(getElement(activeRoute.path, -1), fix) > VEHICLE_DEPARTURE_DISTANCE_M
   );

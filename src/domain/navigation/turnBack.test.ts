@@ -82,6 +82,13 @@ describe('turning back', () => {
     expect(climb.getGuidance().turnedBack.isAutomatic).toBe(true);
   });
 
+  it.each([2100, 2900])('is not applied for one stray fix at %d m', (northM) => {
+    const climb = walkUp().visit({ northM }, { northM: 2510 });
+
+    expect(climb.alerts).toEqual([]);
+    expect(climb.getGuidance()).toMatchObject({ route, progressM: expect.closeTo(2510, 0) });
+  });
+
   it('is undone when the climber walks forwards again after a retreat', () => {
     const climb = walkUp().walkThrough([{ northM: 2500 }, { northM: 1200 }, { northM: 1600 }]);
 

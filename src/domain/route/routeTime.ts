@@ -30,7 +30,7 @@ function distributeLegTimes(
 }
 
 /** Returns the cumulative standard minutes at each sample of the profile, in both directions. */
-export const getRouteTimeSeries = memoizeByReference((route: Route) => {
+const getRouteTimeSeries = memoizeByReference((route: Route) => {
   const { distancesM, ascentsM, descentsM } = getRouteProfile(route);
   const getUnscaledMinutes = (upM: number[], downM: number[]) =>
     distancesM.map((distanceM, index) =>

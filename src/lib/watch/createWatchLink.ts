@@ -10,8 +10,6 @@ import { createStatusSender } from './createStatusSender';
 
 type WatchLinkDependencies = Core & { climb: ClimbRecorder; mapAreas: MapAreas };
 
-export type WatchLink = ReturnType<typeof createWatchLink>;
-
 /** Returns a function that resolves once the watch has been sent the latest state of the climb. */
 function mirrorClimb(dependencies: WatchLinkDependencies, wearable: Wearable) {
   const { climb: recorder, mapAreas } = dependencies;
