@@ -1,4 +1,5 @@
 import type { Instant } from '../domain/time/instant';
+import { MAX_UPLOAD_DELAY_MS } from '../domain/upload/backoff';
 import type { Upload, UploadKey, UploadKind } from '../domain/upload/upload';
 import type { SqlExecutor } from '../services/sqlConnection';
 
@@ -9,6 +10,9 @@ const HAS_NO_QUEUED_DEPENDENCY = `NOT EXISTS (
   SELECT 1 FROM json_each(uploads.dependencies_json) AS dependency
   JOIN uploads AS other ON other.kind = json_extract(dependency.value, '$.kind')
     AND other.subject_id = json_extract(dependency.value, '$.subjectId'))`;
+
+/** Binds the current time. A delay above the maximum means that the clock has been set back. */
+const NEXT_ATTEMPT_TIME = `iif(next_attempt_at > ? + ${MAX_UPLOAD_DELAY_MS}, 0, next_attempt_at)`;
 
 export interface NewUpload extends UploadKey {
   userId: string | null;
@@ -55,12 +59,12 @@ export async function hasUpload(executor: SqlExecutor, key: UploadKey): Promise<
 /** Returns, for each kind that has an unblocked pending upload, the time of its next attempt. */
 export function listNextAttempts(
   executor: SqlExecutor,
-  userId: string,
+  { userId, now }: { userId: string; now: Instant },
 ): Promise<{ kind: UploadKind; nextAttemptAt: Instant }[]> {
   return executor.getAll(
-    `SELECT kind, min(next_attempt_at) AS nextAttemptAt FROM uploads
+    `SELECT kind, min(${NEXT_ATTEMPT_TIME}) AS nextAttemptAt FROM uploads
      WHERE user_id = ? AND state = 'pending' AND ${HAS_NO_QUEUED_DEPENDENCY} GROUP BY kind`,
-    [userId],
+    [now, userId],
   );
 }
 
@@ -70,10 +74,10 @@ export async function findOldestDueUpload(
 ): Promise<Upload | null> {
   const [upload] = await executor.getAll<Upload>(
     `SELECT ${UPLOAD_COLUMNS} FROM uploads
-     WHERE user_id = ? AND kind = ? AND state = 'pending' AND next_attempt_at <= ?
+     WHERE user_id = ? AND kind = ? AND state = 'pending' AND ${NEXT_ATTEMPT_TIME} <= ?
        AND ${HAS_NO_QUEUED_DEPENDENCY}
      ORDER BY id LIMIT 1`,
-    [userId, kind, now],
+    [userId, kind, now, now],
   );
   return upload ?? null;
 }

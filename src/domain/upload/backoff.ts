@@ -1,6 +1,9 @@
-import { SECOND_MS } from '../time/instant';
+import { MINUTE_MS, SECOND_MS } from '../time/instant';
 
 const INITIAL_BACKOFF_MS = 2 * SECOND_MS;
+
+/** The upper bound of an upload's backoff, and of the delay before its first attempt. */
+export const MAX_UPLOAD_DELAY_MS = 5 * MINUTE_MS;
 
 /**
  * Returns the delay before the next attempt: exponential in `attemptCount`, capped at

@@ -2,7 +2,7 @@ import { buildUser, OTHER_USER_ID } from '../../../test/builders/buildUser';
 import { createApiError } from '../../../test/fakes/createFakeApi';
 import { restartRuntime, startRuntime } from '../../../test/startRuntime';
 import { createNetworkError } from '../../api/apiError';
-import { MINUTE_MS } from '../../domain/time/instant';
+import { DAY_MS, MINUTE_MS } from '../../domain/time/instant';
 
 const user = buildUser();
 
@@ -139,6 +139,20 @@ it.each([
   await runtime.uploads.flushAll();
 
   expect(getUploads(runtime)).toMatchObject([{ subjectId: 'a', state: 'failed', errorCode: code }]);
+});
+
+it('does not hold a postponed upload when the clock is set back', async () => {
+  const runtime = await startQueue();
+  const { api, clock } = runtime.services;
+  api.respond('put /note', createNetworkError('timeout'));
+  await enqueue(runtime, 'note', 'a');
+  await runtime.uploads.flushInOrder(['note']);
+  api.respond('put /note');
+
+  clock.set(clock.now() - DAY_MS);
+  await runtime.uploads.flushInOrder(['note']);
+
+  expect(getUploads(runtime)).toEqual([]);
 });
 
 it('sends a failed upload again on retry', async () => {

@@ -24,7 +24,7 @@ export interface UploadRequest extends UploadKey {
   userId: string | null;
   /** The upload waits while any of these is in the queue. */
   dependencies?: UploadKey[];
-  /** Defers the first attempt, so that frequent changes share one request. */
+  /** Defers the first attempt, up to MAX_UPLOAD_DELAY_MS, so that changes share one request. */
   delayMs?: number;
 }
 
@@ -64,8 +64,8 @@ export function createUploadQueue(dependencies: Core & { session: Session }) {
 
     clearTimeout(retryTimer);
     if (userId === null || session.store.getState().status !== 'signedIn') return;
-    const nextAttempts = await listNextAttempts(database, userId);
     const now = services.clock.now();
+    const nextAttempts = await listNextAttempts(database, { userId, now });
     let shortestDelayMs = Infinity;
     for (const { kind, nextAttemptAt } of nextAttempts) {
       if (nextAttemptAt <= now) runInBackground(`Uploading ${kind}`, flushInOrder([kind]));
