@@ -2,21 +2,32 @@ import type { LiveShare, SharedFix } from '../domain/sharing/liveShare';
 import type { Instant } from '../domain/time/instant';
 import type { SqlExecutor } from '../services/sqlConnection';
 
-/** Returns when this phone last turned the account's sharing on or off; 0 if it never has. */
-export async function getSwitchChangedAt(executor: SqlExecutor, userId: string): Promise<Instant> {
-  const [row] = await executor.getAll<{ changed_at: Instant }>(
-    'SELECT changed_at FROM sharing_switches WHERE user_id = ?',
-    [userId],
-  );
-  return row?.changed_at ?? 0;
+/** This phone's last change of an account's sharing switch. Both times are 0 without one. */
+interface SwitchChange {
+  /** Increases with each change, whatever the clock does, because the server keeps the latest. */
+  changedAt: Instant;
+  /** The clock's reading at the change. */
+  clockTime: Instant;
 }
 
-/** The stored time always increases, because the server lets the latest change win. */
+export async function getSwitchChange(
+  executor: SqlExecutor,
+  userId: string,
+): Promise<SwitchChange> {
+  const [change] = await executor.getAll<SwitchChange>(
+    `SELECT changed_at AS changedAt, clock_time AS clockTime
+     FROM sharing_switches WHERE user_id = ?`,
+    [userId],
+  );
+  return change ?? { changedAt: 0, clockTime: 0 };
+}
+
 export async function saveSwitchChange(executor: SqlExecutor, userId: string, now: Instant) {
   await executor.run(
-    `INSERT INTO sharing_switches (user_id, changed_at) VALUES (?, ?)
-     ON CONFLICT (user_id) DO UPDATE SET changed_at = max(changed_at + 1, excluded.changed_at)`,
-    [userId, now],
+    `INSERT INTO sharing_switches (user_id, changed_at, clock_time) VALUES (?, ?, ?)
+     ON CONFLICT (user_id) DO UPDATE SET changed_at = max(changed_at + 1, excluded.changed_at),
+       clock_time = excluded.clock_time`,
+    [userId, now, now],
   );
 }
 
@@ -25,8 +36,9 @@ export async function findLiveShare(
   climbId: string,
 ): Promise<LiveShare | null> {
   const [share] = await executor.getAll<LiveShare>(
-    `SELECT climb_id AS climbId, user_id AS userId, next_position_due_at AS nextPositionDueAt,
-       waiting_count AS waitingCount, sent_at AS sentAt, sent_fix_at AS sentFixAt
+    `SELECT climb_id AS climbId, user_id AS userId, shared_since AS sharedSince,
+       next_position_due_at AS nextPositionDueAt, waiting_count AS waitingCount,
+       sent_at AS sentAt, sent_fix_at AS sentFixAt
      FROM live_shares WHERE climb_id = ?`,
     [climbId],
   );
@@ -36,14 +48,15 @@ export async function findLiveShare(
 export async function saveLiveShare(executor: SqlExecutor, share: LiveShare): Promise<void> {
   await executor.run(
     `INSERT INTO live_shares
-       (climb_id, user_id, next_position_due_at, waiting_count, sent_at, sent_fix_at)
-     VALUES (?, ?, ?, ?, ?, ?)
+       (climb_id, user_id, shared_since, next_position_due_at, waiting_count, sent_at, sent_fix_at)
+     VALUES (?, ?, ?, ?, ?, ?, ?)
      ON CONFLICT (climb_id) DO UPDATE SET next_position_due_at = excluded.next_position_due_at,
        waiting_count = excluded.waiting_count, sent_at = excluded.sent_at,
        sent_fix_at = excluded.sent_fix_at`,
     [
       share.climbId,
       share.userId,
+      share.sharedSince,
       share.nextPositionDueAt,
       share.waitingCount,
       share.sentAt,

@@ -3,12 +3,14 @@
 export const CREATE_LIVE_POSITIONS = `
   CREATE TABLE sharing_switches (
     user_id TEXT PRIMARY KEY NOT NULL,
-    changed_at INTEGER NOT NULL
+    changed_at INTEGER NOT NULL,
+    clock_time INTEGER NOT NULL
   );
 
   CREATE TABLE live_shares (
     climb_id TEXT PRIMARY KEY REFERENCES climbs (id) ON DELETE CASCADE,
     user_id TEXT NOT NULL,
+    shared_since INTEGER NOT NULL,
     next_position_due_at INTEGER NOT NULL,
     waiting_count INTEGER NOT NULL,
     sent_at INTEGER,

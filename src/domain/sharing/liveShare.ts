@@ -5,6 +5,8 @@ import type { Instant } from '../time/instant';
 export interface LiveShare {
   climbId: string;
   userId: string;
+  /** Every fix from this time on has been shared. Earlier passing times are private. */
+  sharedSince: Instant;
   /** The first fix at or after this time is sent. */
   nextPositionDueAt: Instant;
   /** The number of positions that have become due and that the server has not acknowledged. */

@@ -4,7 +4,7 @@ import type { Coordinate } from '../../domain/geo/coordinate';
 import { getNavigationStatus, type Guidance } from '../../domain/navigation/navigationStatus';
 import { buildSharedTrack } from '../../domain/sharing/buildSharedTrack';
 import type { LiveShare, SharedFix } from '../../domain/sharing/liveShare';
-import { formatIsoInstant, type Instant } from '../../domain/time/instant';
+import { formatIsoInstant } from '../../domain/time/instant';
 import { buildClimbUpload } from '../climb/buildClimbUpload';
 
 export interface LivePositionSource {
@@ -13,8 +13,6 @@ export interface LivePositionSource {
   /** The last acknowledged fix and every later one, oldest first. */
   fixes: SharedFix[];
   newestFix: SharedFix;
-  /** When sharing was turned on. */
-  sharedSince: Instant;
   /** True when the server may lack the climb's current state. */
   includesClimb: boolean;
 }
@@ -25,7 +23,7 @@ function roundCoordinate({ lat, lon }: Coordinate): Coordinate {
 }
 
 function buildProgress(
-  { climb, sharedSince }: LivePositionSource,
+  { climb, share }: LivePositionSource,
   guidance: Guidance,
 ): ApiSchema<'LiveProgress'> {
   return {
@@ -34,7 +32,7 @@ function buildProgress(
     nextPointIndex: guidance.nextPoint?.routePoint.seq ?? guidance.timeline.length,
     // A passing time from before `sharedSince` would tell where the climber was while not sharing.
     pointTimes: guidance.timeline.map(({ at }) =>
-      at === null || at < sharedSince ? null : formatIsoInstant(at),
+      at === null || at < share.sharedSince ? null : formatIsoInstant(at),
     ),
     lateFinishEta: formatIsoInstant(guidance.lateFinishEta),
   };

@@ -5,7 +5,6 @@ import {
   deleteLiveShare,
   deleteSharedFixesBefore,
   findLiveShare,
-  getSwitchChangedAt,
   listSharedFixes,
   saveLiveShare,
 } from '../../db/liveShareRepository';
@@ -40,14 +39,7 @@ export function createLivePositionHandler(
       return null;
     }
     const isClimbUnsent = await hasUpload(transaction, { kind: 'climb', subjectId: climbId });
-    return {
-      share,
-      climb,
-      fixes,
-      newestFix,
-      sharedSince: await getSwitchChangedAt(transaction, userId),
-      includesClimb: isClimbUnsent || !share.sentAt,
-    };
+    return { share, climb, fixes, newestFix, includesClimb: isClimbUnsent || !share.sentAt };
   }
 
   async function readBatteryPercent(): Promise<number | null> {

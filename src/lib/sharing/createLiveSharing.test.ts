@@ -10,7 +10,7 @@ import {
 } from '../../../test/startClimb';
 import { restartRuntime } from '../../../test/startRuntime';
 import { startSharingRuntime } from '../../../test/startSharing';
-import { formatIsoInstant, HOUR_MS, MINUTE_MS } from '../../domain/time/instant';
+import { DAY_MS, formatIsoInstant, HOUR_MS, MINUTE_MS } from '../../domain/time/instant';
 
 async function startSharedClimb(userFields = {}) {
   const runtime = await startSharingRuntime({ shareEnabled: true, ...userFields });
@@ -95,6 +95,20 @@ describe('when a position is sent', () => {
     await deliverFix(runtime);
 
     expect((await getSentPositions(runtime)).at(-1).at).toBe(getIsoNow(runtime));
+  });
+
+  it('sends positions after a clock that was ahead at the switch is corrected', async () => {
+    const runtime = await startSharingRuntime();
+    const { clock } = runtime.services;
+    clock.advance(DAY_MS);
+    await runtime.sharing.setEnabled(true);
+    clock.set(clock.now() - DAY_MS);
+    await startClimb(runtime);
+
+    await deliverFix(runtime);
+
+    const [position] = await getSentPositions(runtime);
+    expect(position.progress.pointTimes).not.toContain(null);
   });
 
   it("sends the route's passing times and ETAs", async () => {
@@ -182,6 +196,46 @@ describe('privacy', () => {
     const [, ...positions] = await getSentPositions(runtime);
     expect(listSentTimes(positions)).toEqual([getIsoNow(runtime)]);
     expect(positions[0].progress.pointTimes.slice(0, 2)).toEqual([null, null]);
+  });
+
+  it('shares no passing time from while another phone had sharing off', async () => {
+    const runtime = await startSharedClimb();
+    const { api } = runtime.services;
+    api.respond('get /account', buildUser({ shareEnabled: false }));
+    await runtime.account.refreshUser();
+    await walkRoute(runtime, { toM: 1200, durationMin: 70 });
+    api.respond('get /account', buildUser({ shareEnabled: true }));
+    await runtime.account.refreshUser();
+
+    await deliverFix(runtime, { northM: 1210 });
+
+    expect((await getSentPositions(runtime)).at(-1).progress.pointTimes[1]).toBeNull();
+  });
+
+  it('shares no passing time from before the sign-in', async () => {
+    const runtime = await startSharingRuntime();
+    await runtime.session.signOut();
+    await startClimb(runtime);
+    await walkRoute(runtime, { toM: 1200, durationMin: 70 });
+    await runtime.session.signIn(buildUser({ shareEnabled: true }), 'token');
+
+    await deliverFix(runtime, { northM: 1210 });
+
+    expect((await getSentPositions(runtime)).at(-1).progress.pointTimes[1]).toBeNull();
+  });
+
+  it('does not share a climb that was finished while signed out', async () => {
+    const runtime = await startSharingRuntime();
+    await runtime.session.signOut();
+    await startClimb(runtime);
+    await deliverFix(runtime);
+    await runtime.climb.finish();
+
+    await runtime.session.signIn(buildUser({ shareEnabled: true }), 'token');
+    await runtime.uploads.flushAll();
+
+    const [{ body }] = runtime.services.api.getRequests('put /climbs/{id}');
+    expect(body.isShared).toBe(false);
   });
 
   it('does not share a late fix that was recorded before sharing was turned on', async () => {

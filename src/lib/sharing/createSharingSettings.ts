@@ -3,7 +3,7 @@ import type { Transaction } from '../../db/database';
 import { findClimb } from '../../db/climbRepository';
 import {
   deleteLiveShare,
-  getSwitchChangedAt,
+  getSwitchChange,
   listSharedClimbIds,
   saveSwitchChange,
 } from '../../db/liveShareRepository';
@@ -87,7 +87,7 @@ export function createSharingSettings(dependencies: SharingDependencies) {
     async send({ api, userId }) {
       const { user, changedAt } = await database.runTransaction(async (transaction) => ({
         user: await findStoredUser(transaction, userId),
-        changedAt: await getSwitchChangedAt(transaction, userId),
+        ...(await getSwitchChange(transaction, userId)),
       }));
       if (!user) return undefined;
 
