@@ -16,6 +16,11 @@ import { convertToLatLng } from './region';
 
 /** Long enough for a marker's text, SVG and local images to be drawn. */
 const MARKER_TRACKING_DURATION_MS = 500;
+/**
+ * React Native sorts sibling views by `zIndex`, and moves one by removing and adding it. That
+ * resets an Android line and raises an iOS tile layer, so markers sort after all of those.
+ */
+const MARKER_BASE_Z_INDEX = 100_000;
 
 function getAbsolutePath(directory: string): string {
   const { uri } = new Directory(Paths.document, directory);
@@ -106,7 +111,7 @@ export function DeviceMarker({ marker, onUnhandledPress }: DeviceMarkerProps) {
       coordinate={convertToLatLng(marker.coordinate)}
       anchor={{ x: anchor.x / size.width, y: anchor.y / size.height }}
       centerOffset={{ x: size.width / 2 - anchor.x, y: size.height / 2 - anchor.y }}
-      zIndex={marker.zIndex}
+      zIndex={MARKER_BASE_Z_INDEX + (marker.zIndex ?? 0)}
       tracksViewChanges={drawnAppearanceKey !== appearanceKey}
       accessibilityRole={marker.onPress ? 'button' : 'image'}
       accessibilityLabel={marker.accessibilityLabel}

@@ -193,6 +193,15 @@ describe('lines', () => {
 });
 
 describe('markers', () => {
+  it('sorts a marker after every tile layer and line', () => {
+    renderMap({ lines: [buildLine('route')], markers: [marker] });
+
+    const overlays = [...getAll('UrlTile'), ...getAll('Polyline')];
+    expect(getAll('Marker')[0].props.zIndex).toBeGreaterThan(
+      Math.max(...overlays.map(({ props }) => props.zIndex)),
+    );
+  });
+
   it("expresses the anchor in both platforms' terms", () => {
     renderMap({ markers: [{ ...marker, anchor: { x: 20, y: 20 } }] });
 
@@ -229,4 +238,15 @@ it('reports a long press with its coordinate', () => {
   });
 
   expect(onLongPress).toHaveBeenCalledWith({ lat: 36, lon: 137 });
+});
+
+it('reports no gesture from a map that is not interactive', () => {
+  const { onPress } = renderMap({ isInteractive: false, markers: [marker] }, 'android');
+
+  getAll('Marker')[0].props.onPress();
+
+  expect(onPress).not.toHaveBeenCalled();
+  for (const name of ['onPanDrag', 'onPress', 'onLongPress']) {
+    expect(getMap().props).not.toHaveProperty(name);
+  }
 });

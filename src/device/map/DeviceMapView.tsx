@@ -1,6 +1,6 @@
 import { Fragment, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import MapView, { Circle, type MapPressEvent } from 'react-native-maps';
+import MapView, { Circle, type LongPressEvent, type MapPressEvent } from 'react-native-maps';
 
 import type { MapViewProps } from '../../services/mapView';
 import { DeviceLine, DeviceMarker, DeviceTileLayer } from './DeviceMapLayers';
@@ -33,6 +33,15 @@ export function DeviceMapView(props: MapViewProps) {
     }
   }
 
+  // A map with scrolling disabled still reports these, and Android ignores its `pointerEvents`.
+  const gestureHandlers = isInteractive && {
+    // Apple Maps never sets `isGesture` on region events.
+    onPanDrag: props.onPan,
+    onPress: handlePress,
+    onLongPress: ({ nativeEvent }: LongPressEvent) =>
+      props.onLongPress(convertToCoordinate(nativeEvent.coordinate)),
+  };
+
   return (
     <MapView
       ref={mapRef}
@@ -44,7 +53,6 @@ export function DeviceMapView(props: MapViewProps) {
       maxZoomLevel={props.maxZoom + zoomLimitOffset}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
-      pointerEvents={isInteractive ? 'auto' : 'none'}
       rotateEnabled={false}
       pitchEnabled={false}
       showsCompass={false}
@@ -53,12 +61,7 @@ export function DeviceMapView(props: MapViewProps) {
       moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}
       onRegionChangeComplete={(region) => props.onCameraChange(convertToCamera(region, size))}
-      // Apple Maps never sets `isGesture` on region events.
-      onPanDrag={props.onPan}
-      onPress={handlePress}
-      onLongPress={({ nativeEvent }) =>
-        props.onLongPress(convertToCoordinate(nativeEvent.coordinate))
-      }
+      {...gestureHandlers}
     >
       {/* The native maps remember missing tiles. iOS draws overlays in the order of mounting. */}
       <Fragment key={props.savedTileRevision}>
@@ -87,7 +90,7 @@ export function DeviceMapView(props: MapViewProps) {
         <DeviceMarker
           key={marker.id}
           marker={marker}
-          onUnhandledPress={() => props.onPress(marker.coordinate)}
+          onUnhandledPress={() => isInteractive && props.onPress(marker.coordinate)}
         />
       ))}
     </MapView>
