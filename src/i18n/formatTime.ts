@@ -1,19 +1,18 @@
-import { tz } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { enUS } from 'date-fns/locale/en-US';
 import { ja } from 'date-fns/locale/ja';
+import { parseISO } from 'date-fns/parseISO';
 
-import { DAY_MS, HOUR_MS, MINUTE_MS, type Instant } from '../domain/time/instant';
+import { DAY_MS, formatIsoInstant, HOUR_MS, MINUTE_MS, type Instant } from '../domain/time/instant';
 import {
+  getJapanDate,
   getJapanDayDifference,
-  JAPAN_TIME_ZONE,
   JAPAN_UTC_OFFSET_MIN,
 } from '../domain/time/japanTime';
 import { i18n } from './i18n';
 import { getLanguage } from './language';
 
-const IN_JAPAN = { in: tz(JAPAN_TIME_ZONE) };
 const LOCALES = { en: enUS, ja };
 const RELATIVE_DAY_KEYS = new Map<number, 'yesterday' | 'today' | 'tomorrow'>([
   [-1, 'yesterday'],
@@ -21,8 +20,16 @@ const RELATIVE_DAY_KEYS = new Map<number, 'yesterday' | 'today' | 'tomorrow'>([
   [1, 'tomorrow'],
 ]);
 
-function formatInJapan(instant: Instant, pattern: string): string {
-  return format(instant, pattern, { ...IN_JAPAN, locale: LOCALES[getLanguage()] });
+/**
+ * Returns the date in Japan as a local date. @date-fns/tz is too slow for lists: without offset
+ * zones in Intl, it constructs a failing Intl.DateTimeFormat four times for each value.
+ */
+function getCalendarDate(instant: Instant): Date {
+  return parseISO(getJapanDate(instant));
+}
+
+function formatDateInJapan(instant: Instant, pattern: string): string {
+  return format(getCalendarDate(instant), pattern, { locale: LOCALES[getLanguage()] });
 }
 
 function isSameDayInJapan(first: Instant, second: Instant): boolean {
@@ -35,29 +42,29 @@ function formatRange(start: string, end: string): string {
 
 /** "05:30" */
 export function formatClockTime(instant: Instant): string {
-  return formatInJapan(instant, 'HH:mm');
+  return formatIsoInstant(instant + JAPAN_UTC_OFFSET_MIN * MINUTE_MS).slice(11, 16);
 }
 
 /** "Sat 9 Oct" */
 export function formatDate(instant: Instant): string {
-  return formatInJapan(instant, i18n.t('common.time.patterns.date'));
+  return formatDateInJapan(instant, i18n.t('common.time.patterns.date'));
 }
 
 /** "9 Oct" */
 export function formatShortDate(instant: Instant): string {
-  return formatInJapan(instant, i18n.t('common.time.patterns.shortDate'));
+  return formatDateInJapan(instant, i18n.t('common.time.patterns.shortDate'));
 }
 
 /** "Sat 9 Oct 2027" */
 export function formatFullDate(instant: Instant): string {
-  return formatInJapan(instant, i18n.t('common.time.patterns.fullDate'));
+  return formatDateInJapan(instant, i18n.t('common.time.patterns.fullDate'));
 }
 
 /** "Today", "Tomorrow", "Yesterday" or the date, with its year when that differs from `now`'s. */
 export function formatDay(instant: Instant, now: Instant): string {
   const key = RELATIVE_DAY_KEYS.get(getJapanDayDifference(now, instant));
   if (key) return i18n.t(`common.time.${key}`);
-  return isSameYear(instant, now, IN_JAPAN) ? formatDate(instant) : formatFullDate(instant);
+  return isSameYear(getCalendarDate(instant), getCalendarDate(now)) ? formatDate(instant) : formatFullDate(instant);
 }
 
 /** "Sat 9 Oct, 05:30". Given `now`, the day is that of `formatDay`: "Today, 05:30". */
