@@ -16,6 +16,7 @@ import { startSharingRuntime } from '../startSharing';
 
 const ROUTES = {
   '(tabs)/climb': ClimbScreen,
+  '(tabs)/plans': () => null,
   'climb/ready': ClimbReadyScreen,
   'settings/gps-tips': GpsTipsScreen,
   'record/edit/[id]': () => null,
@@ -52,6 +53,16 @@ async function getLastClimbUpload() {
 }
 
 afterEach(() => jest.restoreAllMocks());
+
+it.each(['/climb', '/climb/ready'])('leads from an empty plan picker on %s to Plans', async (url) => {
+  runtime = await startRuntime();
+  await openScreen(url);
+  await press(/Choose a plan/);
+
+  await press('Go to Plans');
+
+  expect(router.getPathname()).toBe('/plans');
+});
 
 describe('Ready to climb?', () => {
   async function openReadyScreen({ arrangeServices = () => {}, ...planFields } = {}) {

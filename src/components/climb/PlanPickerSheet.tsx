@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { useRouter } from 'expo-router';
 import { PathIcon } from 'phosphor-react-native/src/icons/Path';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { colors, spacing } from '../../constants/theme';
 import type { PlanSummary } from '../../domain/plan/plan';
 import type { Instant } from '../../domain/time/instant';
 import { usePlanSummaries } from '../../hooks/plans/usePlanSummaries';
+import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { useRuntime } from '../../hooks/useRuntime';
 import { formatTotals } from '../../i18n/formatQuantity';
 import { formatDay } from '../../i18n/formatTime';
@@ -61,13 +61,13 @@ function PlanOption({ plan, now, onPress }: { plan: PlanSummary; now: Instant; o
 /** Open while it is mounted. */
 export function PlanPickerSheet({ message, onSelect, ...sheetProps }: PlanPickerSheetProps) {
   const { t } = useTranslation();
-  const router = useRouter();
+  const openRoute = useOpenRoute();
   const now = useRuntime().services.clock.now();
   const query = usePlanSummaries();
 
   function openPlans() {
     sheetProps.onClose();
-    router.dismissTo('/plans');
+    openRoute('/plans');
   }
 
   const emptyState = (
