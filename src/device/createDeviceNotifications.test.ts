@@ -13,6 +13,7 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse: jest.fn(),
   dismissNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -72,6 +73,15 @@ it('shows a notification that is already due in place of the scheduled one', asy
 
   expect(getLastRequest().trigger).toBeNull();
   expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('offRoute');
+});
+
+it.each([
+  [true, 'undetermined'],
+  [false, 'blocked'],
+])('reports an Android denial with canAskAgain %s as %s', async (canAskAgain, expectedStatus) => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain });
+
+  expect(await createNotifications('android').getPermission()).toBe(expectedStatus);
 });
 
 it('creates the channels before asking for permission', async () => {

@@ -72,7 +72,11 @@ export function createDeviceNotifications(): NotificationService {
   }
 
   return {
-    getPermission: async () => toPermissionStatus(await Notifications.getPermissionsAsync()),
+    async getPermission() {
+      const status = toPermissionStatus(await Notifications.getPermissionsAsync());
+      // Android 13 and later report a permission that was never requested as denied.
+      return Platform.OS === 'android' && status === 'denied' ? 'undetermined' : status;
+    },
 
     async requestPermission() {
       // Android 13 shows its prompt only once the app has a channel.
