@@ -9,6 +9,7 @@ jest.mock('expo-location', () => ({
   Accuracy: { Highest: 5 },
   ActivityType: { Fitness: 3 },
   getForegroundPermissionsAsync: jest.fn(),
+  hasServicesEnabledAsync: jest.fn(async () => true),
   hasStartedLocationUpdatesAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
@@ -175,6 +176,25 @@ it('does not stop a task that is not registered', async () => {
   await setUpLocation().location.stopLogging();
 
   expect(Location.stopLocationUpdatesAsync).not.toHaveBeenCalled();
+});
+
+it('keeps the registered task and fails while location services are disabled', async () => {
+  Location.hasServicesEnabledAsync.mockResolvedValueOnce(false);
+
+  const start = setUpLocation('android').location.startLogging(NOTIFICATION_TEXT);
+
+  await expect(start).rejects.toThrow('location services are disabled');
+  expect(Location.startLocationUpdatesAsync).not.toHaveBeenCalled();
+});
+
+it('reports a negative heading as one between 0 and 360', () => {
+  Location.watchHeadingAsync.mockResolvedValue({ remove: jest.fn() });
+  const listener = jest.fn();
+  setUpLocation('android').location.watchHeading(listener);
+
+  Location.watchHeadingAsync.mock.lastCall[0]({ trueHeading: -6 });
+
+  expect(listener).toHaveBeenCalledWith(354);
 });
 
 it('reports no heading until true north is known', () => {

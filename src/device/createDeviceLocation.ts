@@ -16,6 +16,8 @@ export const LOGGING_TASK_NAME = 'shirube-climb-logging';
 
 const LOGGING_INTERVAL_MS = 10 * SECOND_MS;
 const UNKNOWN_ACCURACY_M = 9999;
+/** The `trueHeading` until the first fix gives the declination. */
+const UNKNOWN_HEADING_DEG = -1;
 
 // Without `distanceInterval: 0`, a resting climber gets no fixes.
 const LOGGING_OPTIONS = {
@@ -106,6 +108,10 @@ export function createDeviceLocation(): LocationService {
   }
 
   async function startLogging({ title, body }: LoggingNotificationText): Promise<void> {
+    // Without a location provider, Android reports success, and drops the updates that it had.
+    if (!(await Location.hasServicesEnabledAsync())) {
+      throw new Error('Logging cannot start while location services are disabled');
+    }
     // Registering a running task again restarts its updates and its foreground service.
     await Location.startLocationUpdatesAsync(LOGGING_TASK_NAME, {
       ...LOGGING_OPTIONS,
@@ -145,9 +151,9 @@ export function createDeviceLocation(): LocationService {
     watchHeading: (listener) =>
       toUnsubscribe(
         'heading',
-        // `trueHeading` is -1 until the first fix gives the declination.
+        // Japan's declination is negative, so Android reports a heading just west of north below 0.
         Location.watchHeadingAsync(({ trueHeading }) => {
-          if (trueHeading >= 0) listener(trueHeading);
+          if (trueHeading !== UNKNOWN_HEADING_DEG) listener((trueHeading + 360) % 360);
         }),
       ),
 
