@@ -19,8 +19,9 @@ const MARKER_TRACKING_DURATION_MS = 500;
 /**
  * React Native sorts sibling views by `zIndex`, and moves one by removing and adding it. That
  * resets an Android line and raises an iOS tile layer, so markers sort after all of those.
+ * Apple Maps takes a marker's value as its priority, whose maximum is 1000.
  */
-const MARKER_BASE_Z_INDEX = 100_000;
+const MARKER_BASE_Z_INDEX = 900;
 
 function getAbsolutePath(directory: string): string {
   const { uri } = new Directory(Paths.document, directory);
@@ -37,15 +38,18 @@ export function DeviceTileLayer({ layer, index }: { layer: MapTileLayer; index: 
     () => (savedDirectory === null ? undefined : getAbsolutePath(savedDirectory)),
     [savedDirectory],
   );
+  // iOS moves a layer to the top when its opacity changes, so online layers keep theirs.
+  const opacity = savedDirectory === null || isEnabled ? 1 : 0;
   return (
     <UrlTile
+      // Android restores a layer's first opacity when its screen regains focus.
+      key={Platform.OS === 'android' ? opacity : undefined}
       urlTemplate={urlTemplate}
       tileSize={TILE_SIZE_PT}
       maximumNativeZ={maxNativeZoom}
       tileCachePath={tileCachePath}
       offlineMode={savedDirectory !== null || !isEnabled}
-      // iOS moves a layer to the top when its opacity changes, so online layers keep theirs.
-      opacity={savedDirectory === null || isEnabled ? 1 : 0}
+      opacity={opacity}
       shouldReplaceMapContent={index === 0}
       zIndex={index}
     />

@@ -121,6 +121,15 @@ describe('tile layers', () => {
     expect(online.props).toMatchObject({ offlineMode: true, opacity: 1 });
   });
 
+  it('mounts a saved layer again on Android when it is disabled', () => {
+    const { update } = renderMap({}, 'android');
+    const [saved] = getAll('UrlTile');
+
+    update({ tileLayers: [{ ...savedLayer, isEnabled: false }, onlineLayer] });
+
+    expect(getAll('UrlTile')[0] === saved).toBe(false);
+  });
+
   it('mounts the layers again after a download', () => {
     const { update } = renderMap();
     const [saved] = getAll('UrlTile');
@@ -182,6 +191,15 @@ describe('lines', () => {
     expect(getAll('Polyline')[1] === trackView).toBe(false);
   });
 
+  it('mounts a dashed line again when it becomes solid', () => {
+    const { update } = renderMap({ lines: [buildLine('route', { isDashed: true })] }, 'android');
+    const [line] = getAll('Polyline');
+
+    update({ lines: [buildLine('route')] });
+
+    expect(getAll('Polyline')[0] === line).toBe(false);
+  });
+
   it('mounts the lines again when an Android screen regains focus', () => {
     const { update } = renderMap({ lines: [buildLine('route')], isFocused: false }, 'android');
     const [line] = getAll('Polyline');
@@ -209,6 +227,15 @@ describe('markers', () => {
       anchor: { x: 0.2, y: 0.5 },
       centerOffset: { x: 30, y: 0 },
     });
+  });
+
+  it('mounts a marker again when its size changes', () => {
+    const { update } = renderMap({ markers: [marker] });
+    const [markerView] = getAll('Marker');
+
+    update({ markers: [{ ...marker, size: { width: 48, height: 40 } }] });
+
+    expect(getAll('Marker')[0] === markerView).toBe(false);
   });
 
   it('tracks view changes only for a moment after each change of appearance', () => {

@@ -88,7 +88,8 @@ export function DeviceMapView(props: MapViewProps) {
       </Fragment>
       {props.markers.map((marker) => (
         <DeviceMarker
-          key={marker.id}
+          // An iOS marker grows with its content and never shrinks, which would shift its anchor.
+          key={`${marker.id}-${marker.size.width}-${marker.size.height}`}
           marker={marker}
           onUnhandledPress={() => isInteractive && props.onPress(marker.coordinate)}
         />

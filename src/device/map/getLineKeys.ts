@@ -16,8 +16,9 @@ function getSerialNumber(coordinates: Coordinate[]): number {
  */
 export function getLineKeys(lines: MapLine[]): string[] {
   let newestSerialNumberBelow = 0;
-  return lines.map(({ id, coordinates }) => {
-    const key = `${id}-${newestSerialNumberBelow}`;
+  return lines.map(({ id, coordinates, isDashed }) => {
+    // Android keeps a line's dash pattern when the prop is removed.
+    const key = `${id}-${isDashed}-${newestSerialNumberBelow}`;
     newestSerialNumberBelow = Math.max(newestSerialNumberBelow, getSerialNumber(coordinates));
     return key;
   });
