@@ -77,7 +77,7 @@ export default function MapScreen() {
         </MapPanel>
       )}
       <PlaceSearchSheet
-        isVisible={isSearchOpen}
+        isOpen={isSearchOpen}
         onClose={() => setIsSearchOpen(false)}
         onSelect={(place) => {
           setIsSearchOpen(false);

@@ -1,10 +1,9 @@
-import { useRouter } from 'expo-router';
 import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import { UserCircleIcon } from 'phosphor-react-native/src/icons/UserCircle';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorCode } from '../../src/api/apiError';
-import { Button } from '../../src/components/common/Button';
+import { SignInButton } from '../../src/components/auth/SignInButton';
 import { EmptyState } from '../../src/components/common/EmptyState';
 import { Screen } from '../../src/components/common/Screen';
 import { AccountLinkForm } from '../../src/components/settings/AccountLinkForm';
@@ -15,7 +14,6 @@ import { formatError } from '../../src/i18n/formatError';
 
 export default function NoticeAccountScreen() {
   const { t } = useTranslation();
-  const router = useRouter();
   const { notices } = useRuntime();
   const { status, user } = useSession();
 
@@ -56,7 +54,7 @@ export default function NoticeAccountScreen() {
           title={t('notice.account.signedOutTitle')}
           message={t('notice.account.signedOutMessage')}
         >
-          <Button label={t('common.signIn')} onPress={() => router.push('/sign-in')} />
+          <SignInButton />
         </EmptyState>
       )}
     </Screen>

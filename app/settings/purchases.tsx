@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { SignInButton } from '../../src/components/auth/SignInButton';
 import { AppText } from '../../src/components/common/AppText';
 import { Banner } from '../../src/components/common/Banner';
 import { Button } from '../../src/components/common/Button';
 import { OfflineChip } from '../../src/components/common/OfflineChip';
 import { Screen } from '../../src/components/common/Screen';
 import { ProductList } from '../../src/components/purchases/ProductList';
-import { SignInButton } from '../../src/components/purchases/SignInButton';
 import { StoreOutcomeBanner } from '../../src/components/purchases/StoreOutcomeBanner';
 import { useStoreAction } from '../../src/hooks/purchases/useStoreAction';
 import { useIsOnline } from '../../src/hooks/useIsOnline';

@@ -1,7 +1,6 @@
-import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../src/components/common/Button';
+import { SignInButton } from '../../src/components/auth/SignInButton';
 import { EmptyState } from '../../src/components/common/EmptyState';
 import { ListGroup } from '../../src/components/common/ListGroup';
 import { Screen } from '../../src/components/common/Screen';
@@ -14,7 +13,6 @@ import { useSession } from '../../src/hooks/useSession';
 
 export default function SharingScreen() {
   const { t } = useTranslation();
-  const router = useRouter();
   const { user } = useSession();
 
   if (!user) {
@@ -25,7 +23,7 @@ export default function SharingScreen() {
           title={t('sharing.signedOut.title')}
           message={t('sharing.signedOut.message')}
         >
-          <Button label={t('common.signIn')} onPress={() => router.push('/sign-in')} />
+          <SignInButton />
         </EmptyState>
       </Screen>
     );

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRouter } from 'expo-router';
 import { CloudCheckIcon } from 'phosphor-react-native/src/icons/CloudCheck';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { useTranslation } from 'react-i18next';
 
+import { SignInButton } from '../../src/components/auth/SignInButton';
 import { AppText } from '../../src/components/common/AppText';
 import { Button } from '../../src/components/common/Button';
 import { EmptyState } from '../../src/components/common/EmptyState';
@@ -22,7 +22,6 @@ import { showErrorToast } from '../../src/lib/toast/showToast';
 
 export default function UploadsScreen() {
   const { t } = useTranslation();
-  const router = useRouter();
   const isSignedIn = useSession().status === 'signedIn';
   const uploads = useUploads();
   const flush = useMutation({ mutationFn: useRuntime().uploads.flushAll, onError: showErrorToast });
@@ -36,7 +35,7 @@ export default function UploadsScreen() {
       onPress={() => flush.mutate()}
     />
   ) : (
-    <Button label={t('common.signIn')} onPress={() => router.push('/sign-in')} />
+    <SignInButton />
   );
 
   return (

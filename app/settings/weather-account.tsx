@@ -2,10 +2,10 @@ import { UserCircleIcon } from 'phosphor-react-native/src/icons/UserCircle';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorCode } from '../../src/api/apiError';
+import { SignInButton } from '../../src/components/auth/SignInButton';
 import { EmptyState } from '../../src/components/common/EmptyState';
 import { QueryState } from '../../src/components/common/QueryState';
 import { Screen } from '../../src/components/common/Screen';
-import { SignInButton } from '../../src/components/purchases/SignInButton';
 import { AccountLinkForm } from '../../src/components/settings/AccountLinkForm';
 import { LinkedWeatherAccount } from '../../src/components/weather/LinkedWeatherAccount';
 import { useEntitlements } from '../../src/hooks/purchases/useEntitlements';

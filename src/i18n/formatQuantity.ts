@@ -32,6 +32,12 @@ export function formatElevationChange(changeM: number): string {
   return `${changeM < 0 ? '↓' : '↑'}${formatElevation(Math.abs(changeM))}`;
 }
 
+/** Formats the larger of a section's ascent and descent. */
+export function formatMainElevationChange(section: { ascentM: number; descentM: number }): string {
+  const { ascentM, descentM } = section;
+  return formatElevationChange(ascentM >= descentM ? ascentM : -descentM);
+}
+
 /** "850 kB", "142 MB" or "31.2 GB", in decimal units as the system settings show them. */
 export function formatBytes(sizeBytes: number): string {
   if (sizeBytes >= 999.5e6) return `${(sizeBytes / 1e9).toFixed(1)} GB`;

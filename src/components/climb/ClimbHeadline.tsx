@@ -9,7 +9,12 @@ import type { RoutePoint } from '../../domain/route/route';
 import { MINUTE_MS } from '../../domain/time/instant';
 import type { ClimbStatus } from '../../hooks/climb/useClimbStatus';
 import { formatRoutePointName } from '../../i18n/formatName';
-import { formatDistance, formatElevation, joinDetails } from '../../i18n/formatQuantity';
+import {
+  formatDistance,
+  formatElevation,
+  formatMainElevationChange,
+  joinDetails,
+} from '../../i18n/formatQuantity';
 import {
   formatClockTime,
   formatDay,
@@ -17,7 +22,6 @@ import {
   formatTimeFromNow,
 } from '../../i18n/formatTime';
 import { AppText } from '../common/AppText';
-import { formatMainElevationChange } from './formatMainElevationChange';
 
 interface Headline {
   label: string;

@@ -8,13 +8,12 @@ import { getRouteLegs } from '../../domain/route/routeLegs';
 import type { Instant } from '../../domain/time/instant';
 import { getJapanDayDifference } from '../../domain/time/japanTime';
 import { formatRoutePointName } from '../../i18n/formatName';
-import { formatDistance, joinDetails } from '../../i18n/formatQuantity';
+import { formatDistance, formatMainElevationChange, joinDetails } from '../../i18n/formatQuantity';
 import { formatClockTime, formatHoursMinutes, formatShortDate } from '../../i18n/formatTime';
 import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
 import { RouteTimeline } from '../common/RouteTimeline';
 import type { TimelineItem } from '../common/RouteTimelineRow';
-import { formatMainElevationChange } from './formatMainElevationChange';
 
 const INITIAL_PASSED_ROW_COUNT = 2;
 /** A route can have 500 points, and every row renders again with each fix. */

@@ -22,7 +22,7 @@ import { Skeleton } from '../common/Skeleton';
 import { PLACE_ICONS } from './placeIcons';
 
 interface PlaceSearchSheetProps {
-  isVisible: boolean;
+  isOpen: boolean;
   /** The sheet stays open until the caller closes it. */
   onSelect(place: PlacePoint): void;
   onClose(): void;
@@ -92,10 +92,10 @@ function SearchContent({ onSelect }: Pick<PlaceSearchSheetProps, 'onSelect'>) {
   );
 }
 
-export function PlaceSearchSheet({ isVisible, onSelect, onClose }: PlaceSearchSheetProps) {
+export function PlaceSearchSheet({ isOpen, onSelect, onClose }: PlaceSearchSheetProps) {
   const { t } = useTranslation();
   return (
-    <Sheet isOpen={isVisible} title={t('map.search.title')} isScrollable={false} onClose={onClose}>
+    <Sheet isOpen={isOpen} title={t('map.search.title')} isScrollable={false} onClose={onClose}>
       <SearchContent onSelect={onSelect} />
     </Sheet>
   );

@@ -10,7 +10,7 @@ import { getRouteLegs, type RouteLeg } from '../../domain/route/routeLegs';
 import type { RouteSchedule } from '../../domain/route/routeSchedule';
 import { getJapanDayDifference } from '../../domain/time/japanTime';
 import { formatRoutePointName } from '../../i18n/formatName';
-import { formatDistance, formatElevationChange, joinDetails } from '../../i18n/formatQuantity';
+import { formatDistance, formatMainElevationChange, joinDetails } from '../../i18n/formatQuantity';
 import { formatClockTime, formatHoursMinutes } from '../../i18n/formatTime';
 import { Badge } from '../common/Badge';
 import { RouteTimelineRow } from '../common/RouteTimelineRow';
@@ -39,7 +39,7 @@ export function ItineraryRow({ route, schedule, point, onPress }: ItineraryRowPr
     return joinDetails(
       isMinimum ? t('plan.itinerary.minimumTime', { time }) : time,
       formatDistance(distanceM),
-      ascentM + descentM >= 1 && formatElevationChange(ascentM >= descentM ? ascentM : -descentM),
+      ascentM + descentM >= 1 && formatMainElevationChange({ ascentM, descentM }),
     );
   }
 

@@ -68,7 +68,7 @@ export function RouteEditorMap({ editor }: { editor: RouteEditor }) {
         )}
       </TrailMap>
       <PlaceSearchSheet
-        isVisible={isSearchOpen}
+        isOpen={isSearchOpen}
         onClose={() => setIsSearchOpen(false)}
         onSelect={(place) => {
           setIsSearchOpen(false);

@@ -6,9 +6,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ForecastFailure } from '../../hooks/weather/useForecast';
+import { SignInButton } from '../auth/SignInButton';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
-import { SignInButton } from '../purchases/SignInButton';
 import { ForecastOffer } from './ForecastOffer';
 
 const ICONS = {
