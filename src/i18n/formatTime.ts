@@ -64,7 +64,9 @@ export function formatFullDate(instant: Instant): string {
 export function formatDay(instant: Instant, now: Instant): string {
   const key = RELATIVE_DAY_KEYS.get(getJapanDayDifference(now, instant));
   if (key) return i18n.t(`common.time.${key}`);
-  return isSameYear(getCalendarDate(instant), getCalendarDate(now)) ? formatDate(instant) : formatFullDate(instant);
+  return isSameYear(getCalendarDate(instant), getCalendarDate(now))
+    ? formatDate(instant)
+    : formatFullDate(instant);
 }
 
 /** "Sat 9 Oct, 05:30". Given `now`, the day is that of `formatDay`: "Today, 05:30". */

@@ -54,15 +54,18 @@ async function getLastClimbUpload() {
 
 afterEach(() => jest.restoreAllMocks());
 
-it.each(['/climb', '/climb/ready'])('leads from an empty plan picker on %s to Plans', async (url) => {
-  runtime = await startRuntime();
-  await openScreen(url);
-  await press(/Choose a plan/);
+it.each(['/climb', '/climb/ready'])(
+  'leads from an empty plan picker on %s to Plans',
+  async (url) => {
+    runtime = await startRuntime();
+    await openScreen(url);
+    await press(/Choose a plan/);
 
-  await press('Go to Plans');
+    await press('Go to Plans');
 
-  expect(router.getPathname()).toBe('/plans');
-});
+    expect(router.getPathname()).toBe('/plans');
+  },
+);
 
 describe('Ready to climb?', () => {
   async function openReadyScreen({ arrangeServices = () => {}, ...planFields } = {}) {
