@@ -271,6 +271,16 @@ describe('draft plan', () => {
     expect(await listPointCounts()).toEqual([]);
   });
 
+  it('leaves a plan whose filing is queued as it is', async () => {
+    await createActivePlan({ route: buildRoute() });
+    await runtime.notices.filePlan(await runtime.plans.getActivePlanId());
+    await openMapAtOrigin();
+
+    await fireMapEvent('longPress', buildCoordinate(900, 0));
+
+    expect(await listPointCounts()).toEqual([1, 3]);
+  });
+
   it('leaves an imported plan as it is', async () => {
     await createActivePlan({ route: buildRoute(), source: 'gpx' });
     await openMapAtOrigin();

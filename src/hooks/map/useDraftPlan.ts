@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useRef, useState } from 'react';
 
+import { getNoticeStatus } from '../../domain/plan/noticeStatus';
 import type { Plan } from '../../domain/plan/plan';
 import type { Route } from '../../domain/route/route';
 import { insertPoint, type NewPoint } from '../../domain/routeEditing/editPoints';
@@ -26,14 +27,16 @@ export interface DraftAddition {
  * is filed, imported, past or being climbed is left alone, and a new draft is created instead.
  */
 export function useDraftPlan() {
-  const { plans, services } = useRuntime();
+  const { plans, services, uploads } = useRuntime();
   const climbedPlanId = useOpenClimb()?.planId;
   const [addition, setAddition] = useState<DraftAddition | null>(null);
   const lastEditedPlanId = useRef<string | null>(null);
 
-  function isEditableDraft({ id, noticeState, source, plannedDescentAt }: Plan): boolean {
+  function isEditableDraft(plan: Plan): boolean {
+    const { id, source, plannedDescentAt } = plan;
+    const isDraft = getNoticeStatus(plan, uploads.store.getState().uploads) === 'draft';
     const isUpcoming = plannedDescentAt > services.clock.now() && id !== climbedPlanId;
-    return noticeState === 'draft' && source === 'manual' && isUpcoming;
+    return isDraft && source === 'manual' && isUpcoming;
   }
 
   async function createDraft(target: NewPoint, previousPlanId: string | null) {
