@@ -1,5 +1,9 @@
+import { HOUR_MS } from '../time/instant';
 import type { Upload } from '../upload/upload';
 import type { PlanNotice, PlanSummary } from './plan';
+
+/** After this long unsent, the climber is told to contact their family directly. */
+export const DESCENT_REPORT_LATE_MS = HOUR_MS;
 
 /** The server's `noticeState`, refined by what the phone has yet to send. */
 export type NoticeStatus =

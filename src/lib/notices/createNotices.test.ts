@@ -81,11 +81,24 @@ describe('filing', () => {
     const plan = await queueFilingOffline();
     api.respond(operation, response);
     await setOnline(true);
+    expect(await getStatus(plan)).toBe('failed');
 
     await climbAndFinish(plan);
 
-    expect(await getStatus(plan)).toBe('failed');
     expect(api.getRequests(DESCENT)).toEqual([]);
+  });
+
+  it('cannot be retried after the finish, when no descent report would follow', async () => {
+    const plan = await queueFilingOffline();
+    api.respond(NOTICE, createApiError(422, 'notice_incomplete'));
+    await setOnline(true);
+    await climbAndFinish(plan);
+    acceptPlanRequests(runtime);
+
+    await runtime.uploads.retry({ kind: 'notice', subjectId: plan.id });
+    await runtime.uploads.flushAll();
+
+    expect(api.getRequests(NOTICE)).toHaveLength(1);
   });
 });
 
@@ -200,6 +213,28 @@ describe('descent report', () => {
     await climbAndFinish(plan);
 
     expect(await getStatus(plan)).toBe('descended');
+  });
+
+  it('schedules a reminder an hour after the finish while it is unsent', async () => {
+    const plan = await fileNewPlan(runtime);
+    await setOnline(false);
+
+    await climbAndFinish(plan);
+
+    expect([...runtime.services.notifications.scheduled.values()]).toMatchObject([
+      { title: "Descent report hasn't gone out", at: runtime.services.clock.now() + HOUR_MS },
+    ]);
+  });
+
+  it('cancels the reminder once it is sent after a restart', async () => {
+    const plan = await fileNewPlan(runtime);
+    await setOnline(false);
+    await climbAndFinish(plan);
+    runtime = await restartRuntime(runtime);
+
+    await setOnline(true);
+
+    expect(runtime.services.notifications.scheduled.size).toBe(0);
   });
 
   it('is retried after any error', async () => {

@@ -5,7 +5,11 @@ import { saveDescentReport } from '../../db/noticeRepository';
 import { findPlanDetails } from '../../db/planRepository';
 import { listUploads } from '../../db/uploadRepository';
 import type { ClimbEvent } from '../../domain/climb/climbEvent';
-import { getNoticeStatus, isAwaitingDescent } from '../../domain/plan/noticeStatus';
+import {
+  findNoticeUpload,
+  getNoticeStatus,
+  isAwaitingDescent,
+} from '../../domain/plan/noticeStatus';
 import type { Plan, PlanDetails } from '../../domain/plan/plan';
 import type { Instant } from '../../domain/time/instant';
 import type { UploadKey } from '../../domain/upload/upload';
@@ -17,6 +21,7 @@ import type { Core } from '../runtime/core';
 import type { UploadQueue } from '../uploads/createUploadQueue';
 import { renderNoticeForm } from './form/renderNoticeForm';
 import { registerNoticeUploads } from './registerNoticeUploads';
+import { watchDescentReports } from './watchDescentReports';
 
 type NoticeDependencies = Core & {
   session: Session;
@@ -24,8 +29,6 @@ type NoticeDependencies = Core & {
   plans: PlanLibrary;
   climb: ClimbRecorder;
 };
-
-export type Notices = ReturnType<typeof createNotices>;
 
 async function hasOpenFiling(transaction: Transaction, plan: PlanDetails): Promise<boolean> {
   return isAwaitingDescent(getNoticeStatus(plan, await listUploads(transaction, plan.userId)));
@@ -35,6 +38,7 @@ async function hasOpenFiling(transaction: Transaction, plan: PlanDetails): Promi
 export function createNotices(dependencies: NoticeDependencies) {
   const { services, database, session, uploads, plans, climb } = dependencies;
   registerNoticeUploads(dependencies);
+  watchDescentReports(dependencies);
 
   function enqueueFiling(transaction: Transaction, plan: PlanDetails): Promise<void> {
     return uploads.enqueue(transaction, {
@@ -45,15 +49,21 @@ export function createNotices(dependencies: NoticeDependencies) {
     });
   }
 
-  /** Does nothing unless the plan is filed, or its filing is queued. */
+  /** Queues no report unless the plan is filed, or its filing is queued. */
   async function enqueueDescentReport(
     transaction: Transaction,
     planId: string,
     descendedAt: Instant,
   ): Promise<void> {
     const plan = await findPlanDetails(transaction, planId);
-    if (!plan || !(await hasOpenFiling(transaction, plan))) return;
+    if (!plan) return;
     const filingKey: UploadKey = { kind: 'notice', subjectId: planId };
+    if (!(await hasOpenFiling(transaction, plan))) {
+      // A later Retry of a failed filing would file a past climb, and no report would follow it.
+      const filing = findNoticeUpload(await listUploads(transaction, plan.userId), planId);
+      if (filing?.state === 'failed') await uploads.discard(transaction, filingKey);
+      return;
+    }
     // An unsent update is obsolete now, and must not delay the report.
     if (plan.noticeState === 'filed') await uploads.discard(transaction, filingKey);
     await saveDescentReport(transaction, { planId, userId: plan.userId, descendedAt });
@@ -139,7 +149,6 @@ export function createNotices(dependencies: NoticeDependencies) {
   }
 
   return {
-    async start(): Promise<void> {},
     filePlan,
     printNotice: (plan: Plan) =>
       services.printer.printHtml(renderNoticeForm(plan, services.clock.now())),

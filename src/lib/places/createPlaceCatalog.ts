@@ -100,7 +100,6 @@ export function createPlaceCatalog({ services: { api, connectivity }, database }
   }
 
   return {
-    async start(): Promise<void> {},
     saveAreaPlaces,
     fetchHighest,
     listHighestSaved: (bbox: BoundingBox) => listSavedPlaces(database, bbox, VIEWPORT_PLACE_COUNT),

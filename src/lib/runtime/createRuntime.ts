@@ -54,7 +54,7 @@ export function createRuntime(services: Services) {
   async function start(): Promise<void> {
     await session.restore();
     // The climb's observers start before the climb, and their failure must not stop navigation.
-    const features = [uploads, position, places, mapAreas, plans, notices, account];
+    const features = [uploads, position, mapAreas, plans, account];
     const results = await Promise.allSettled([
       restoreLanguage(),
       ...features.map((feature) => feature.start()),
