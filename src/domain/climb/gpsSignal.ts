@@ -1,7 +1,7 @@
 import { MINUTE_MS, type Instant } from '../time/instant';
 import type { Climb } from './climb';
 
-export const FIX_TIMEOUT_MS = 5 * MINUTE_MS;
+const FIX_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /** Returns when the GPS counts as lost unless another fix arrives; null during a pause. */
 export function getFixDeadline({ navigation }: Climb): Instant | null {

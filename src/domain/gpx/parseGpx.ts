@@ -3,6 +3,7 @@ import { convert } from 'encoding-japanese';
 import { getDistanceM } from '../geo/geometry';
 import type { Waypoint } from '../route/landmarks';
 import type { SourcePoint } from '../route/preparePath';
+import { truncateText } from '../text/truncateText';
 import type { Instant } from '../time/instant';
 import { assertGpxSize, GpxError } from './gpxError';
 import {
@@ -94,16 +95,11 @@ function hasDistinctPoints(points: GpxPoint[]): boolean {
   return points.some(({ lat, lon }) => lat !== points[0]?.lat || lon !== points[0].lon);
 }
 
-/** Cuts between code points, because half of a surrogate pair is not valid JSON text for the API. */
-function truncateName(name: string): string {
-  return name.slice(0, MAX_WAYPOINT_NAME_LENGTH).replace(/[\uD800-\uDBFF]$/, '');
-}
-
 function listNamedPoints(points: GpxPoint[]): Waypoint[] {
   return points.flatMap(({ lat, lon, name }) =>
     name === null || GENERATED_NAME_PATTERN.test(name)
       ? []
-      : [{ lat, lon, name: truncateName(name) }],
+      : [{ lat, lon, name: truncateText(name, MAX_WAYPOINT_NAME_LENGTH) }],
   );
 }
 

@@ -1,4 +1,5 @@
 import type { Route } from '../route/route';
+import { truncateText } from '../text/truncateText';
 import { getDefaultDescentAt, getDefaultStartAt } from './defaultDates';
 import {
   MAX_PLAN_TITLE_LENGTH,
@@ -10,13 +11,6 @@ import {
 
 export type NewPlan = Partial<PlanFields> & { route?: Route; source?: PlanSource };
 
-/** The server refuses the half of an emoji that a cut can leave. */
-const TRAILING_HIGH_SURROGATE_PATTERN = /[\uD800-\uDBFF]$/;
-
-function truncateTitle(title: string): string {
-  return title.trim().slice(0, MAX_PLAN_TITLE_LENGTH).replace(TRAILING_HIGH_SURROGATE_PATTERN, '');
-}
-
 export function createDraftPlan(
   values: NewPlan,
   identity: Pick<Plan, 'id' | 'userId' | 'editedAt'>,
@@ -26,7 +20,7 @@ export function createDraftPlan(
   return {
     ...identity,
     ...UNFILED_NOTICE,
-    title: truncateTitle(values.title ?? ''),
+    title: truncateText(values.title?.trim() ?? '', MAX_PLAN_TITLE_LENGTH),
     startAt,
     plannedDescentAt: values.plannedDescentAt ?? getDefaultDescentAt(route, startAt),
     members: values.members ?? [],

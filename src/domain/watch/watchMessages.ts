@@ -1,4 +1,5 @@
 import type { Coordinate } from '../geo/coordinate';
+import { roundCoordinate } from '../geo/roundCoordinate';
 import type { Tile } from '../tiles/tile';
 import type { Instant } from '../time/instant';
 
@@ -44,7 +45,7 @@ export function getWatchTilePath({ z, x, y }: Tile): string {
   return `${WATCH_MAP_PATH_PREFIX}tiles/${z}/${x}/${y}`;
 }
 
-/** Rounds to 5 decimal places, which is about 1 m. */
-export function encodeCoordinate({ lat, lon }: Coordinate): WatchCoordinate {
-  return [Number(lat.toFixed(5)), Number(lon.toFixed(5))];
+export function encodeCoordinate(coordinate: Coordinate): WatchCoordinate {
+  const { lat, lon } = roundCoordinate(coordinate);
+  return [lat, lon];
 }

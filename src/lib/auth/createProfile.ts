@@ -1,8 +1,9 @@
-import { isNetworkError, getErrorCode } from '../../api/apiError';
+import { tolerateApiError } from '../../api/tolerateApiError';
 import { findStoredUser } from '../../db/accountRepository';
 import type { Core } from '../runtime/core';
 import { runInBackground } from '../runtime/runInBackground';
 import { watchForeground } from '../runtime/watchForeground';
+import { watchReconnect } from '../runtime/watchReconnect';
 import type { UploadQueue } from '../uploads/createUploadQueue';
 import { applyUnsentEdits } from './applyUnsentEdits';
 import type { Session } from './createSession';
@@ -26,10 +27,8 @@ export function createProfile({ services, database, session, uploads }: ProfileD
   }
 
   function requestRefresh(): void {
-    const refresh = refreshUser().catch((error: unknown) => {
-      if (!isNetworkError(error) && getErrorCode(error) !== 'unauthorized') throw error;
-    });
-    runInBackground('Refreshing the profile', refresh);
+    const description = 'Refreshing the profile';
+    runInBackground(description, tolerateApiError(description, refreshUser()));
   }
 
   function saveDisplayName(userId: string, displayName: string): Promise<void> {
@@ -49,7 +48,7 @@ export function createProfile({ services, database, session, uploads }: ProfileD
 
   async function start(): Promise<void> {
     requestRefresh();
-    services.connectivity.watch((isOnline) => isOnline && requestRefresh());
+    watchReconnect(services.connectivity, requestRefresh);
     watchForeground(requestRefresh);
   }
 

@@ -1,18 +1,14 @@
 import type { ApiSchema } from '../../api/api';
 import { simplifyRoutePath } from '../../domain/climb/simplifyRoutePath';
 import { getElement } from '../../domain/geo/getElement';
+import { roundCoordinate } from '../../domain/geo/roundCoordinate';
 import type { Route } from '../../domain/route/route';
 import { getRoutePointDistancesM } from '../../domain/route/routeProfile';
-
-function roundTo(value: number, decimalCount: number): number {
-  return Number(value.toFixed(decimalCount));
-}
 
 /** Rounds to about 1 m, which halves the request. */
 function roundPoint(point: ApiSchema<'ClimbRoute'>['path'][number]) {
   return {
-    lat: roundTo(point.lat, 5),
-    lon: roundTo(point.lon, 5),
+    ...roundCoordinate(point),
     elevationM: point.elevationM === null ? null : Math.round(point.elevationM),
     distanceM: Math.round(point.distanceM),
   };

@@ -5,7 +5,7 @@ import type { UploadQueue } from '../uploads/createUploadQueue';
 import type { UploadHandler } from '../uploads/uploadHandler';
 import { enqueueTrackUpload } from './enqueueClimbUploads';
 
-export const MAX_UPLOAD_POINT_COUNT = 2000;
+const MAX_UPLOAD_POINT_COUNT = 2000;
 
 /** Sends a climb's oldest unsent points, and stays in the queue while a request was full. */
 export function createTrackUploadHandler(database: Database, uploads: UploadQueue): UploadHandler {

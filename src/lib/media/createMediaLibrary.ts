@@ -15,7 +15,7 @@ import {
 } from '../../domain/record/attachment';
 import type { PickedMedia } from '../../services/mediaPicker';
 import type { RecordDependencies } from '../records/recordDependencies';
-import { invalidateAfterCommit } from '../records/recordQueryKeys';
+import { invalidateRecords } from '../records/recordQueryKeys';
 import { createMediaUploadHandler } from './createMediaUploadHandler';
 import { deleteMediaFiles } from './deleteMediaFiles';
 import { locateAttachment } from './locateAttachment';
@@ -77,7 +77,7 @@ export function createMediaLibrary(dependencies: RecordDependencies) {
         };
         await saveMedia(transaction, item);
         await enqueueMedia(transaction, item);
-        invalidateAfterCommit(dependencies, transaction);
+        invalidateRecords(dependencies, transaction);
       });
       return 'saved';
     } catch (error) {
@@ -115,7 +115,7 @@ export function createMediaLibrary(dependencies: RecordDependencies) {
       if (!item) return [];
       await deleteMediaRow(transaction, mediaId);
       await enqueueDeletion(transaction, item);
-      invalidateAfterCommit(dependencies, transaction);
+      invalidateRecords(dependencies, transaction);
       return [item];
     });
     await deleteMediaFiles(services.files, removedItems);

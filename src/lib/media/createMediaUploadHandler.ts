@@ -4,7 +4,7 @@ import { findMedia, updateMediaUpload } from '../../db/mediaRepository';
 import { getCoordinate, type MediaItem } from '../../domain/record/attachment';
 import { formatIsoInstant, MINUTE_MS } from '../../domain/time/instant';
 import type { Transaction } from '../../db/database';
-import { invalidateAfterCommit, recordQueryKeys } from '../records/recordQueryKeys';
+import { invalidateRecords, recordQueryKeys } from '../records/recordQueryKeys';
 import type { Core } from '../runtime/core';
 import type { UploadHandler } from '../uploads/uploadHandler';
 
@@ -22,7 +22,7 @@ export function createMediaUploadHandler(core: Core): UploadHandler {
     state: MediaItem['uploadState'],
     uploadedBytes?: number,
   ) {
-    invalidateAfterCommit(core, transaction, recordQueryKeys.uploadBatch);
+    invalidateRecords(core, transaction, recordQueryKeys.uploadBatch);
     return updateMediaUpload(transaction, mediaId, state, uploadedBytes);
   }
 

@@ -1,3 +1,4 @@
+import { tolerateApiError } from '../../api/tolerateApiError';
 import {
   findPlan,
   findPlanRoute,
@@ -13,7 +14,6 @@ import type { Session } from '../auth/createSession';
 import type { Core } from '../runtime/core';
 import { createCoalescedTask } from '../runtime/createCoalescedTask';
 import type { PlanWriter } from './createPlanWriter';
-import { tolerateApiError } from './tolerateApiError';
 
 /** The server reads at most 256 elevation tiles a request, and each point can lie in its own. */
 const LOOKUP_BATCH_SIZE = 250;

@@ -83,7 +83,7 @@ export function createPlanBackup(
       await savePlanDetails(transaction, parsePlanBackup(backup, { id, userId }));
       await savePlanRoute(transaction, id, backup.route);
       await writer.writeNotice(transaction, id, backup);
-      writer.invalidateAfterCommit(transaction);
+      writer.invalidatePlans(transaction);
     });
   }
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { tolerateApiError } from '../../api/tolerateApiError';
 import type { Transaction } from '../../db/database';
 import {
   findActivePlanId,
@@ -19,12 +20,12 @@ import type { Session } from '../auth/createSession';
 import type { Core } from '../runtime/core';
 import { runInBackground } from '../runtime/runInBackground';
 import { watchForeground } from '../runtime/watchForeground';
+import { watchReconnect } from '../runtime/watchReconnect';
 import type { UploadQueue } from '../uploads/createUploadQueue';
 import { createElevationFiller } from './createElevationFiller';
 import { createPlanBackup } from './createPlanBackup';
 import { createPlanWriter } from './createPlanWriter';
 import { planQueryKeys } from './planQueryKeys';
-import { tolerateApiError } from './tolerateApiError';
 
 export type PlanLibrary = ReturnType<typeof createPlanLibrary>;
 
@@ -51,7 +52,7 @@ export function createPlanLibrary(dependencies: Core & { session: Session; uploa
   session.watchSignIn(requestSynchronization);
 
   async function start(): Promise<void> {
-    services.connectivity.watch((isOnline) => isOnline && requestSynchronization());
+    watchReconnect(services.connectivity, requestSynchronization);
     watchForeground(requestSynchronization);
     requestElevations();
   }
@@ -128,7 +129,7 @@ export function createPlanLibrary(dependencies: Core & { session: Session; uploa
   /** Makes the plan the one that the Map tab shows. */
   async function writeActivation(transaction: Transaction, planId: string): Promise<void> {
     await markPlanActive(transaction, planId);
-    writer.invalidateAfterCommit(transaction, planQueryKeys.activeId);
+    writer.invalidatePlans(transaction, planQueryKeys.activeId);
   }
 
   return {

@@ -9,7 +9,7 @@ import type { Route } from '../../domain/route/route';
 import { SECOND_MS, type Instant } from '../../domain/time/instant';
 import type { UploadKey } from '../../domain/upload/upload';
 import type { Core } from '../runtime/core';
-import { runInBackground } from '../runtime/runInBackground';
+import { invalidateAfterCommit } from '../runtime/invalidateAfterCommit';
 import type { UploadQueue } from '../uploads/createUploadQueue';
 import { parsePlanNotice } from './planConversions';
 import { planQueryKeys } from './planQueryKeys';
@@ -30,10 +30,8 @@ export function createPlanWriter({
   queryClient,
   uploads,
 }: Core & { uploads: UploadQueue }) {
-  function invalidateAfterCommit(transaction: Transaction, queryKey = planQueryKeys.all): void {
-    transaction.afterCommit(() =>
-      runInBackground('Refreshing plans', queryClient.invalidateQueries({ queryKey })),
-    );
+  function invalidatePlans(transaction: Transaction, queryKey = planQueryKeys.all): void {
+    invalidateAfterCommit(queryClient, transaction, queryKey);
   }
 
   /** Returns the `editedAt` for a change that the user makes now. */
@@ -52,7 +50,7 @@ export function createPlanWriter({
       delayMs: BACKUP_DELAY_MS,
       dependencies: listPlanUploadDependencies(plan),
     });
-    invalidateAfterCommit(transaction);
+    invalidatePlans(transaction);
   }
 
   /** Replaces `plan.route`. A descent time that the user has not chosen or filed follows it. */
@@ -73,7 +71,7 @@ export function createPlanWriter({
     notice: ApiSchema<'PlanNotice'>,
   ): Promise<void> {
     const values = { ...parsePlanNotice(notice), revision: notice.noticeRevision };
-    if (await savePlanNotice(transaction, planId, values)) invalidateAfterCommit(transaction);
+    if (await savePlanNotice(transaction, planId, values)) invalidatePlans(transaction);
   }
 
   /** Removes the plan from this phone, with its unsent backup and filing. */
@@ -81,11 +79,11 @@ export function createPlanWriter({
     await deletePlanRow(transaction, planId);
     await uploads.discard(transaction, { kind: 'plan', subjectId: planId });
     await uploads.discard(transaction, { kind: 'notice', subjectId: planId });
-    invalidateAfterCommit(transaction);
+    invalidatePlans(transaction);
   }
 
   return {
-    invalidateAfterCommit,
+    invalidatePlans,
     getNextEditedAt,
     writePlan,
     writeRoute,

@@ -46,7 +46,7 @@ type MemberRow = z.infer<typeof memberRowSchema>;
 
 export const BLANK_MEMBER_ROW: MemberRow = { name: '', age: '', emergencyContact: '' };
 
-export function isFilledMemberRow(row: MemberRow): boolean {
+function isFilledMemberRow(row: MemberRow): boolean {
   return Object.values(row).some((text) => text !== '');
 }
 
@@ -80,7 +80,6 @@ export const partyFormSchema = z.object({
   leaderAddress: createTextSchema(MAX_ADDRESS_LENGTH),
 });
 
-export type OutlineFormValues = z.infer<typeof outlineFormSchema>;
 export type PartyFormValues = z.input<typeof partyFormSchema>;
 export type PartyFields = z.output<typeof partyFormSchema>;
 

@@ -17,6 +17,7 @@ import {
   type TripRecord,
 } from '../../domain/record/tripRecord';
 import { LANDMARK_RADIUS_M } from '../../domain/route/landmarks';
+import { truncateText } from '../../domain/text/truncateText';
 import type { Instant } from '../../domain/time/instant';
 import { formatPlaceName } from '../../i18n/formatName';
 import { formatShortDate } from '../../i18n/formatTime';
@@ -27,7 +28,7 @@ import type { SqlExecutor } from '../../services/sqlConnection';
 function formatTitle(passages: RecordPassage[], startedAt: Instant): string {
   const summitNames = selectTitleSummits(passages).map(formatPlaceName);
   return (
-    summitNames.join(i18n.t('record.summitSeparator')).slice(0, MAX_RECORD_TITLE_LENGTH) ||
+    truncateText(summitNames.join(i18n.t('record.summitSeparator')), MAX_RECORD_TITLE_LENGTH) ||
     i18n.t('record.defaultTitle', { date: formatShortDate(startedAt) })
   );
 }

@@ -7,7 +7,7 @@ import { formatIsoInstant } from '../../domain/time/instant';
 import { locateAttachment } from '../media/locateAttachment';
 import type { RecordDependencies } from './recordDependencies';
 import { noteTextSchema } from './recordForm';
-import { invalidateAfterCommit } from './recordQueryKeys';
+import { invalidateRecords } from './recordQueryKeys';
 
 /** The text notes of climbs, and their uploads. */
 export function createNoteLibrary(dependencies: RecordDependencies) {
@@ -39,7 +39,7 @@ export function createNoteLibrary(dependencies: RecordDependencies) {
       const note = { id: randomUUID(), climbId, text: noteTextSchema.parse(text), ...origin };
       await insertNote(transaction, note);
       await enqueueNote(transaction, note);
-      invalidateAfterCommit(dependencies, transaction);
+      invalidateRecords(dependencies, transaction);
     });
   }
 
@@ -56,7 +56,7 @@ export function createNoteLibrary(dependencies: RecordDependencies) {
         userId: note.userId,
         dependencies: [{ kind: 'note', subjectId: noteId }],
       });
-      invalidateAfterCommit(dependencies, transaction);
+      invalidateRecords(dependencies, transaction);
     });
   }
 

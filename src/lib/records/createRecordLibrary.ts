@@ -8,8 +8,6 @@ import { createRecordSync } from './createRecordSync';
 import { createRecordWriter } from './createRecordWriter';
 import type { RecordDependencies } from './recordDependencies';
 
-export type RecordLibrary = ReturnType<typeof createRecordLibrary>;
-
 /** Trip records, with the photos, videos and notes of their climbs. Every write works offline. */
 export function createRecordLibrary(dependencies: RecordDependencies) {
   const { services, places, plans } = dependencies;

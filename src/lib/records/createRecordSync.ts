@@ -15,10 +15,10 @@ import { listUploads } from '../../db/uploadRepository';
 import type { Upload } from '../../domain/upload/upload';
 import { deleteMediaFiles } from '../media/deleteMediaFiles';
 import { runInBackground } from '../runtime/runInBackground';
-import { purgeRecord } from './createRecordWriter';
+import { purgeRecord } from './purgeRecord';
 import { parseOwnRecord } from './recordConversions';
 import type { RecordDependencies } from './recordDependencies';
-import { invalidateAfterCommit } from './recordQueryKeys';
+import { invalidateRecords } from './recordQueryKeys';
 
 interface Merge {
   transaction: Transaction;
@@ -71,7 +71,7 @@ export function createRecordSync(dependencies: RecordDependencies) {
           throw new Error(`Account ${userId} signed out while its records were being fetched`);
         }
         addChanges(await listUploads(transaction, userId));
-        invalidateAfterCommit(dependencies, transaction);
+        invalidateRecords(dependencies, transaction);
         return mergeResponse(response, {
           transaction,
           userId,

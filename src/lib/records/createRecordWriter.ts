@@ -1,9 +1,6 @@
 import { deleteClimb } from '../../db/climbRepository';
 import type { Transaction } from '../../db/database';
-import { listClimbMedia } from '../../db/mediaRepository';
-import { listClimbNotes } from '../../db/noteRepository';
 import {
-  deleteRecordRows,
   findRecord,
   findRecordTrack,
   saveRecordRow,
@@ -14,42 +11,19 @@ import { listUploads } from '../../db/uploadRepository';
 import { getStatisticsForRange } from '../../domain/record/recordTrack';
 import { getRecordStatus, type TripRecord } from '../../domain/record/tripRecord';
 import type { UploadKey } from '../../domain/upload/upload';
-import { deleteMediaFiles } from '../media/deleteMediaFiles';
-import { runInBackground } from '../runtime/runInBackground';
 import { buildDraft } from './buildDraft';
+import { purgeRecord } from './purgeRecord';
 import { buildRecordUpload } from './recordConversions';
 import type { RecordDependencies } from './recordDependencies';
 import type { RecordEdit } from './recordForm';
-import { invalidateAfterCommit, recordQueryKeys } from './recordQueryKeys';
-
-/** Deletes a record with its media files, and every upload that would send a part of it. */
-export async function purgeRecord(
-  dependencies: RecordDependencies,
-  transaction: Transaction,
-  recordId: string,
-): Promise<void> {
-  const media = await listClimbMedia(transaction, recordId);
-  const notes = await listClimbNotes(transaction, recordId);
-  const uploadKeys: UploadKey[] = [
-    { kind: 'record', subjectId: recordId },
-    { kind: 'trackPoints', subjectId: recordId },
-    ...media.map(({ id }): UploadKey => ({ kind: 'media', subjectId: id })),
-    ...notes.map(({ id }): UploadKey => ({ kind: 'note', subjectId: id })),
-  ];
-  for (const key of uploadKeys) await dependencies.uploads.discard(transaction, key);
-  await deleteRecordRows(transaction, recordId);
-  transaction.afterCommit(() =>
-    runInBackground('Deleting media files', deleteMediaFiles(dependencies.services.files, media)),
-  );
-  invalidateAfterCommit(dependencies, transaction);
-}
+import { invalidateRecords, recordQueryKeys } from './recordQueryKeys';
 
 /** Creates, changes and deletes records on the phone, and uploads each change. */
 export function createRecordWriter(dependencies: RecordDependencies) {
   const { services, database, session, uploads, climb } = dependencies;
 
   async function refreshPublicRecords(transaction: Transaction): Promise<void> {
-    invalidateAfterCommit(dependencies, transaction, recordQueryKeys.public);
+    invalidateRecords(dependencies, transaction, recordQueryKeys.public);
   }
 
   uploads.registerHandler('record', {
@@ -103,7 +77,7 @@ export function createRecordWriter(dependencies: RecordDependencies) {
       userId: record.userId,
       dependencies: await listDependencies(transaction, record),
     });
-    invalidateAfterCommit(dependencies, transaction);
+    invalidateRecords(dependencies, transaction);
   }
 
   async function requireOwnRecord(transaction: Transaction, recordId: string): Promise<TripRecord> {

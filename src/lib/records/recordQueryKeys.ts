@@ -1,6 +1,6 @@
 import type { Transaction } from '../../db/database';
 import type { Core } from '../runtime/core';
-import { runInBackground } from '../runtime/runInBackground';
+import { invalidateAfterCommit } from '../runtime/invalidateAfterCommit';
 
 export const recordQueryKeys = {
   /** Everything that depends on the records, media and notes stored on the phone. */
@@ -15,12 +15,10 @@ export const recordQueryKeys = {
   publicSearch: (query: string) => ['records', 'public', query],
 };
 
-export function invalidateAfterCommit(
+export function invalidateRecords(
   { queryClient }: Core,
   transaction: Transaction,
   queryKey: string[] = recordQueryKeys.stored,
 ): void {
-  transaction.afterCommit(() =>
-    runInBackground('Refreshing records', queryClient.invalidateQueries({ queryKey })),
-  );
+  invalidateAfterCommit(queryClient, transaction, queryKey);
 }

@@ -5,6 +5,7 @@ import { PLACE_KINDS } from '../../domain/place/placePoint';
 import type { Route, RoutePoint } from '../../domain/route/route';
 import { overwriteLegTime, setOvernightStop } from '../../domain/route/routePoint';
 import { labelPoint } from '../../domain/routeEditing/editPoints';
+import { truncateText } from '../../domain/text/truncateText';
 import { formatRoutePointName } from '../../i18n/formatName';
 import { i18n } from '../../i18n/i18n';
 
@@ -35,7 +36,8 @@ export type PointFormValues = z.infer<typeof pointFormSchema>;
 export function getPointFormValues(point: RoutePoint): PointFormValues {
   return {
     // An imported name can be longer than the form allows.
-    name: point.name === null ? '' : formatRoutePointName(point).slice(0, MAX_POINT_NAME_LENGTH),
+    name:
+      point.name === null ? '' : truncateText(formatRoutePointName(point), MAX_POINT_NAME_LENGTH),
     kind: point.kind,
     isOvernightStop: point.isOvernightStop,
     legMin: point.isStandardMinOverwritten ? String(point.standardMinFromPrev) : '',

@@ -1,6 +1,6 @@
 import type { ApiSchema } from '../../api/api';
 import type { Climb } from '../../domain/climb/climb';
-import type { Coordinate } from '../../domain/geo/coordinate';
+import { roundCoordinate } from '../../domain/geo/roundCoordinate';
 import { getNavigationStatus, type Guidance } from '../../domain/navigation/navigationStatus';
 import { buildSharedTrack } from '../../domain/sharing/buildSharedTrack';
 import type { LiveShare, SharedFix } from '../../domain/sharing/liveShare';
@@ -15,11 +15,6 @@ export interface LivePositionSource {
   newestFix: SharedFix;
   /** True when the server may lack the climb's current state. */
   includesClimb: boolean;
-}
-
-/** Five decimals are about 1 m, and halve the size of a long backlog. */
-function roundCoordinate({ lat, lon }: Coordinate): Coordinate {
-  return { lat: Number(lat.toFixed(5)), lon: Number(lon.toFixed(5)) };
 }
 
 function buildProgress(

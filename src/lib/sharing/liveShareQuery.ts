@@ -1,15 +1,10 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { Transaction } from '../../db/database';
-import { runInBackground } from '../runtime/runInBackground';
+import { invalidateAfterCommit } from '../runtime/invalidateAfterCommit';
 
 export const LIVE_SHARE_QUERY_KEY = 'liveShare';
 
 export function invalidateLiveShare(transaction: Transaction, queryClient: QueryClient): void {
-  transaction.afterCommit(() =>
-    runInBackground(
-      'Refreshing the sharing status',
-      queryClient.invalidateQueries({ queryKey: [LIVE_SHARE_QUERY_KEY] }),
-    ),
-  );
+  invalidateAfterCommit(queryClient, transaction, [LIVE_SHARE_QUERY_KEY]);
 }

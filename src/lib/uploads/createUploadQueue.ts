@@ -16,6 +16,7 @@ import type { Core } from '../runtime/core';
 import { createCoalescedTask } from '../runtime/createCoalescedTask';
 import { runInBackground } from '../runtime/runInBackground';
 import { watchForeground } from '../runtime/watchForeground';
+import { watchReconnect } from '../runtime/watchReconnect';
 import { attemptUpload } from './attemptUpload';
 import type { UploadHandler } from './uploadHandler';
 
@@ -127,7 +128,7 @@ export function createUploadQueue(dependencies: Core & { session: Session }) {
 
   async function start(): Promise<void> {
     const requestFlushAll = () => runInBackground('Flushing uploads', flushAll());
-    services.connectivity.watch((isOnline) => isOnline && requestFlushAll());
+    watchReconnect(services.connectivity, requestFlushAll);
     session.watchSignIn(requestFlushAll);
     session.store.subscribe(requestFlush);
     watchForeground(requestFlush);

@@ -1,4 +1,4 @@
-import { ApiError, isNetworkError } from '../../api/apiError';
+import { ApiError, isNetworkError } from './apiError';
 
 /**
  * Resolves when `task` fails on a request, for background work that the next launch, reconnect or
