@@ -150,7 +150,9 @@ test('notification states', async ({ page, phone, server, t, capture }) => {
   await pressButton(page, t('common.back'));
   await capture('notice-descent-waiting');
   await phone.advanceTime(HOUR_MS);
-  await expect(page.getByText(t('notice.descent.lateMessage'))).toBeVisible({ timeout: 10_000 });
+  await expect(page.getByText(t('notice.descent.lateMessage')).first()).toBeVisible({
+    timeout: 10_000,
+  });
   await capture('notice-descent-late');
 
   await phone.setAirplaneMode(false);
