@@ -36,6 +36,17 @@ describe('navigation', () => {
     expect(getPathname()).toBe('/plans');
   });
 
+  it('closes the screens above the tabs for a notification that opens a tab', async () => {
+    const runtime = await startRuntime();
+    const { getPathname } = await renderRoutes(runtime, { ...routes, editor: () => null });
+    act(() => router.push('/editor'));
+
+    act(() => runtime.services.notifications.emitTap('/plans'));
+
+    expect(getPathname()).toBe('/plans');
+    expect(router.canDismiss()).toBe(false);
+  });
+
   it('opens the route of the notification that launched the app', async () => {
     const runtime = await startRuntime();
     runtime.services.notifications.watchTaps = jest
