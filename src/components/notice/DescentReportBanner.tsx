@@ -2,15 +2,14 @@ import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { useTranslation } from 'react-i18next';
 
 import { NETWORK_ERROR_CODE } from '../../api/apiError';
-import { HOUR_MS, SECOND_MS } from '../../domain/time/instant';
+import { DESCENT_REPORT_LATE_MS } from '../../domain/plan/noticeStatus';
+import { SECOND_MS } from '../../domain/time/instant';
 import type { Upload } from '../../domain/upload/upload';
 import { useNow } from '../../hooks/useNow';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useUploads } from '../../hooks/useUploads';
 import { showErrorToast } from '../../lib/toast/showToast';
 import { Banner } from '../common/Banner';
-
-const CONTACT_FAMILY_DELAY_MS = HOUR_MS;
 
 /** Stays on every tab until the oldest unsent descent report has gone out. */
 export function DescentReportBanner() {
@@ -21,7 +20,7 @@ export function DescentReportBanner() {
 function UnsentReportBanner({ upload }: { upload: Upload }) {
   const { t } = useTranslation();
   const { uploads } = useRuntime();
-  const isLate = useNow(5 * SECOND_MS) - upload.createdAt >= CONTACT_FAMILY_DELAY_MS;
+  const isLate = useNow(5 * SECOND_MS) - upload.createdAt >= DESCENT_REPORT_LATE_MS;
   const hasFailed = upload.errorCode !== null && upload.errorCode !== NETWORK_ERROR_CODE;
   const action = {
     label: t('notice.retry'),
