@@ -64,6 +64,7 @@ test('the watcher sees a position under 6 min old, and none after sharing is tur
 test('the watcher catches up after the climber has turned back without signal', async ({
   page,
   phone,
+  server,
 }) => {
   const watcherPage = await startWatchedClimb({ page, phone });
   await phone.walk(6);
@@ -72,6 +73,7 @@ test('the watcher catches up after the climber has turned back without signal', 
   await phone.walk(65);
   await page.evaluate(() => window.runtime.climb.turnBack());
   await phone.walk(2);
+  await server.advanceTimeTo(await phone.getTime());
   await expect(page.getByText(/\d+ waiting/)).toBeVisible();
   await expect(watcherPage.getByText('Losing signal is normal in the mountains')).toBeVisible();
 
