@@ -5,6 +5,7 @@ import {
   findNearestProjection,
   findProjectionsWithin,
 } from '../../../src/domain/geo/pathProjection';
+import { getActiveRoute } from '../../../src/domain/navigation/activeRoute';
 import type { Plan } from '../../../src/domain/plan/plan';
 import type { Route } from '../../../src/domain/route/route';
 import type { Runtime } from '../../../src/lib/runtime/createRuntime';
@@ -51,10 +52,15 @@ function toFollowedRoute(source: Plan | Climb | null, isUnderWay: boolean): Foll
   };
 }
 
+/** The walker obeys "Turn back now". An automatic turn-back means that it has turned already. */
+function getRouteToWalk({ route, navigation }: Climb): Route | null {
+  return navigation.turnBack?.isAutomatic ? route : getActiveRoute(route, navigation);
+}
+
 /** Returns the open climb's route or, when there is none, the route of the plan opened last. */
 export async function findFollowedRoute(runtime: Runtime): Promise<FollowedRoute | null> {
   const { climb } = runtime.climb.store.getState();
   return climb?.route
-    ? toFollowedRoute(climb, climb.distanceM > 0)
+    ? toFollowedRoute({ ...climb, route: getRouteToWalk(climb) }, climb.distanceM > 0)
     : toFollowedRoute(await findActivePlan(runtime), false);
 }
