@@ -1,5 +1,8 @@
+import { waitFor } from '@testing-library/react-native';
+
 import { buildPlan } from '../../../test/builders/buildPlan';
 import { buildUser, OTHER_USER_ID } from '../../../test/builders/buildUser';
+import { createApiError } from '../../../test/fakes/createFakeApi';
 import { startClimb } from '../../../test/startClimb';
 import { startRuntime } from '../../../test/startRuntime';
 import { startSharingRuntime } from '../../../test/startSharing';
@@ -110,6 +113,31 @@ describe('deleting the account', () => {
     await runtime.plans.createPlan(buildPlan());
 
     await expect(runtime.account.deleteAccount()).rejects.toThrow();
+
+    expect(await listPlanOwners(runtime)).toEqual([{ user_id: user.id }]);
+  });
+
+  it('removes its data when the response was lost and the token is then refused', async () => {
+    const runtime = await startRuntime({ user });
+    await runtime.plans.createPlan(buildPlan());
+    await expect(runtime.account.deleteAccount()).rejects.toThrow();
+    runtime.services.api.respond('get /account', createApiError(401, 'unauthorized'));
+
+    await expect(runtime.account.refreshUser()).rejects.toThrow();
+
+    await waitFor(async () => expect(await listPlanOwners(runtime)).toEqual([]));
+  });
+
+  it('keeps its data on a 401 once a refresh has shown that the request never arrived', async () => {
+    const runtime = await startRuntime({ user });
+    await runtime.plans.createPlan(buildPlan());
+    await expect(runtime.account.deleteAccount()).rejects.toThrow();
+    runtime.services.api.respond('get /account', user);
+    await runtime.account.refreshUser();
+    runtime.services.api.respond('get /account', createApiError(401, 'unauthorized'));
+
+    await expect(runtime.account.refreshUser()).rejects.toThrow();
+    await runtime.uploads.flushAll();
 
     expect(await listPlanOwners(runtime)).toEqual([{ user_id: user.id }]);
   });

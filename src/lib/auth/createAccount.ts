@@ -4,6 +4,7 @@ import type { ClimbRecorder } from '../climb/createClimbRecorder';
 import type { Core } from '../runtime/core';
 import type { LiveSharing } from '../sharing/createLiveSharing';
 import type { UploadQueue } from '../uploads/createUploadQueue';
+import { createAccountDeletion } from './createAccountDeletion';
 import { createProfile } from './createProfile';
 import type { Session } from './createSession';
 import { createSignIn } from './createSignIn';
@@ -50,18 +51,11 @@ export function createAccount(dependencies: AccountDependencies) {
     await session.signOut();
   }
 
-  /** Nothing is removed from the phone unless the server has deleted the account. */
-  async function deleteAccount(): Promise<void> {
-    const { api, userId } = await session.requireAuthorization();
-    await api.request('delete', '/account', { timeoutMs: 60 * SECOND_MS });
-    await session.deleteAccountData(userId);
-  }
-
   return {
     ...createSignIn(dependencies),
     ...createProfile(dependencies),
     sendWaitingUploads,
     signOut,
-    deleteAccount,
+    deleteAccount: createAccountDeletion(session),
   };
 }
