@@ -16,6 +16,9 @@ const FAULT_COUNT = 200;
 const STEP_COUNT_AFTER_FINISH = 20;
 const FIXES_PER_STEP = 6;
 
+// One test restarts the app dozens of times, which exceeds the default on a busy machine.
+jest.setTimeout(5 * MINUTE_MS);
+
 const stepArbitrary = fc.record({
   fault: fc.constantFrom('kill', 'droppedResponse', 'serverError', 'unauthorized', 'signalChange'),
   /** The promise ticks from the start of the step's actions to a kill, which spans their writes. */
