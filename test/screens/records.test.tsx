@@ -177,6 +177,18 @@ describe('the editor', () => {
     expect(getPathname()).toBe(`/record/${id}`);
   });
 
+  it('follows a change to private that arrives while it is open', async () => {
+    const runtime = await startRecordRuntime();
+    const id = await recordClimb(runtime);
+    await publishRecord(runtime, id);
+    await renderRoutes(runtime, ROUTES, `/record/edit/${id}`);
+    await screen.findByRole('radio', { name: 'Public', checked: true });
+
+    await act(() => runtime.records.makePrivate(id));
+
+    expect(await screen.findByRole('radio', { name: 'Private', checked: true })).toBeVisible();
+  });
+
   it('needs a title', async () => {
     const { getView } = await openEditor();
     await typeText('Title', '  ');

@@ -26,6 +26,11 @@ export function useRecordEditor(record: TripRecord) {
     defaultValues: getFormValues(record),
   });
 
+  // Another phone can make the record private while it is open here, and a save must not undo that.
+  useEffect(() => {
+    form.resetField('visibility', { defaultValue: record.visibility });
+  }, [form, record.visibility]);
+
   // In an effect, so that the unsaved-changes guard is off before the screen is removed.
   useEffect(() => {
     if (isFinished) router.dismissTo(`/record/${record.id}`);
