@@ -28,6 +28,7 @@ export function useRecordEditor(record: TripRecord) {
 
   // Another phone can make the record private while it is open here, and a save must not undo that.
   useEffect(() => {
+    if (record.visibility === form.formState.defaultValues?.visibility) return;
     form.resetField('visibility', { defaultValue: record.visibility });
   }, [form, record.visibility]);
 
