@@ -4,7 +4,13 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'playwright.config.ts'];
+const TEST_FILES = [
+  '**/*.test.{ts,tsx}',
+  'test/**',
+  'e2e/**',
+  'bench/screens/**',
+  'playwright.config.ts',
+];
 const UI_DIRECTORIES = ['app', 'components', 'hooks'];
 
 /** For each layer, the directories that it must not import. */
