@@ -99,9 +99,9 @@ export function defineRawRoute<Schemas extends RequestSchemas, Mode extends Auth
         },
       },
     },
-    async handleRequest(context, request, response) {
+    async handleRequest(authenticate, request, response) {
       // Authentication comes first, so that an anonymous client cannot have a large body parsed.
-      const session = await readSession(auth, context, request);
+      const session = await readSession(auth, authenticate, request);
       if (body) await parseBody(request, response);
       const input = requestSchema.safeParse({
         params: request.params,

@@ -1,7 +1,6 @@
 import type { Request } from 'express';
 
-import type { Context } from '../context';
-import { authenticate, type Session } from '../modules/auth/authenticate';
+import type { Authenticate, Session } from '../modules/auth/createAuthenticator';
 import { HttpError } from './httpError';
 
 export interface SessionByAuthMode {
@@ -14,25 +13,25 @@ export interface SessionByAuthMode {
 export type AuthMode = keyof SessionByAuthMode;
 
 const SESSION_READERS: {
-  [Mode in AuthMode]: (context: Context, request: Request) => Promise<SessionByAuthMode[Mode]>;
+  [Mode in AuthMode]: (authenticate: Authenticate, request: Request) => Promise<SessionByAuthMode[Mode]>;
 } = {
   required: requireSession,
-  optional: async (context, request) =>
-    request.headers.authorization ? requireSession(context, request) : null,
+  optional: async (authenticate, request) =>
+    request.headers.authorization ? requireSession(authenticate, request) : null,
   none: async () => null,
 };
 
 export function readSession<Mode extends AuthMode>(
   mode: Mode,
-  context: Context,
+  authenticate: Authenticate,
   request: Request,
 ): Promise<SessionByAuthMode[Mode]> {
-  return SESSION_READERS[mode](context, request);
+  return SESSION_READERS[mode](authenticate, request);
 }
 
-async function requireSession(context: Context, request: Request): Promise<Session> {
+async function requireSession(authenticate: Authenticate, request: Request): Promise<Session> {
   const bearerToken = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  const session = bearerToken ? await authenticate(context, bearerToken) : null;
+  const session = bearerToken ? await authenticate(bearerToken) : null;
   if (session) return session;
   throw new HttpError(401, 'unauthorized', 'A valid bearer token is required', {
     headers: { 'WWW-Authenticate': 'Bearer' },

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import type { Context } from '../../context';
 import { getProfile } from '../account/userService';
-import type { Session } from './authenticate';
+import type { Session } from './createAuthenticator';
 import type { SignInResult } from './authSchemas';
 import { hashText } from './hashText';
 import { StoredSession } from './storedSession.entity';

@@ -28,7 +28,6 @@ export const progressSchema = z
   })
   .meta({ id: 'LiveProgress' });
 
-export type Progress = z.output<typeof progressSchema>;
 
 export const positionReadingsSchema = coordinateSchema.extend({
   elevationM: elevationSchema.nullish(),
