@@ -13,7 +13,10 @@ export interface SessionByAuthMode {
 export type AuthMode = keyof SessionByAuthMode;
 
 const SESSION_READERS: {
-  [Mode in AuthMode]: (authenticate: Authenticate, request: Request) => Promise<SessionByAuthMode[Mode]>;
+  [Mode in AuthMode]: (
+    authenticate: Authenticate,
+    request: Request,
+  ) => Promise<SessionByAuthMode[Mode]>;
 } = {
   required: requireSession,
   optional: async (authenticate, request) =>

@@ -28,7 +28,6 @@ export const progressSchema = z
   })
   .meta({ id: 'LiveProgress' });
 
-
 export const positionReadingsSchema = coordinateSchema.extend({
   elevationM: elevationSchema.nullish(),
   accuracyM: z.number().min(0).nullish(),

@@ -3,12 +3,14 @@ import type { EntityManager } from 'typeorm';
 
 import type { User } from '../account/user.entity';
 import type { Itinerary } from '../plans/planSchemas';
+import { buildLaterPlanSql } from './buildLaterPlanSql';
 import { type PlanDetails, SharedPlan } from './sharedPlan.entity';
 import { FINISHED_VISIBILITY_HOURS, getPlanExpiry } from './shareExpiry';
 
 /**
  * A plan ends with its descent report, or with any climb made in its time: a climber who started
- * without choosing the plan, or whose report is stuck, must not be shown as overdue.
+ * without choosing the plan, or whose report is stuck, must not be shown as overdue. The
+ * earliest unfinished plan comes first, since its climber may need help.
  */
 const FILED_PLANS_SQL = `
   SELECT plan.id, plan.title, plan.gear, plan.itinerary, plan.escape_note AS "escapeNote",
@@ -26,7 +28,8 @@ const FILED_PLANS_SQL = `
   ) ending
   WHERE plan.user_id = $1 AND plan.notice_state IN ('filed', 'descended')
     AND (ending.ended_at IS NULL OR (ending.ended_at > $2 AND ending.ended_at >= plan.start_at))
-  ORDER BY ending.ended_at IS NULL DESC, plan.start_at DESC`;
+    AND (ending.ended_at IS NOT NULL OR NOT ${buildLaterPlanSql('$1', 'plan.planned_descent_at')})
+  ORDER BY ending.ended_at DESC NULLS FIRST, plan.start_at`;
 
 interface FiledPlanRow {
   id: string;

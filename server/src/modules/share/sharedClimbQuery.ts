@@ -3,14 +3,15 @@ import type { DataSource } from 'typeorm';
 import { createPreparedQuery } from '../../database/createPreparedQuery';
 import type { User } from '../account/user.entity';
 import type { SharedClimb } from '../live/sharedClimb.entity';
-import { CLIMB_EXPIRY_SQL } from './shareExpiry';
+import { buildLaterPlanSql } from './buildLaterPlanSql';
+import { CLIMB_EXPIRY_SQL, CLIMB_LAST_EXPECTED_SQL } from './shareExpiry';
 import type { TrackPoint } from './trackSegments';
 
 const MAX_TRACK_POINT_COUNT = 20_000;
 
 /**
  * An unfinished climb comes first, since its climber may need help. It is passed over once a later
- * climb has ended, which shows that its climber came down without finishing it.
+ * climb or plan shows that its climber came down without finishing it.
  */
 const SHARED_CLIMB_SQL = `
   SELECT owner.id, owner.display_name AS "displayName", owner.share_token AS "shareToken",
@@ -36,6 +37,7 @@ const SHARED_CLIMB_SQL = `
         SELECT FROM climbs later
         WHERE later.user_id = owner.id AND later.started_at > climb.started_at
           AND later.ended_at > greatest(climb.started_at, shared.position_at)))
+      AND (climb.ended_at IS NOT NULL OR NOT ${buildLaterPlanSql('owner.id', CLIMB_LAST_EXPECTED_SQL)})
     ORDER BY climb.ended_at IS NULL DESC, greatest(climb.started_at, shared.position_at) DESC
     LIMIT 1
   ) shown ON true
