@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Text } from 'react-native';
@@ -7,6 +7,7 @@ import NotFoundScreen from '../../app/+not-found';
 import { ActionSheet } from '../../src/components/common/ActionSheet';
 import { QueryState } from '../../src/components/common/QueryState';
 import { Screen } from '../../src/components/common/Screen';
+import { Sheet } from '../../src/components/common/Sheet';
 import { StartupGate } from '../../src/components/common/StartupGate';
 import { UnsavedChangesGuard } from '../../src/components/common/UnsavedChangesGuard';
 import { createNetworkError } from '../../src/api/apiError';
@@ -149,6 +150,21 @@ it('hides a toast after 3 s', async () => {
   act(() => jest.advanceTimersByTime(3000));
 
   expect(screen.queryByText('Link copied')).toBeNull();
+});
+
+it('shows a toast once, above an open sheet, and keeps it when the sheet closes', async () => {
+  function NoteSheet() {
+    const [isOpen, setIsOpen] = useState(true);
+    return <Sheet isOpen={isOpen} title="Note" onClose={() => setIsOpen(false)} />;
+  }
+  await renderComponent(await startRuntime(), <NoteSheet />);
+
+  act(() => showToast('Not saved', 'error'));
+
+  expect(within(screen.getByLabelText('Note')).getByText('Not saved')).toBeVisible();
+  expect(screen.getAllByText('Not saved')).toHaveLength(1);
+  pressButton('Close');
+  expect(screen.getByText('Not saved')).toBeVisible();
 });
 
 it('explains a failed startup instead of showing the app', async () => {

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { SheetToastHost } from './ToastHost';
 
 interface SheetProps {
   isOpen: boolean;
@@ -83,6 +84,7 @@ export function Sheet({
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
+      <SheetToastHost />
     </Modal>
   );
 }

@@ -1,6 +1,6 @@
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -14,10 +14,9 @@ const TOAST_KINDS = {
   error: { icon: WarningCircleIcon, color: colors.danger, durationMs: 7000 },
 };
 
-/** Shows the current toast at the top, clear of the keyboard and of each screen's main action. */
+/** Times and announces the current toast, and shows it while no sheet is open. */
 export function ToastHost() {
   const toast = useStore(toastStore, (state) => state.toast);
-  const insets = useSafeAreaInsets();
 
   useEffect(() => {
     if (!toast) return;
@@ -25,6 +24,29 @@ export function ToastHost() {
     const timer = setTimeout(hideToast, TOAST_KINDS[toast.kind].durationMs);
     return () => clearTimeout(timer);
   }, [toast]);
+
+  return <ToastView />;
+}
+
+/** Shows the current toast while its sheet is the topmost. */
+export function SheetToastHost() {
+  const sheetId = useId();
+
+  useEffect(() => {
+    toastStore.setState(({ sheetIds }) => ({ sheetIds: [...sheetIds, sheetId] }));
+    return () =>
+      toastStore.setState(({ sheetIds }) => ({
+        sheetIds: sheetIds.filter((id) => id !== sheetId),
+      }));
+  }, [sheetId]);
+
+  return <ToastView sheetId={sheetId} />;
+}
+
+/** It sits at the top, clear of the keyboard and of each screen's main action. */
+function ToastView({ sheetId }: { sheetId?: string }) {
+  const toast = useStore(toastStore, (state) => state.sheetIds.at(-1) === sheetId && state.toast);
+  const insets = useSafeAreaInsets();
 
   if (!toast) return null;
   const { icon: ToastIcon, color } = TOAST_KINDS[toast.kind];

@@ -20,7 +20,6 @@ export function ShareLinkCard({ shareUrl }: { shareUrl: string }) {
     mutationFn: (url: string) => setStringAsync(url),
     onError: showErrorToast,
   });
-  // The button confirms the copy, because a toast would be hidden when this card is in a sheet.
   const isCopied = copy.isSuccess && copy.variables === shareUrl;
 
   return (

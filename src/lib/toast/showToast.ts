@@ -7,7 +7,13 @@ export interface Toast {
   kind: 'success' | 'error';
 }
 
-export const toastStore = createStore<{ toast: Toast | null }>(() => ({ toast: null }));
+interface ToastState {
+  toast: Toast | null;
+  /** The open sheets, the topmost last. A sheet is a native window, which covers the app's own. */
+  sheetIds: string[];
+}
+
+export const toastStore = createStore<ToastState>(() => ({ toast: null, sheetIds: [] }));
 
 export function showToast(message: string, kind: Toast['kind'] = 'success'): void {
   toastStore.setState({ toast: { message, kind } });
