@@ -37,7 +37,7 @@ function withoutUnusedIosCapabilities(config: ExpoConfig): ExpoConfig {
     return modConfig;
   });
   return withInfoPlist(configWithoutPush, (modConfig) => {
-    modConfig.modResults.UIBackgroundModes = ['location'];
+    modConfig.modResults.UIBackgroundModes = ['location', 'processing'];
     return modConfig;
   });
 }
@@ -92,6 +92,7 @@ export default function createAppConfig(): ExpoConfig {
     plugins: [
       'expo-router',
       'expo-apple-authentication',
+      'expo-background-task',
       'expo-image-picker',
       ['expo-localization', { supportedLocales: ['en', 'ja'] }],
       [

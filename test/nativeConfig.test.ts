@@ -45,8 +45,11 @@ it('gives Android the Maps key and the notification icon', () => {
   expect(getAndroidMetaData('expo.modules.notifications.default_notification_icon')).toBeDefined();
 });
 
-it('runs in the background for location only on iOS', () => {
-  expect(ios.infoPlist.UIBackgroundModes).toEqual(['location']);
+it('runs in the background only for location and the upload task on iOS', () => {
+  expect(ios.infoPlist.UIBackgroundModes).toEqual(['location', 'processing']);
+  expect(ios.infoPlist.BGTaskSchedulerPermittedIdentifiers).toEqual([
+    'com.expo.modules.backgroundtask.processing',
+  ]);
 });
 
 it('is entitled to time-sensitive alerts and Sign in with Apple, and not to push', () => {

@@ -14,6 +14,28 @@ const HAS_NO_QUEUED_DEPENDENCY = `NOT EXISTS (
 /** Binds the current time. A delay above the maximum means that the clock has been set back. */
 const NEXT_ATTEMPT_TIME = `iif(next_attempt_at > ? + ${MAX_UPLOAD_DELAY_MS}, 0, next_attempt_at)`;
 
+/** Binds the values of `getDueParameters`. */
+const IS_DUE = `user_id = ? AND kind = ? AND state = 'pending' AND ${NEXT_ATTEMPT_TIME} <= ?
+  AND ${HAS_NO_QUEUED_DEPENDENCY}`;
+
+const POSTPONE_UPLOADS = `UPDATE uploads
+  SET attempt_count = attempt_count + 1, error_code = ?, next_attempt_at = ?`;
+
+interface DueFilter {
+  userId: string;
+  kind: UploadKind;
+  now: Instant;
+}
+
+interface Postponement {
+  errorCode: string;
+  nextAttemptAt: Instant;
+}
+
+function getDueParameters({ userId, kind, now }: DueFilter) {
+  return [userId, kind, now, now];
+}
+
 export interface NewUpload extends UploadKey {
   userId: string | null;
   dependencies: UploadKey[];
@@ -70,14 +92,11 @@ export function listNextAttempts(
 
 export async function findOldestDueUpload(
   executor: SqlExecutor,
-  { userId, kind, now }: { userId: string; kind: UploadKind; now: Instant },
+  filter: DueFilter,
 ): Promise<Upload | null> {
   const [upload] = await executor.getAll<Upload>(
-    `SELECT ${UPLOAD_COLUMNS} FROM uploads
-     WHERE user_id = ? AND kind = ? AND state = 'pending' AND ${NEXT_ATTEMPT_TIME} <= ?
-       AND ${HAS_NO_QUEUED_DEPENDENCY}
-     ORDER BY id LIMIT 1`,
-    [userId, kind, now, now],
+    `SELECT ${UPLOAD_COLUMNS} FROM uploads WHERE ${IS_DUE} ORDER BY id LIMIT 1`,
+    getDueParameters(filter),
   );
   return upload ?? null;
 }
@@ -96,13 +115,21 @@ export async function completeUpload(executor: SqlExecutor, upload: Upload): Pro
 export async function postponeUpload(
   executor: SqlExecutor,
   upload: Upload,
-  { errorCode, nextAttemptAt }: { errorCode: string; nextAttemptAt: Instant },
+  { errorCode, nextAttemptAt }: Postponement,
 ): Promise<void> {
-  await executor.run(
-    `UPDATE uploads SET attempt_count = attempt_count + 1, error_code = ?, next_attempt_at = ?
-     WHERE id = ?`,
-    [errorCode, nextAttemptAt, upload.id],
-  );
+  await executor.run(`${POSTPONE_UPLOADS} WHERE id = ?`, [errorCode, nextAttemptAt, upload.id]);
+}
+
+export async function postponeDueUploads(
+  executor: SqlExecutor,
+  filter: DueFilter,
+  { errorCode, nextAttemptAt }: Postponement,
+): Promise<void> {
+  await executor.run(`${POSTPONE_UPLOADS} WHERE ${IS_DUE}`, [
+    errorCode,
+    nextAttemptAt,
+    ...getDueParameters(filter),
+  ]);
 }
 
 /** Returns false, and keeps the row pending, when its subject changed while it was in flight. */

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { MINUTE_MS, SECOND_MS } from '../domain/time/instant';
 import type { Connectivity } from '../services/connectivity';
@@ -24,6 +25,12 @@ export function createDeviceConnectivity(healthUrl: string): Connectivity {
     const wasOnline = isOnline;
     isOnline = isConnected !== false && isInternetReachable !== false;
     if (isOnline !== wasOnline) listeners.forEach((listener) => listener(isOnline));
+  });
+
+  // iOS can drop a change that happens while the app is in the background.
+  AppState.addEventListener('change', (status) => {
+    if (status !== 'active') return;
+    NetInfo.refresh().catch((error: unknown) => console.warn('Reading the network failed', error));
   });
 
   return {

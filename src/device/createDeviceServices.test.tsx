@@ -7,11 +7,12 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { printAsync } from 'expo-print';
 import * as SecureStore from 'expo-secure-store';
-import { Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 
 import { i18n } from '../i18n/i18n';
 import { createDeviceServices } from './createDeviceServices';
 
+jest.mock('./createDeviceBackgroundTask', () => ({ createDeviceBackgroundTask: jest.fn() }));
 jest.mock('./createDeviceLocation', () => ({ createDeviceLocation: jest.fn() }));
 jest.mock('./createDeviceNotifications', () => ({ createDeviceNotifications: jest.fn() }));
 jest.mock('./deviceMediaPicker', () => ({}));
@@ -25,6 +26,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
   addEventListener: jest.fn(),
+  refresh: jest.fn(async () => {}),
 }));
 jest.mock('react-native-safe-area-context', () => ({ useSafeAreaInsets: () => ({ bottom: 0 }) }));
 jest.mock('expo-apple-authentication');
@@ -91,6 +93,15 @@ it('counts an unknown connection as online, and reports only changes', () => {
   emitState({ isConnected: true, isInternetReachable: true });
 
   expect(listener.mock.calls).toEqual([[false], [true]]);
+});
+
+it('reads the connection again on returning to the foreground', () => {
+  createServices();
+  const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+
+  emitAppState('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
 it('reports an unknown battery level as null', async () => {

@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 
 import { createHttpApi } from '../api/createHttpApi';
 import type { Services } from '../services/services';
+import { createDeviceBackgroundTask } from './createDeviceBackgroundTask';
 import { createDeviceConnectivity } from './createDeviceConnectivity';
 import { createDeviceLocation } from './createDeviceLocation';
 import { createDeviceNotifications } from './createDeviceNotifications';
@@ -26,12 +27,13 @@ function getApiUrl(): string {
   return apiUrl.replace(/\/+$/, '');
 }
 
-/** Call it synchronously from the entry module, because it defines the background task. */
+/** Call it synchronously from the entry module, because it defines the background tasks. */
 export function createDeviceServices(): Services {
   const apiUrl = getApiUrl();
   return {
     api: createHttpApi(apiUrl),
     appleSignIn: deviceAppleSignIn,
+    backgroundTask: createDeviceBackgroundTask(),
     battery: deviceBattery,
     billing: null,
     clock: { now: () => Date.now() },

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { Api } from '../api/api';
 import type { AppleSignIn } from './appleSignIn';
+import type { BackgroundTask } from './backgroundTask';
 import type { Battery } from './battery';
 import type { Billing } from './billing';
 import type { Clock } from './clock';
@@ -23,6 +24,7 @@ import type { Wearable } from './wearable';
 export interface Services {
   api: Api;
   appleSignIn: AppleSignIn;
+  backgroundTask: BackgroundTask;
   battery: Battery;
   /** Null in a build without a store. */
   billing: Billing | null;

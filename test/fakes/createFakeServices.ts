@@ -1,4 +1,5 @@
 import { createFakeApi } from './createFakeApi';
+import { createFakeBackgroundTask } from './createFakeBackgroundTask';
 import { createFakeFiles } from './createFakeFiles';
 import { createFakeLocation } from './createFakeLocation';
 import { createFakeNotifications } from './createFakeNotifications';
@@ -50,6 +51,7 @@ export async function createFakeServices(overrides = {}) {
   return {
     api: createFakeApi(connectivity),
     appleSignIn: { isAvailable: jest.fn(async () => false), requestCredential: jest.fn() },
+    backgroundTask: createFakeBackgroundTask(),
     battery: { getStatus: jest.fn(async () => batteryStatus) },
     billing: null,
     clock: createFakeClock(),

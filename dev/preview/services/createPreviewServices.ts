@@ -12,6 +12,7 @@ import { previewNotifications } from './previewNotifications';
 import { previewDocumentPicker, previewMediaPicker } from './previewPickers';
 import {
   previewAppleSignIn,
+  previewBackgroundTask,
   previewBattery,
   previewPrinter,
   previewSystemSettings,
@@ -23,6 +24,7 @@ export function createPreviewServices(): Services {
   return {
     api: createPreviewApi(),
     appleSignIn: previewAppleSignIn,
+    backgroundTask: previewBackgroundTask,
     battery: previewBattery,
     billing: createFakeBilling(simulatedClock, () => phoneStore.getState().purchaseOutcome),
     clock: simulatedClock,

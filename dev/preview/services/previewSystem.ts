@@ -1,4 +1,5 @@
 import type { AppleSignIn } from '../../../src/services/appleSignIn';
+import type { BackgroundTask } from '../../../src/services/backgroundTask';
 import type { Battery } from '../../../src/services/battery';
 import type { Printer } from '../../../src/services/printer';
 import type { SystemSettings } from '../../../src/services/systemSettings';
@@ -43,4 +44,11 @@ export const previewTokenStore: TokenStore = {
   read: async () => phoneStore.getState().sessionToken,
   write: async (sessionToken) => void phoneStore.setState({ sessionToken }),
   clear: async () => void phoneStore.setState({ sessionToken: null }),
+};
+
+/** The preview is never suspended, so the upload queue's own timers retry everything. */
+export const previewBackgroundTask: BackgroundTask = {
+  setHandler() {},
+  async schedule() {},
+  async cancel() {},
 };

@@ -13,4 +13,6 @@ export const CREATE_UPLOADS = `
     error_code TEXT,
     UNIQUE (kind, subject_id)
   );
+  -- Its entries are in id order, so the oldest upload of a kind is found without a sort.
+  CREATE INDEX uploads_by_kind ON uploads (user_id, kind);
 `;

@@ -1,4 +1,3 @@
-import { isNetworkError } from '../../api/apiError';
 import { SECOND_MS } from '../../domain/time/instant';
 import type { ClimbRecorder } from '../climb/createClimbRecorder';
 import type { Core } from '../runtime/core';
@@ -9,7 +8,7 @@ import { createProfile } from './createProfile';
 import type { Session } from './createSession';
 import { createSignIn } from './createSignIn';
 
-const SIGN_OUT_TIMEOUT_MS = 8 * SECOND_MS;
+const FLUSH_TIMEOUT_MS = 8 * SECOND_MS;
 
 interface AccountDependencies extends Core {
   session: Session;
@@ -25,20 +24,8 @@ export function createAccount(dependencies: AccountDependencies) {
   async function sendWaitingUploads(): Promise<void> {
     await Promise.race([
       uploads.flushAll(),
-      new Promise((resolve) => setTimeout(resolve, SIGN_OUT_TIMEOUT_MS)),
+      new Promise((resolve) => setTimeout(resolve, FLUSH_TIMEOUT_MS)),
     ]);
-  }
-
-  async function revokeSessionToken(): Promise<void> {
-    const authorization = await session.getAuthorization();
-    try {
-      await authorization?.api.request('post', '/auth/sign-out', {
-        timeoutMs: SIGN_OUT_TIMEOUT_MS,
-      });
-    } catch (error) {
-      // Sign-out must work without the server. The phone's only copy of the token is deleted.
-      if (!isNetworkError(error)) console.warn('The session token was not revoked', error);
-    }
   }
 
   async function signOut(): Promise<void> {
@@ -47,7 +34,6 @@ export function createAccount(dependencies: AccountDependencies) {
       await sharing.setEnabled(false);
       await uploads.flushInOrder(['sharingSettings']);
     }
-    await revokeSessionToken();
     await session.signOut();
   }
 

@@ -1,3 +1,5 @@
+import { waitFor } from '@testing-library/react-native';
+
 import { buildUser, OTHER_USER_ID } from '../../../test/builders/buildUser';
 import { createApiError } from '../../../test/fakes/createFakeApi';
 import { restartRuntime, startRuntime } from '../../../test/startRuntime';
@@ -45,12 +47,63 @@ it('ignores a 401 for the token of an earlier session', async () => {
   expect(session.store.getState().status).toBe('signedIn');
 });
 
-it('removes the token on sign-out', async () => {
-  const { session, services } = await startRuntime({ user });
+describe('revoking the token of a sign-out', () => {
+  const SIGN_OUT = 'post /auth/sign-out';
 
-  await session.signOut();
+  async function signOutWithoutServer() {
+    const runtime = await startRuntime({ user });
+    await runtime.session.signOut();
+    await waitFor(() => expect(runtime.services.api.getRequests(SIGN_OUT)).toHaveLength(1));
+    return runtime;
+  }
 
-  expect(await services.tokenStore.read()).toBeNull();
+  const waitForTokenRemoval = ({ services }) =>
+    waitFor(async () => expect(await services.tokenStore.read()).toBeNull());
+
+  it.each([
+    ['revokes it', undefined],
+    ['has already revoked it', createApiError(401, 'unauthorized')],
+  ])('removes it when the server %s', async (_, response) => {
+    const runtime = await startRuntime({ user });
+    runtime.services.api.respond(SIGN_OUT, response);
+
+    await runtime.session.signOut();
+
+    await waitForTokenRemoval(runtime);
+  });
+
+  it('does not use it for anything else', async () => {
+    const { session } = await restartRuntime(await signOutWithoutServer());
+
+    expect(await session.getAuthorization()).toBeNull();
+  });
+
+  it.each([
+    ['on reconnecting', (runtime) => runtime.services.connectivity.setOnline(true)],
+    ['at the next launch', restartRuntime],
+  ])('tries again %s', async (_, triggerRetry) => {
+    const runtime = await signOutWithoutServer();
+    runtime.services.api.respond(SIGN_OUT);
+
+    await triggerRetry(runtime);
+
+    await waitForTokenRemoval(runtime);
+    expect(runtime.services.api.getRequests(SIGN_OUT)[1].sessionToken).toBe(`token-${user.id}`);
+  });
+
+  it('revokes the old token and keeps the new one at the next sign-in', async () => {
+    const { session, services } = await signOutWithoutServer();
+    services.api.respond(SIGN_OUT);
+
+    const signIn = session.signIn(user, 'new-token');
+    services.connectivity.setOnline(true);
+    await signIn;
+
+    expect(services.api.getRequests(SIGN_OUT).slice(1)).toMatchObject([
+      { sessionToken: `token-${user.id}` },
+    ]);
+    expect(await services.tokenStore.read()).toBe('new-token');
+  });
 });
 
 it('ignores a profile update for an account that is no longer current', async () => {

@@ -1,7 +1,9 @@
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
 import type { Api } from '../../api/api';
 import { ApiError } from '../../api/apiError';
+import { tolerateApiError } from '../../api/tolerateApiError';
 import { findCurrentAccount, saveAccount, type AccountStatus } from '../../db/accountRepository';
 import type { Transaction } from '../../db/database';
 import { claimUnownedRows, deleteOwnedRows } from '../../db/ownedRows';
@@ -9,6 +11,8 @@ import type { User } from '../../domain/user/user';
 import type { Unsubscribe } from '../../services/subscription';
 import type { Core } from '../runtime/core';
 import { runInBackground } from '../runtime/runInBackground';
+import { watchReconnect } from '../runtime/watchReconnect';
+import { revokeSessionToken } from './revokeSessionToken';
 
 export interface SessionState {
   status: AccountStatus;
@@ -32,6 +36,8 @@ export type Session = ReturnType<typeof createSession>;
 export function createSession({ services, database, queryClient }: Core) {
   const store = createStore<SessionState>(() => ({ status: 'signedOut', user: null }));
   const accountCleanups: AccountCleanup[] = [];
+  /** Keeps a revocation from reading or clearing the token that a sign-in is storing. */
+  const runTokenChange = pLimit(1);
   let sessionToken: string | null = null;
 
   /** Returns the `user_id` of the rows that screens show and that new rows get. */
@@ -45,12 +51,35 @@ export function createSession({ services, database, queryClient }: Core) {
     if (hasOwnerChanged) runInBackground('Resetting queries', queryClient.resetQueries());
   }
 
-  async function restore(): Promise<void> {
+  async function start(): Promise<void> {
     const account = await findCurrentAccount(database);
     if (account) store.setState(account);
+    requestRevocation();
+    watchReconnect(services.connectivity, requestRevocation);
   }
 
-  async function signIn(user: User, newSessionToken: string): Promise<void> {
+  /** A token that is stored while signed out is never used, and is kept only to be revoked. */
+  async function revokeSignedOutToken(): Promise<void> {
+    if (store.getState().status !== 'signedOut') return;
+    const token = await services.tokenStore.read();
+    if (token === null) return;
+    await tolerateApiError(
+      'Revoking the session token',
+      revokeSessionToken(services.api, token).then(() => services.tokenStore.clear()),
+    );
+  }
+
+  function requestRevocation(): void {
+    runInBackground('Revoking the session token', runTokenChange(revokeSignedOutToken));
+  }
+
+  function signIn(user: User, newSessionToken: string): Promise<void> {
+    // The last chance for the previous token, which the new one replaces.
+    requestRevocation();
+    return runTokenChange(storeSession, user, newSessionToken);
+  }
+
+  async function storeSession(user: User, newSessionToken: string): Promise<void> {
     // A crash between the two writes must not leave one account current with another's token.
     await setStatus('expired');
     await services.tokenStore.write(newSessionToken);
@@ -76,14 +105,15 @@ export function createSession({ services, database, queryClient }: Core) {
     });
   }
 
-  /** Forgets the token. The account's rows, unsent uploads included, stay for its next sign-in. */
+  /** Works offline. The account's rows, unsent uploads included, stay for its next sign-in. */
   async function signOut(): Promise<void> {
     await setStatus('signedOut');
-    await services.tokenStore.clear();
+    requestRevocation();
   }
 
   async function deleteAccountData(userId: string): Promise<void> {
-    await signOut();
+    await setStatus('signedOut');
+    await services.tokenStore.clear();
     for (const runCleanup of accountCleanups) await runCleanup(userId);
     await database.runTransaction((transaction) => deleteOwnedRows(transaction, userId));
   }
@@ -147,7 +177,7 @@ export function createSession({ services, database, queryClient }: Core) {
 
   return {
     store,
-    restore,
+    start,
     signIn,
     signOut,
     deleteAccountData,

@@ -50,9 +50,8 @@ export function createRuntime(services: Services) {
   const fullCore = { ...observerCore, notices, sharing, records, watch, purchases };
   const account = createAccount(fullCore);
 
-  /** Loads stored state. No step waits for the network. */
-  async function start(): Promise<void> {
-    await session.restore();
+  async function loadStoredState(): Promise<void> {
+    await session.start();
     // The climb's observers start before the climb, and their failure must not stop navigation.
     const features = [uploads, position, mapAreas, plans, account];
     const results = await Promise.allSettled([
@@ -63,6 +62,13 @@ export function createRuntime(services: Services) {
       if (result.status === 'rejected') console.error('Starting a feature failed', result.reason);
     }
     await climb.start();
+  }
+
+  /** No step waits for the network. */
+  function start(): Promise<void> {
+    const startup = loadStoredState();
+    services.backgroundTask.setHandler(() => startup.then(uploads.flushInBackground));
+    return startup;
   }
 
   return { ...fullCore, account, start };

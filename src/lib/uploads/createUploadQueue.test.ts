@@ -46,6 +46,56 @@ it('sends uploads made offline oldest first after reconnecting', async () => {
   expect(getSentIds(runtime, 'note')).toEqual(['a', 'b', 'c']);
 });
 
+it('builds no request while offline', async () => {
+  const runtime = await startQueue();
+  const send = jest.fn();
+  runtime.uploads.registerHandler('note', { send });
+  runtime.services.connectivity.setOnline(false);
+  await enqueue(runtime, 'note', 'a');
+
+  await runtime.uploads.flushAll();
+
+  expect(send).not.toHaveBeenCalled();
+  expect(getUploads(runtime)).toMatchObject([{ errorCode: 'network_unreachable' }]);
+});
+
+it('sends while the system reports no connection but the server answers', async () => {
+  const runtime = await startQueue();
+  runtime.services.api.respond('get /health');
+  runtime.services.connectivity = { isOnline: () => false };
+  await enqueue(runtime, 'note', 'a');
+
+  await runtime.uploads.flushInOrder(['note']);
+
+  expect(getSentIds(runtime, 'note')).toEqual(['a']);
+});
+
+it.each([
+  ['postpones the rest when the server is unreachable', createNetworkError('timeout'), ['a']],
+  ['goes on when the server is reachable', undefined, ['a', 'b', 'c']],
+])('after an upload without a response, %s', async (_, healthResponse, expectedIds) => {
+  const runtime = await startQueue();
+  runtime.services.api.respond('get /health', healthResponse);
+  runtime.services.api.respond('put /note', createNetworkError('timeout'));
+  for (const id of ['a', 'b', 'c']) await enqueue(runtime, 'note', id, { delayMs: MINUTE_MS });
+
+  await runtime.uploads.flushAll();
+
+  expect(getSentIds(runtime, 'note')).toEqual(expectedIds);
+});
+
+it('does not read the whole queue again after each upload', async () => {
+  const runtime = await startQueue();
+  for (let id = 0; id < 100; id++) await enqueue(runtime, 'note', `${id}`, { delayMs: MINUTE_MS });
+  const listener = jest.fn();
+  runtime.uploads.store.subscribe(listener);
+
+  await runtime.uploads.flushAll();
+
+  expect(getUploads(runtime)).toEqual([]);
+  expect(listener.mock.calls.length).toBeLessThan(10);
+});
+
 it('enqueues nothing when the transaction rolls back', async () => {
   const runtime = await startQueue();
 

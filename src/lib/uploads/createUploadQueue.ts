@@ -4,7 +4,6 @@ import type { Transaction } from '../../db/database';
 import {
   clearUploadDelays,
   deleteUpload,
-  findOldestDueUpload,
   listNextAttempts,
   listUploads,
   resetUpload,
@@ -17,8 +16,12 @@ import { createCoalescedTask } from '../runtime/createCoalescedTask';
 import { runInBackground } from '../runtime/runInBackground';
 import { watchForeground } from '../runtime/watchForeground';
 import { watchReconnect } from '../runtime/watchReconnect';
-import { attemptUpload } from './attemptUpload';
+import { createBackgroundScheduler } from './createBackgroundScheduler';
+import { sendDueUploads } from './sendDueUploads';
 import type { UploadHandler } from './uploadHandler';
+
+/** A dispatch reads the whole queue, so the uploads that end within this time share one. */
+const DISPATCH_DELAY_MS = 500;
 
 export interface UploadRequest extends UploadKey {
   /** The subject's owner, which differs from the current account for a climb after a sign-out. */
@@ -40,38 +43,28 @@ export function createUploadQueue(dependencies: Core & { session: Session }) {
   /** The current account's queue, oldest first. */
   const store = createStore<{ uploads: Upload[] }>(() => ({ uploads: [] }));
   const workers = new Map<UploadKind, () => Promise<void>>();
+  const syncBackgroundTask = createBackgroundScheduler(services.backgroundTask);
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let dispatchTimer: ReturnType<typeof setTimeout> | undefined;
 
-  async function sendDueUploads(kind: UploadKind, handler: UploadHandler): Promise<void> {
-    for (;;) {
-      const authorization = await session.getAuthorization();
-      if (!authorization) return;
-      const { userId } = authorization;
-      const upload = await findOldestDueUpload(database, {
-        userId,
-        kind,
-        now: services.clock.now(),
-      });
-      if (!upload) return;
-      await attemptUpload(dependencies, authorization, handler, upload);
-      // The outcome can unblock another kind, or need a retry timer.
-      await dispatchWorkers();
-    }
-  }
-
+  /** Publishes the queue, starts the workers that have a due upload, and sets the retry timer. */
   const dispatchWorkers = createCoalescedTask(async () => {
+    clearTimeout(dispatchTimer);
+    dispatchTimer = undefined;
     const userId = session.getOwnerId();
     store.setState({ uploads: await listUploads(database, userId) });
 
-    clearTimeout(retryTimer);
-    if (userId === null || session.store.getState().status !== 'signedIn') return;
     const now = services.clock.now();
-    const nextAttempts = await listNextAttempts(database, { userId, now });
+    const canSend = userId !== null && session.store.getState().status === 'signedIn';
+    const nextAttempts = canSend ? await listNextAttempts(database, { userId, now }) : [];
+    syncBackgroundTask(nextAttempts.length > 0);
+
     let shortestDelayMs = Infinity;
     for (const { kind, nextAttemptAt } of nextAttempts) {
       if (nextAttemptAt <= now) runInBackground(`Uploading ${kind}`, flushInOrder([kind]));
       else shortestDelayMs = Math.min(shortestDelayMs, nextAttemptAt - now);
     }
+    clearTimeout(retryTimer);
     if (shortestDelayMs < Infinity) retryTimer = setTimeout(requestFlush, shortestDelayMs);
   });
 
@@ -96,11 +89,27 @@ export function createUploadQueue(dependencies: Core & { session: Session }) {
     }
   }
 
+  /** A request that was in flight when the app was suspended fails during the first flush. */
+  async function flushInBackground(): Promise<void> {
+    await flushAll();
+    await flushAll();
+  }
+
   function registerHandler(kind: UploadKind, handler: UploadHandler): void {
-    workers.set(
-      kind,
-      createCoalescedTask(() => sendDueUploads(kind, handler)),
-    );
+    const runWorker = createCoalescedTask(async () => {
+      let hasChangedQueue = false;
+      await sendDueUploads(dependencies, {
+        kind,
+        handler,
+        onQueueChange() {
+          hasChangedQueue = true;
+          dispatchTimer ??= setTimeout(requestFlush, DISPATCH_DELAY_MS);
+        },
+      });
+      // Timers do not run in a suspended app, so the last outcome does not wait for one.
+      if (hasChangedQueue) await dispatchWorkers();
+    });
+    workers.set(kind, runWorker);
   }
 
   /** Call it in the transaction that changes the subject. */
@@ -145,5 +154,6 @@ export function createUploadQueue(dependencies: Core & { session: Session }) {
     requestFlush,
     flushInOrder,
     flushAll,
+    flushInBackground,
   };
 }
