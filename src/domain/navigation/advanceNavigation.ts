@@ -5,10 +5,10 @@ import type { Fix } from './fix';
 import type { NavigationAlert, NavigationState, NavigationUpdate } from './navigationState';
 import {
   addPausedFix,
+  addVehicleFix,
   applyLongStop,
   hasWalkedOn,
   isLeavingByVehicle,
-  pauseNavigation,
   resumeNavigation,
 } from './pause';
 import { applyRouteRules } from './routeRules';
@@ -21,7 +21,7 @@ export const MIN_FIX_INTERVAL_MS = 9500;
 export interface FixResult extends NavigationUpdate {
   /** False for an inaccurate, duplicate, out-of-order or too frequent fix. `state` is unchanged. */
   isAccepted: boolean;
-  /** True when the fix belongs in the track: it was accepted, and not measured during a pause. */
+  /** True when the fix belongs in the track: accepted, and neither paused nor driving away. */
   isLogged: boolean;
 }
 
@@ -40,6 +40,7 @@ function logFix(route: Route | null, previousState: NavigationState, fix: Fix): 
     clock: updateStop(stoppedState.clock, fix),
     track: addTrackFix(stoppedState.track, fix),
     lastFix: fix,
+    vehicleFixCount: 0,
   };
   return route ? applyRouteRules(route, state, fix) : { state, alerts: [] };
 }
@@ -68,8 +69,7 @@ export function advanceNavigation(
   }
 
   if (activeRoute && !state.clock.pause && isLeavingByVehicle(activeRoute, state, fix)) {
-    const pausedState = addPausedFix(pauseNavigation(state, fix.at, 'vehicle'), fix);
-    return { state: pausedState, alerts: ['leftByVehicle'], isAccepted: true, isLogged: false };
+    return { ...addVehicleFix(state, fix), isAccepted: true, isLogged: false };
   }
   return { ...logFix(plannedRoute, state, fix), isAccepted: true, isLogged: true };
 }

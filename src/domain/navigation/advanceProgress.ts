@@ -7,7 +7,7 @@ import { getRoutePointDistancesM } from '../route/routeProfile';
 import { type Instant, MINUTE_MS } from '../time/instant';
 import { getElapsedMs } from './climbClock';
 import type { Fix } from './fix';
-import { findOppositePartsM, matchProgressM } from './matchRoute';
+import { excludeJumps, matchProgressM } from './matchRoute';
 import type { NavigationState } from './navigationState';
 import { OFF_ROUTE_DISTANCE_M } from './offRoute';
 import { addLegTime, addSkippedSection, addWalkedSection, type LegTiming } from './pace';
@@ -17,9 +17,9 @@ import {
   relocateProgress,
   type RouteProgress,
 } from './routeProgress';
+import { followTurnRound, startDirectionTracking, TURN_ROUND_DISTANCE_M } from './turnRound';
 
 export const LEG_COMPLETION_RADIUS_M = 50;
-const TURN_ROUND_DISTANCE_M = 150;
 /** Progress that exceeds the distance walked by more than this was not made along the route. */
 const JUMP_DISTANCE_M = 100;
 /** Over a longer interval between fixes, the straight line says little about the distance walked. */
@@ -107,15 +107,6 @@ function applyStep(route: Route, progress: RouteProgress, step: Step): RouteProg
   };
 }
 
-/** Moves to the part of the route that covers the same ground in the direction now walked. */
-function followTurnRound(route: Route, progress: RouteProgress): RouteProgress {
-  const { progressM, maxProgressM } = progress;
-  if (maxProgressM - progressM < TURN_ROUND_DISTANCE_M) return progress;
-  const partsM = findOppositePartsM(route.path, progressM);
-  const partM = partsM.find((distanceM) => distanceM > progressM) ?? partsM[partsM.length - 1];
-  return partM === undefined ? progress : relocateProgress(route, progress, partM);
-}
-
 /** Returns the progress along `route`, the route in force, after a logged fix. */
 export function advanceProgress(route: Route, state: NavigationState, fix: Fix): RouteProgress {
   const { progress, track } = state;
@@ -127,11 +118,14 @@ export function advanceProgress(route: Route, state: NavigationState, fix: Fix):
 
   const nearbyProjections = findProjectionsWithin(route.path, fix, OFF_ROUTE_DISTANCE_M);
   const isJoined = hasJoinedRoute(progress);
-  const candidates = isJoined ? nearbyProjections : excludeApproach(route, fix, nearbyProjections);
+  const maxProgressDeltaM = maxWalkedM + JUMP_DISTANCE_M;
+  const candidates = isJoined
+    ? excludeJumps(nearbyProjections, progress.progressM, maxProgressDeltaM)
+    : excludeApproach(route, fix, nearbyProjections);
   const progressM = matchProgressM(candidates, progress.progressM, displacementM);
   if (progressM === null) return { ...progress, previousFix: position, maxWalkedM };
 
-  const isJump = Math.abs(progressM - progress.progressM) > maxWalkedM + JUMP_DISTANCE_M;
+  const isJump = Math.abs(progressM - progress.progressM) > maxProgressDeltaM;
   const isJumpBack = isJump && progress.progressM - progressM >= TURN_ROUND_DISTANCE_M;
   const step = {
     fix,
@@ -141,9 +135,10 @@ export function advanceProgress(route: Route, state: NavigationState, fix: Fix):
     canArrive:
       track.distanceM >= Math.min(MIN_ARRIVAL_TRACK_DISTANCE_M, getPathLengthM(route.path) / 2),
   };
+  const updateDirection = isJoined ? followTurnRound : startDirectionTracking;
   const movedProgress = isJumpBack
     ? relocateProgress(route, progress, progressM)
-    : followTurnRound(route, applyStep(route, progress, step));
+    : updateDirection(route, applyStep(route, progress, step), fix);
   return {
     ...movedProgress,
     previousFix: position,

@@ -20,7 +20,7 @@ export interface Daylight {
 
 /** Returns the latest time to turn round and reach the day's start by sunset, with rests. */
 function findTurnBackTime(route: Route, stage: StageForecast, sunsetAt: Instant): Instant | null {
-  const { startM, progressM, endM, paceFactor, departureAt } = stage;
+  const { startM, progressM, endM, paceFactor, latePaceFactor, departureAt } = stage;
   const startMin = getStandardMinAt(route, startM);
   const progressMin = getStandardMinAt(route, progressM);
   const startReverseMin = getReverseStandardMinAt(route, startM);
@@ -32,7 +32,7 @@ function findTurnBackTime(route: Route, stage: StageForecast, sunsetAt: Instant)
   const getLatestTurnTime = (turnM: number) => {
     const backMin = getBackMin(turnM);
     const totalMin = getStandardMinAt(route, turnM) - startMin + backMin;
-    return addMinutes(sunsetAt, -getLateEstimateMin(backMin, totalMin, paceFactor));
+    return addMinutes(sunsetAt, -getLateEstimateMin(backMin, totalMin, latePaceFactor));
   };
 
   // Going farther makes the arrival later and the latest turn earlier: bisect for the crossing.

@@ -6,12 +6,35 @@ import {
 } from '../geo/pathProjection';
 import { getPathPointAtDistance } from '../route/path';
 import type { PathPoint } from '../route/route';
-import { ON_ROUTE_DISTANCE_M } from './offRoute';
+import { OFF_ROUTE_DISTANCE_M, ON_ROUTE_DISTANCE_M } from './offRoute';
 
 const PROGRESS_MISMATCH_WEIGHT = 0.1;
 const BACKWARD_PROGRESS_WEIGHT = 0.4;
 /** The length of path over which two parts of a route are compared. */
 const COMPARISON_LENGTH_M = 100;
+/** Two recordings of one trail, such as the halves of an out-and-back, can lie this far apart. */
+const SAME_TRAIL_DISTANCE_M = 25;
+
+/**
+ * Drops the candidates more than `maxDeltaM` from `previousProgressM`, unless they are clearly
+ * nearer to the fix than the others. A GPS error near the turn of an out-and-back would otherwise
+ * make the other half the cheaper match.
+ */
+export function excludeJumps(
+  candidates: PathProjection[],
+  previousProgressM: number,
+  maxDeltaM: number,
+): PathProjection[] {
+  const isReachable = ({ alongTrackDistanceM }: PathProjection) =>
+    Math.abs(alongTrackDistanceM - previousProgressM) <= maxDeltaM;
+  const reachableCandidates = candidates.filter(isReachable);
+  if (reachableCandidates.length === 0) return candidates;
+  const maxJumpCrossTrackM =
+    selectNearestProjection(reachableCandidates).crossTrackDistanceM - SAME_TRAIL_DISTANCE_M;
+  return candidates.filter(
+    (candidate) => isReachable(candidate) || candidate.crossTrackDistanceM < maxJumpCrossTrackM,
+  );
+}
 
 /**
  * Returns the progress that best continues from `previousProgressM`, or null without candidates.
@@ -39,9 +62,13 @@ export function matchProgressM(
 }
 
 /** Returns the distance along `path` of its closest approach on each pass by `coordinate`. */
-function findPassDistancesM(path: PathPoint[], coordinate: Coordinate): number[] {
+function findPassDistancesM(
+  path: PathPoint[],
+  coordinate: Coordinate,
+  radiusM = ON_ROUTE_DISTANCE_M,
+): number[] {
   const passes: PathProjection[][] = [];
-  for (const projection of findProjectionsWithin(path, coordinate, ON_ROUTE_DISTANCE_M)) {
+  for (const projection of findProjectionsWithin(path, coordinate, radiusM)) {
     const pass = passes[passes.length - 1];
     if (pass && pass[pass.length - 1]?.segmentIndex === projection.segmentIndex - 1) {
       pass.push(projection);
@@ -50,6 +77,13 @@ function findPassDistancesM(path: PathPoint[], coordinate: Coordinate): number[]
     }
   }
   return passes.map((pass) => selectNearestProjection(pass).alongTrackDistanceM);
+}
+
+/** Returns the distance at which `path` last returns to the ground at `progressM`, if it does. */
+export function findLaterPassM(path: PathPoint[], progressM: number): number | null {
+  const position = getPathPointAtDistance(path, progressM);
+  const lastPassM = findPassDistancesM(path, position, OFF_ROUTE_DISTANCE_M).at(-1) ?? 0;
+  return lastPassM - progressM > COMPARISON_LENGTH_M ? lastPassM : null;
 }
 
 /** Returns the distances at which `path` crosses the ground at `progressM` the opposite way. */

@@ -42,6 +42,8 @@ export interface NavigationState {
   progress: RouteProgress;
   turnBack: TurnBack | null;
   offRoute: OffRouteState;
+  /** The consecutive fixes that have left the last point at vehicle speed. */
+  vehicleFixCount: number;
   /** The sunset for which each once-a-day alert was last raised. */
   alertedSunsets: { sunset: Instant | null; turnBack: Instant | null };
 }
@@ -59,6 +61,7 @@ export function startNavigation(startedAt: Instant): NavigationState {
     progress: createRouteProgress(),
     turnBack: null,
     offRoute: INITIAL_OFF_ROUTE_STATE,
+    vehicleFixCount: 0,
     alertedSunsets: { sunset: null, turnBack: null },
   };
 }

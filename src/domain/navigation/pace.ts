@@ -22,6 +22,8 @@ export interface PaceTotals {
   standardMin: number;
 }
 
+export const EMPTY_PACE_TOTALS: PaceTotals = { actualMs: 0, standardMin: 0 };
+
 const EMPTY_LEG_TIMING: LegTiming = { actualMs: 0, skippedMin: 0, isPartial: false };
 
 /** Adds `durationMs`, which is negative when a long stop is taken back, to one leg. */
@@ -86,10 +88,16 @@ export function addSkippedSection(
   return result;
 }
 
-/** Adds the timings of completed legs, which start at the first leg of `route`, to `totals`. */
-export function sumLegTimings(route: Route, timings: LegTiming[], totals: PaceTotals): PaceTotals {
+/** Adds the `timings` of completed legs, indexed by leg, from `firstLegIndex` on to `totals`. */
+export function sumLegTimings(
+  route: Route,
+  timings: LegTiming[],
+  totals: PaceTotals,
+  firstLegIndex = 0,
+): PaceTotals {
   let { actualMs, standardMin } = totals;
   timings.forEach((timing, legIndex) => {
+    if (legIndex < firstLegIndex) return;
     const legMin = getElement(route.routePoints, legIndex + 1).standardMinFromPrev;
     const walkedMin = legMin - timing.skippedMin;
     if (timing.isPartial && walkedMin < MIN_PARTIAL_LEG_STANDARD_MIN) return;

@@ -1,5 +1,5 @@
 import { buildFix, MORNING } from '../../../test/builders/buildFix';
-import { buildRoute, buildStraightRoute } from '../../../test/builders/buildRoute';
+import { buildRoute, buildStraightRoute, ORIGIN } from '../../../test/builders/buildRoute';
 import { simulateClimb } from '../../../test/simulateClimb';
 import { setOvernightStop } from '../route/routePoint';
 import { HOUR_MS, MINUTE_MS } from '../time/instant';
@@ -116,6 +116,18 @@ describe('an overnight stop', () => {
     expect(climb.getMinutesUntil(lateFinishEta)).toBeCloseTo(30 * (1 + (0.6 * 30) / 60), 0);
   });
 
+  it("bases the late estimate on the day's own pace when that is slower", () => {
+    const climb = walkToHut()
+      .skipMinutes(22 * 60)
+      .runCommand(resumeNavigation);
+
+    climb.walkRoute({ fromM: 2000, toM: 3000, paceFactor: 1.9 });
+
+    const { finishEta, lateFinishEta } = climb.getGuidance();
+    expect(climb.getMinutesUntil(finishEta)).toBeCloseTo(30 * 1.3, -0.5);
+    expect(climb.getMinutesUntil(lateFinishEta)).toBeCloseTo(30 * (1.9 + (0.6 * 30) / 60), -0.5);
+  });
+
   it('never counts the night as walking time', () => {
     const climb = walkToHut()
       .rest(22 * 60)
@@ -208,6 +220,19 @@ describe('arrival', () => {
     expect(climb.alerts).toEqual(['arrived', 'leftByVehicle']);
     expect(climb.loggedFixes).toHaveLength(loggedCount);
     expect(climb.getGuidance().arrival).not.toBeNull();
+  });
+
+  it('neither pauses nor logs a stray fix at the last point', () => {
+    const climb = simulateClimb(buildStraightRoute()).walkRoute();
+    const loggedCount = climb.loggedFixes.length;
+
+    climb.visit({ northM: 4000, eastM: 200 }, { northM: 4000 }, { northM: 4000 });
+
+    expect(climb.alerts).toEqual(['arrived']);
+    expect(climb.loggedFixes.slice(loggedCount).map(({ lon }) => lon)).toEqual([
+      ORIGIN.lon,
+      ORIGIN.lon,
+    ]);
   });
 
   it('does not pause for a GPS jump on the way down from a summit', () => {

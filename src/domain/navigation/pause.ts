@@ -13,13 +13,15 @@ import {
   restartStop,
 } from './climbClock';
 import type { Fix } from './fix';
-import type { NavigationState } from './navigationState';
+import type { NavigationState, NavigationUpdate } from './navigationState';
 import { INITIAL_OFF_ROUTE_STATE } from './offRoute';
 
 const RESUME_WALK_DISTANCE_M = 200;
 const RESUME_AREA_RADIUS_M = 1000;
 const VEHICLE_SPEED_M_PER_S = 4;
 const VEHICLE_DEPARTURE_DISTANCE_M = 100;
+/** A stray fix makes two fast steps, out and back. */
+const VEHICLE_FIX_COUNT = 3;
 /** Less movement than this during a pause is GPS jitter. */
 const PAUSED_MOVEMENT_DISTANCE_M = 50;
 
@@ -96,6 +98,16 @@ export function addPausedFix(state: NavigationState, fix: Fix): NavigationState 
     return pausedState;
   }
   return markUntimedMovement({ ...pausedState, track: { ...track, countedFix: null } });
+}
+
+/** Records a fix for which `isLeavingByVehicle` holds. The third in a row pauses the climb. */
+export function addVehicleFix(state: NavigationState, fix: Fix): NavigationUpdate {
+  const vehicleFixCount = state.vehicleFixCount + 1;
+  if (vehicleFixCount < VEHICLE_FIX_COUNT) {
+    return { state: { ...state, lastFix: fix, vehicleFixCount }, alerts: [] };
+  }
+  const pausedState = pauseNavigation({ ...state, vehicleFixCount: 0 }, fix.at, 'vehicle');
+  return { state: addPausedFix(pausedState, fix), alerts: ['leftByVehicle'] };
 }
 
 /** True when the climber has walked 200 m, within 1 km of the route or of where it paused. */

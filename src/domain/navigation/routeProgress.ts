@@ -1,9 +1,16 @@
 import type { Coordinate } from '../geo/coordinate';
 import { getElement } from '../geo/getElement';
+import { locateInSeries } from '../geo/series';
 import type { Route } from '../route/route';
 import { getRoutePointDistancesM } from '../route/routeProfile';
 import type { Instant } from '../time/instant';
-import { addSkippedSection, type LegTiming, type PaceTotals, sumLegTimings } from './pace';
+import {
+  addSkippedSection,
+  EMPTY_PACE_TOTALS,
+  type LegTiming,
+  type PaceTotals,
+  sumLegTimings,
+} from './pace';
 
 /** Progress within this distance of a route point, along the route, is near that point. */
 export const NEAR_PROGRESS_M = 150;
@@ -12,6 +19,12 @@ export interface RouteProgress {
   /** Metres along the route. */
   progressM: number;
   maxProgressM: number;
+  /** The progress at the last three fixes that matched the route, oldest first. */
+  recentProgressesM: [number, number, number];
+  /** The highest value that the median of `recentProgressesM` has had. */
+  maxMedianProgressM: number;
+  /** Where the climber joined ground that the route covers twice, until their direction is known. */
+  ambiguousJoinM: number | null;
   /** The progress at the start of the day's stage. */
   stageStartM: number;
   /**
@@ -31,12 +44,13 @@ export interface RouteProgress {
   hasUntimedMovement: boolean;
 }
 
-export function createRouteProgress(
-  inheritedPace: PaceTotals = { actualMs: 0, standardMin: 0 },
-): RouteProgress {
+export function createRouteProgress(inheritedPace = EMPTY_PACE_TOTALS): RouteProgress {
   return {
     progressM: 0,
     maxProgressM: 0,
+    recentProgressesM: [0, 0, 0],
+    maxMedianProgressM: 0,
+    ambiguousJoinM: null,
     stageStartM: 0,
     passingTimes: [],
     legTimings: [],
@@ -63,11 +77,22 @@ export function getEffectiveProgressM(route: Route, progress: RouteProgress): nu
   return isNearPassedPoint ? Math.max(passedM, progress.progressM) : progress.progressM;
 }
 
+function getCompletedLegTimings({ passingTimes, legTimings }: RouteProgress): LegTiming[] {
+  return legTimings.slice(0, Math.max(0, passingTimes.length - 1));
+}
+
 export function getPaceTotals(route: Route | null, progress: RouteProgress): PaceTotals {
-  const { passingTimes, legTimings, inheritedPace } = progress;
-  if (!route) return inheritedPace;
-  const completedLegCount = Math.max(0, passingTimes.length - 1);
-  return sumLegTimings(route, legTimings.slice(0, completedLegCount), inheritedPace);
+  if (!route) return progress.inheritedPace;
+  return sumLegTimings(route, getCompletedLegTimings(progress), progress.inheritedPace);
+}
+
+/** Returns the totals of the legs completed since the latest night; empty on the first day. */
+export function getLaterStagePaceTotals(route: Route, progress: RouteProgress): PaceTotals {
+  if (progress.stageStartM <= NEAR_PROGRESS_M) return EMPTY_PACE_TOTALS;
+  // The night can be spent just short of the point that ended the previous day's last leg.
+  const startM = progress.stageStartM + NEAR_PROGRESS_M;
+  const firstLegIndex = locateInSeries(getRoutePointDistancesM(route), startM).index;
+  return sumLegTimings(route, getCompletedLegTimings(progress), EMPTY_PACE_TOTALS, firstLegIndex);
 }
 
 /**
@@ -94,6 +119,9 @@ export function relocateProgress(
     ...progress,
     progressM,
     maxProgressM: progressM,
+    recentProgressesM: [progressM, progressM, progressM],
+    maxMedianProgressM: progressM,
+    ambiguousJoinM: null,
     stageStartM: Math.min(progress.stageStartM, progressM),
     passingTimes,
     legTimings,

@@ -15,6 +15,7 @@ import { pauseNavigation } from './pause';
 import { hasArrived } from './routeProgress';
 import { getStageForecast } from './stageForecast';
 import { followDirection } from './turnBack';
+import { getOptimisticProgress } from './turnRound';
 
 /** Two sunsets this close are the same day's, computed at different positions. */
 const SAME_SUNSET_TOLERANCE_MS = 12 * HOUR_MS;
@@ -72,7 +73,9 @@ const applyDaylightRule: Rule = (route, state, fix) => {
   const isWalking = !hasArrived(activeRoute, state.progress) && !isInLongStop(state.clock, fix.at);
   if (sunsetAt === null || !isWalking) return { state, alerts: [] };
 
-  const stage = getStageForecast(activeRoute, state.progress, fix.at);
+  // Until the direction is known, only what also holds on the way down raises an alert.
+  const progress = getOptimisticProgress(activeRoute, state.progress);
+  const stage = getStageForecast(activeRoute, progress, fix.at);
   const { level, turnBackAt } = getDaylight(activeRoute, stage, sunsetAt, state.turnBack !== null);
   const isNewSunset = (alertedAt: Instant | null) =>
     alertedAt === null || sunsetAt - alertedAt > SAME_SUNSET_TOLERANCE_MS;

@@ -5,7 +5,12 @@ import { getStandardMinAt } from '../route/routeTime';
 import { getLateEstimateMin } from '../route/standardTime';
 import { type Instant, MINUTE_MS } from '../time/instant';
 import { getPaceFactor } from './pace';
-import { getEffectiveProgressM, getPaceTotals, type RouteProgress } from './routeProgress';
+import {
+  getEffectiveProgressM,
+  getLaterStagePaceTotals,
+  getPaceTotals,
+  type RouteProgress,
+} from './routeProgress';
 
 /** The predictions for the rest of the day's stage. Distances are along the route. */
 export interface StageForecast {
@@ -15,6 +20,8 @@ export interface StageForecast {
   progressM: number;
   endM: number;
   paceFactor: number;
+  /** The slower of `paceFactor` and the day's own pace, which earlier days would dilute. */
+  latePaceFactor: number;
   /** Standard minutes to `destination`. */
   remainingMin: number;
   departureAt: Instant;
@@ -43,15 +50,22 @@ export function getStageForecast(
   const remainingMin = endMin - getStandardMinAt(route, progressM);
   const totalMin = endMin - getStandardMinAt(route, startM);
   const paceFactor = getPaceFactor(getPaceTotals(route, progress));
+  const stagePace = getLaterStagePaceTotals(route, progress);
+  const latePaceFactor =
+    stagePace.standardMin > 0 ? Math.max(paceFactor, getPaceFactor(stagePace)) : paceFactor;
   return {
     destination,
     startM,
     progressM,
     endM,
     paceFactor,
+    latePaceFactor,
     remainingMin,
     departureAt,
     finishEta: addMinutes(departureAt, paceFactor * remainingMin),
-    lateFinishEta: addMinutes(departureAt, getLateEstimateMin(remainingMin, totalMin, paceFactor)),
+    lateFinishEta: addMinutes(
+      departureAt,
+      getLateEstimateMin(remainingMin, totalMin, latePaceFactor),
+    ),
   };
 }

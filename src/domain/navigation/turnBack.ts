@@ -1,7 +1,7 @@
 import { findNearestProjection } from '../geo/pathProjection';
 import type { Route } from '../route/route';
 import type { Instant } from '../time/instant';
-import { getReturnRoute } from './activeRoute';
+import { getActiveRoute, getReturnRoute } from './activeRoute';
 import { advanceProgress } from './advanceProgress';
 import { getArrival } from './arrival';
 import { getElapsedMs } from './climbClock';
@@ -11,6 +11,7 @@ import type { NavigationState, NavigationUpdate } from './navigationState';
 import { OFF_ROUTE_DISTANCE_M, ON_ROUTE_DISTANCE_M } from './offRoute';
 import { markUntimedMovement } from './pause';
 import { createRouteProgress, getPaceTotals, relocateProgress } from './routeProgress';
+import { hasRetreated } from './turnRound';
 
 const RETREAT_DISTANCE_M = 300;
 /** Nearer to the start than this, there is no way back to follow. */
@@ -90,7 +91,8 @@ function isBeyondTurn(route: Route, turnM: number, fix: Fix): boolean {
 
 /** Turns back, or undoes it, when the climber walks against the direction of the route in force. */
 export function followDirection(route: Route, state: NavigationState, fix: Fix): NavigationUpdate {
-  const isRetreating = state.progress.maxProgressM - state.progress.progressM >= RETREAT_DISTANCE_M;
+  const activeRoute = getActiveRoute(route, state) ?? route;
+  const isRetreating = hasRetreated(activeRoute, state.progress, fix, RETREAT_DISTANCE_M);
   if (state.turnBack) {
     const turnM = state.turnBack.plannedProgress.progressM;
     if (!isRetreating && !isBeyondTurn(route, turnM, fix)) return { state, alerts: [] };
