@@ -11,12 +11,20 @@ export async function savePlanNotice(
   planId: string,
   notice: PlanNotice & { revision: number },
 ): Promise<boolean> {
-  const { noticeState, noticeRef, noticeRefusalReason, filedEditedAt, revision } = notice;
   const changedRowCount = await executor.run(
     `UPDATE plans SET notice_state = ?, notice_ref = ?, notice_refusal_reason = ?,
-       filed_edited_at = ?, notice_revision = ?
+       filed_edited_at = ?, has_unconfirmed_filing = ?, notice_revision = ?
      WHERE id = ? AND notice_revision < ?`,
-    [noticeState, noticeRef, noticeRefusalReason, filedEditedAt, revision, planId, revision],
+    [
+      notice.noticeState,
+      notice.noticeRef,
+      notice.noticeRefusalReason,
+      notice.filedEditedAt,
+      Number(notice.hasUnconfirmedFiling),
+      notice.revision,
+      planId,
+      notice.revision,
+    ],
   );
   return changedRowCount > 0;
 }

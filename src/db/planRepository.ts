@@ -1,21 +1,30 @@
-import type { Plan, PlanDetails, PlanSummary, RouteOverview } from '../domain/plan/plan';
+import type { Plan, PlanDetails, PlanSummary } from '../domain/plan/plan';
 import { summarizeRoute } from '../domain/plan/summarizeRoute';
 import type { Route } from '../domain/route/route';
+import type { Instant } from '../domain/time/instant';
 import type { SqlExecutor } from '../services/sqlConnection';
 
 const SUMMARY_COLUMNS = `id, title, start_at AS startAt, planned_descent_at AS plannedDescentAt,
   edited_at AS editedAt, notice_state AS noticeState, notice_ref AS noticeRef,
-  notice_refusal_reason AS noticeRefusalReason, filed_edited_at AS filedEditedAt`;
+  notice_refusal_reason AS noticeRefusalReason, filed_edited_at AS filedEditedAt,
+  has_unconfirmed_filing AS hasUnconfirmedFiling`;
 
 const DETAIL_COLUMNS = `${SUMMARY_COLUMNS}, user_id AS userId, members_json AS membersJson,
   leader_phone AS leaderPhone, leader_address AS leaderAddress, gear, escape_note AS escapeNote,
   source`;
 
-type DetailsRow = Omit<PlanDetails, 'members'> & { membersJson: string };
-type SummaryRow = Omit<PlanSummary, 'overview'> & { overviewJson: string };
+type PlanRow<Value> = Omit<Value, 'hasUnconfirmedFiling'> & { hasUnconfirmedFiling: number };
+type DetailsRow = PlanRow<Omit<PlanDetails, 'members'>> & { membersJson: string };
+type SummaryRow = PlanRow<Omit<PlanSummary, 'overview'>> & { overviewJson: string };
 
 function parseDetailsRow({ membersJson, ...row }: DetailsRow): PlanDetails {
-  return { ...row, members: JSON.parse(membersJson) };
+  const hasUnconfirmedFiling = Boolean(row.hasUnconfirmedFiling);
+  return { ...row, hasUnconfirmedFiling, members: JSON.parse(membersJson) };
+}
+
+function parseSummaryRow({ overviewJson, ...row }: SummaryRow): PlanSummary {
+  const hasUnconfirmedFiling = Boolean(row.hasUnconfirmedFiling);
+  return { ...row, hasUnconfirmedFiling, overview: JSON.parse(overviewJson) };
 }
 
 /** Inserts or updates everything but the route and the notice. */
@@ -51,11 +60,16 @@ export async function savePlanRoute(
   planId: string,
   route: Route,
 ): Promise<void> {
-  const needsElevations = route.path.some((point) => point.elevationM === null);
+  const isElevationMissing = route.path.some((point) => point.elevationM === null);
   await executor.run(
     `INSERT OR REPLACE INTO plan_routes (plan_id, needs_elevations, overview_json, route_json)
      VALUES (?, ?, ?, ?)`,
-    [planId, Number(needsElevations), JSON.stringify(summarizeRoute(route)), JSON.stringify(route)],
+    [
+      planId,
+      Number(isElevationMissing),
+      JSON.stringify(summarizeRoute(route)),
+      JSON.stringify(route),
+    ],
   );
 }
 
@@ -99,10 +113,18 @@ export async function listPlanSummaries(
      FROM plans JOIN plan_routes ON plan_id = id WHERE user_id IS ? ORDER BY start_at, id`,
     [userId],
   );
-  return rows.map(({ overviewJson, ...row }) => {
-    const overview: RouteOverview = JSON.parse(overviewJson);
-    return { ...row, overview };
-  });
+  return rows.map(parseSummaryRow);
+}
+
+export function listPlanVersions(
+  executor: SqlExecutor,
+  userId: string,
+): Promise<{ id: string; editedAt: Instant; noticeRevision: number }[]> {
+  return executor.getAll(
+    `SELECT id, edited_at AS editedAt, notice_revision AS noticeRevision
+     FROM plans WHERE user_id = ?`,
+    [userId],
+  );
 }
 
 /** Returns the most recently edited other plan whose members, or whose gear, is not empty. */
@@ -129,6 +151,14 @@ export async function listPlanIdsNeedingElevations(
     [userId],
   );
   return rows.map((row) => row.id);
+}
+
+export async function needsElevations(executor: SqlExecutor, planId: string): Promise<boolean> {
+  const rows = await executor.getAll(
+    'SELECT 1 FROM plan_routes WHERE plan_id = ? AND needs_elevations',
+    [planId],
+  );
+  return rows.length > 0;
 }
 
 export async function markPlanActive(executor: SqlExecutor, planId: string): Promise<void> {

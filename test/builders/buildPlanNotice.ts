@@ -5,6 +5,7 @@ export function buildPlanNotice(overrides = {}) {
     noticeRef: null,
     noticeRefusalReason: null,
     filedEditedAt: null,
+    hasUnconfirmedFiling: false,
     noticeRevision: 0,
     ...overrides,
   };

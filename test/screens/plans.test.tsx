@@ -9,6 +9,7 @@ import PartyScreen from '../../app/plan/party/[id]';
 import NoticeAccountScreen from '../../app/settings/notice-account';
 import { NoticeStatusRow } from '../../src/components/notice/NoticeStatusRow';
 import { DAY_MS, HOUR_MS } from '../../src/domain/time/instant';
+import { buildPlanUpload } from '../../src/lib/plans/planConversions';
 import { buildGpx } from '../builders/buildGpx';
 import { buildMember, buildPlan } from '../builders/buildPlan';
 import { buildPlanNotice } from '../builders/buildPlanNotice';
@@ -136,7 +137,7 @@ describe('Plans tab', () => {
     const climbs = [
       { id: 'remote', planId: plan.id, title: '', startedAt: '2027-10-08T20:30:00Z' },
     ];
-    api.respond('get /plans', { plans: [], deletedPlanIds: [] });
+    api.respond('get /plans/{id}', { ...buildPlanUpload(plan), ...buildPlanNotice() });
     api.respond('get /climbs/open', () => ({ climbs: [...climbs] }));
     api.respond('post /climbs/{id}/finish', () => climbs.pop());
     await openList();

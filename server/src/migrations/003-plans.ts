@@ -29,7 +29,7 @@ export class CreatePlans1790000000003 implements MigrationInterface {
       );
       CREATE INDEX plans_user_id_idx ON plans (user_id);
       CREATE INDEX plans_unforwarded_descent_idx ON plans (descended_at)
-        WHERE notice_state = 'filed' AND descended_at IS NOT NULL;
+        WHERE notice_state <> 'descended' AND descended_at IS NOT NULL;
 
       CREATE TABLE deleted_plans (
         user_id uuid REFERENCES users ON DELETE CASCADE,

@@ -886,7 +886,10 @@ export interface paths {
         /** Back up a plan; a version with an earlier editedAt is ignored */
         put: {
             parameters: {
-                query?: never;
+                query?: {
+                    /** @description When the user turned sharing off, if PUT /account/sharing has not delivered that change. It is applied first, so that watchers never see this version. */
+                    sharingOffAt?: string;
+                };
                 header?: never;
                 path: {
                     id: string;
@@ -2588,6 +2591,8 @@ export interface components {
                 noticeRefusalReason: string | null;
                 /** Format: date-time */
                 filedEditedAt: string | null;
+                /** @description A first filing was sent without an answer, so the system may hold it */
+                hasUnconfirmedFiling: boolean;
                 /** @description Increases with each change of these fields */
                 noticeRevision: number;
             }[];
@@ -2641,6 +2646,8 @@ export interface components {
             noticeRefusalReason: string | null;
             /** Format: date-time */
             filedEditedAt: string | null;
+            /** @description A first filing was sent without an answer, so the system may hold it */
+            hasUnconfirmedFiling: boolean;
             /** @description Increases with each change of these fields */
             noticeRevision: number;
         };
@@ -2651,6 +2658,8 @@ export interface components {
             noticeRefusalReason: string | null;
             /** Format: date-time */
             filedEditedAt: string | null;
+            /** @description A first filing was sent without an answer, so the system may hold it */
+            hasUnconfirmedFiling: boolean;
             /** @description Increases with each change of these fields */
             noticeRevision: number;
         };

@@ -27,8 +27,9 @@ export function NoticeCard({ plan, onFile, onPrint }: NoticeCardProps) {
   const isBeingClimbed = useOpenClimb()?.planId === plan.id;
   if (status === 'draft') return null;
 
-  const canFile = status === 'failed' || status === 'outOfDate';
-  const shouldOfferPrint = status === 'failed' || (status === 'filingQueued' && problem !== null);
+  const canRetry = status === 'failed' || status === 'unconfirmed';
+  const canFile = canRetry || status === 'outOfDate';
+  const shouldOfferPrint = canRetry || (status === 'filingQueued' && problem !== null);
   const canReportDescent = isAwaitingDescent(status) && !isBeingClimbed;
 
   return (
@@ -54,7 +55,7 @@ export function NoticeCard({ plan, onFile, onPrint }: NoticeCardProps) {
           {canFile && (
             <Button
               isCompact
-              label={t(status === 'failed' ? 'notice.retry' : 'notice.sendUpdate')}
+              label={t(canRetry ? 'notice.retry' : 'notice.sendUpdate')}
               onPress={onFile}
             />
           )}

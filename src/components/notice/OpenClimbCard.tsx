@@ -7,6 +7,8 @@ import { REMOTE_CLIMBS_QUERY_KEY, useRemoteClimb } from '../../hooks/notices/use
 import { useRuntime } from '../../hooks/useRuntime';
 import { joinDetails } from '../../i18n/formatQuantity';
 import { formatDateTime } from '../../i18n/formatTime';
+import { recordQueryKeys } from '../../lib/records/recordQueryKeys';
+import { runInBackground } from '../../lib/runtime/runInBackground';
 import { showToast } from '../../lib/toast/showToast';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
@@ -23,6 +25,10 @@ export function OpenClimbCard() {
     onSuccess() {
       setIsConfirming(false);
       showToast(t('notice.openClimb.finished'));
+      runInBackground(
+        'Synchronizing records',
+        queryClient.invalidateQueries({ queryKey: recordQueryKeys.sync }),
+      );
       return queryClient.invalidateQueries({ queryKey: REMOTE_CLIMBS_QUERY_KEY });
     },
   });

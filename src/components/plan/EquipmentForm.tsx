@@ -22,7 +22,7 @@ export function EquipmentForm({ plan }: { plan: Plan }) {
   const isGearEmpty = useWatch({ control, name: 'gear' }) === '';
 
   return (
-    <PlanFormScreen title={t('plan.equipment.title')} planId={plan.id} form={form}>
+    <PlanFormScreen title={t('plan.equipment.screenTitle')} planId={plan.id} form={form}>
       <FormTextField
         multiline
         control={control}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { MINUTE_MS } from '../../domain/time/instant';
 import {
   endsAfterForecast,
   hasDayPassed,
@@ -21,7 +22,7 @@ interface ForecastListProps {
 
 export function ForecastList({ forecast, climbPeriod }: ForecastListProps) {
   const { t } = useTranslation();
-  const now = useNow();
+  const now = useNow(MINUTE_MS);
   const isOutdated = forecast.days.every((day) => hasDayPassed(day, now));
 
   return (

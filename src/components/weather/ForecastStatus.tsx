@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { useTranslation } from 'react-i18next';
 
+import { MINUTE_MS } from '../../domain/time/instant';
 import type { Forecast } from '../../domain/weather/forecast';
 import { useNow } from '../../hooks/useNow';
 import type { ForecastFailure } from '../../hooks/weather/useForecast';
@@ -22,7 +23,7 @@ interface ForecastStatusProps {
 export function ForecastStatus({ forecast, failure, isRefreshing, onRetry }: ForecastStatusProps) {
   const { t } = useTranslation();
   const router = useRouter();
-  const now = useNow();
+  const now = useNow(MINUTE_MS);
   const age = t('weather.loadedAt', {
     time: formatTimeFromNow(forecast.fetchedAt, now),
     age: formatAge(forecast.fetchedAt, now),

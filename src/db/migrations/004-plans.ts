@@ -19,6 +19,7 @@ export const CREATE_PLANS = `
     notice_ref TEXT,
     notice_refusal_reason TEXT,
     filed_edited_at INTEGER,
+    has_unconfirmed_filing INTEGER NOT NULL DEFAULT 0,
     notice_revision INTEGER NOT NULL DEFAULT 0
   );
 

@@ -9,6 +9,7 @@ export const DESCENT_REPORT_LATE_MS = HOUR_MS;
 export type NoticeStatus =
   | 'draft'
   | 'filingQueued'
+  | 'unconfirmed'
   | 'failed'
   | 'filed'
   | 'outOfDate'
@@ -33,10 +34,11 @@ export function getNoticeStatus(plan: NoticeSubject, uploads: Upload[]): NoticeS
     return plan.editedAt > (plan.filedEditedAt ?? 0) ? 'outOfDate' : 'filed';
   }
   if (uploadState === 'pending') return 'filingQueued';
+  if (plan.hasUnconfirmedFiling) return 'unconfirmed';
   return uploadState === 'failed' ? 'failed' : plan.noticeState;
 }
 
-/** True when the notification system holds, or will get, a filing that awaits a descent report. */
+/** True when the notification system holds, may hold or will get a filing that is open. */
 export function isAwaitingDescent(status: NoticeStatus): boolean {
-  return ['filingQueued', 'filed', 'outOfDate', 'updateQueued'].includes(status);
+  return ['filingQueued', 'unconfirmed', 'filed', 'outOfDate', 'updateQueued'].includes(status);
 }

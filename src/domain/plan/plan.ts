@@ -40,6 +40,8 @@ export interface PlanNotice {
   noticeRefusalReason: string | null;
   /** The `editedAt` of the version that the notification system holds. */
   filedEditedAt: Instant | null;
+  /** A first filing was sent without an answer, so the notification system may hold it. */
+  hasUnconfirmedFiling: boolean;
 }
 
 export const UNFILED_NOTICE: PlanNotice = {
@@ -47,6 +49,7 @@ export const UNFILED_NOTICE: PlanNotice = {
   noticeRef: null,
   noticeRefusalReason: null,
   filedEditedAt: null,
+  hasUnconfirmedFiling: false,
 };
 
 /** A plan without its route. */

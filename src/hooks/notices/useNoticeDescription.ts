@@ -19,12 +19,12 @@ export function useNoticeDescription(plan: NoticeSubject) {
       if (isSessionExpired) return t('notice.failures.signedOut');
       return errorCode === 'notice_unavailable' ? t('notice.failures.unavailable') : null;
     }
-    if (status !== 'failed' && status !== 'outOfDate') return null;
+    if (status !== 'failed' && status !== 'unconfirmed' && status !== 'outOfDate') return null;
     if (errorCode === 'notice_not_configured') return t('notice.failures.notConfigured');
     if (errorCode === 'notice_incomplete') return t('notice.failures.incomplete');
     if (errorCode !== null) return formatErrorCode(errorCode);
     const reason = plan.noticeRefusalReason;
-    if (reason === null) return null;
+    if (reason === null || status === 'unconfirmed') return null;
     return t(status === 'failed' ? 'notice.failures.refused' : 'notice.failures.updateRefused', {
       reason,
     });

@@ -1,12 +1,15 @@
+import { useStore } from 'zustand';
+
 import {
   getNoticeStatus,
   type NoticeStatus,
   type NoticeSubject,
 } from '../../domain/plan/noticeStatus';
-import { useUploads } from '../useUploads';
+import { useRuntime } from '../useRuntime';
 
-/** Returns `draft` without a plan. */
+/** Returns `draft` without a plan. An unrelated upload causes no render. */
 export function useNoticeStatus(plan: NoticeSubject | null | undefined): NoticeStatus {
-  const uploads = useUploads();
-  return plan ? getNoticeStatus(plan, uploads) : 'draft';
+  return useStore(useRuntime().uploads.store, ({ uploads }) =>
+    plan ? getNoticeStatus(plan, uploads) : 'draft',
+  );
 }

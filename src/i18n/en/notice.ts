@@ -8,6 +8,7 @@ export const notice = {
   badges: {
     draft: 'Draft',
     filingQueued: 'Waiting to send',
+    unconfirmed: 'Not confirmed',
     failed: 'Failed',
     filed: 'Filed',
     outOfDate: 'Filed · out of date',
@@ -18,6 +19,8 @@ export const notice = {
   statuses: {
     draft: 'Not filed. Rescuers have no record of this plan.',
     filingQueued: 'Not filed yet. It goes out as soon as it can.',
+    unconfirmed:
+      "It was sent but not answered, so it may be filed. Retry before you climb, or report descent if you're down.",
     failed: 'Not filed.',
     filed: 'Rescuers can see this plan. Finishing the climb reports your descent.',
     outOfDate: 'The filed copy is out of date: rescuers still see the plan as it was.',

@@ -104,6 +104,7 @@ export const plan = {
   },
   equipment: {
     title: 'Equipment and escape route',
+    screenTitle: 'Equipment and escape',
     gear: 'Equipment',
     gearPlaceholder: 'Helmet, headlamp, red jacket, 2 days of food',
     gearHint: 'Rescuers ask for food and water, and the colours of your rainwear and tent.',

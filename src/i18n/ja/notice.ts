@@ -10,6 +10,7 @@ export const notice: typeof english = {
   badges: {
     draft: '未提出',
     filingQueued: '送信待ち',
+    unconfirmed: '受理未確認',
     failed: '提出失敗',
     filed: '提出済み',
     outOfDate: '提出後に変更あり',
@@ -20,6 +21,8 @@ export const notice: typeof english = {
   statuses: {
     draft: '未提出です。この計画は救助機関に伝わっていません。',
     filingQueued: 'まだ提出されていません。送信できしだい提出します。',
+    unconfirmed:
+      '送信しましたが応答がなく、受理されている可能性があります。登山前なら再試行し、下山済みなら下山を報告してください。',
     failed: '提出されていません。',
     filed: '救助機関がこの計画を確認できます。登山を終了すると下山報告を送ります。',
     outOfDate: '提出した内容が古くなっています。救助機関には変更前の計画が見えています。',

@@ -1,5 +1,6 @@
 import { buildPlan } from '../../../test/builders/buildPlan';
 import { buildPlanNotice } from '../../../test/builders/buildPlanNotice';
+import { buildRoute } from '../../../test/builders/buildRoute';
 import { buildUser } from '../../../test/builders/buildUser';
 import { createApiError } from '../../../test/fakes/createFakeApi';
 import { acceptPlanRequests, fileNewPlan } from '../../../test/filePlan';
@@ -8,6 +9,7 @@ import { restartRuntime, startRuntime } from '../../../test/startRuntime';
 import { listUploads } from '../../db/uploadRepository';
 import { getNoticeStatus } from '../../domain/plan/noticeStatus';
 import { HOUR_MS } from '../../domain/time/instant';
+import { buildPlanUpload } from '../plans/planConversions';
 
 const NOTICE = 'post /plans/{id}/notice';
 const DESCENT = 'post /plans/{id}/descent';
@@ -86,6 +88,44 @@ describe('filing', () => {
     await climbAndFinish(plan);
 
     expect(api.getRequests(DESCENT)).toEqual([]);
+  });
+
+  it.each([
+    ['refused', createApiError(400, 'validation_failed')],
+    ['failing', createApiError(500, 'internal_error')],
+  ])('does not wait for a %s sharing change, and carries its switch-off', async (_, error) => {
+    await runtime.session.signIn(buildUser({ shareEnabled: true }), 'token');
+    api.respond('put /account/sharing', error);
+    await runtime.sharing.setEnabled(false);
+
+    const plan = await fileNewPlan(runtime);
+
+    expect(await getStatus(plan)).toBe('filed');
+    expect(api.getRequests('put /plans/{id}')[0].query.sharingOffAt).toBe(
+      '2027-10-08T20:30:00.000Z',
+    );
+  });
+
+  it("waits for the plan's own elevations, and for no other plan's", async () => {
+    const buildFlatRoute = (northM) =>
+      buildRoute([
+        { northM, elevationM: null },
+        { northM: northM + 100, elevationM: null },
+      ]);
+    await new Promise((resolve) => {
+      api.respond('post /elevations', () => new Promise(() => resolve(null)));
+      void runtime.plans.createPlan({ route: buildFlatRoute(5000) });
+    });
+    api.respond('post /elevations', ({ body }) => ({
+      elevationsM: body.coordinates.map(() => 900),
+    }));
+    const plan = await runtime.plans.createPlan(buildPlan({ route: buildFlatRoute(0) }));
+
+    await runtime.notices.filePlan(plan.id);
+    await runtime.uploads.flushInOrder(['notice']);
+
+    expect(await getStatus(plan)).toBe('filed');
+    expect(api.getRequests('put /plans/{id}')[0].body.route.path[0].elevationM).toBe(900);
   });
 
   it('cannot be retried after the finish, when no descent report would follow', async () => {
@@ -267,6 +307,43 @@ describe('descent report', () => {
     await setOnline(true);
 
     expect(listOperations(DESCENT, 'delete /plans/{id}')).toEqual([DESCENT, 'delete /plans/{id}']);
+  });
+});
+
+describe("another phone's unanswered filing", () => {
+  const plan = buildPlan();
+
+  beforeEach(() => {
+    const notice = buildPlanNotice({ hasUnconfirmedFiling: true, noticeRevision: 1 });
+    api.respond('get /plans/{id}', { ...buildPlanUpload(plan), ...notice });
+    api.respond(DESCENT, buildPlanNotice({ noticeState: 'descended', noticeRevision: 2 }));
+  });
+
+  it('is shown as unconfirmed', async () => {
+    await runtime.plans.restorePlan(plan.id);
+
+    expect(await getStatus(plan)).toBe('unconfirmed');
+  });
+
+  it('gets its descent report when that climb is finished here', async () => {
+    api.respond('post /climbs/{id}/finish');
+
+    await runtime.notices.finishRemoteClimb({ id: 'remote', planId: plan.id });
+    await runtime.uploads.flushAll();
+
+    expect(await getStatus(plan)).toBe('descended');
+  });
+
+  it('gets its descent report after a retry from this phone has failed', async () => {
+    await runtime.plans.restorePlan(plan.id);
+    api.respond(NOTICE, createApiError(503, 'notice_not_configured'));
+    await runtime.notices.filePlan(plan.id);
+    await runtime.uploads.flushAll();
+
+    await runtime.notices.reportDescent(plan.id);
+    await runtime.uploads.flushAll();
+
+    expect(await getStatus(plan)).toBe('descended');
   });
 });
 

@@ -16,7 +16,6 @@ import type { UploadKey } from '../../domain/upload/upload';
 import type { Session } from '../auth/createSession';
 import type { ClimbRecorder } from '../climb/createClimbRecorder';
 import type { PlanLibrary } from '../plans/createPlanLibrary';
-import { listPlanUploadDependencies } from '../plans/createPlanWriter';
 import type { Core } from '../runtime/core';
 import type { UploadQueue } from '../uploads/createUploadQueue';
 import { renderNoticeForm } from './form/renderNoticeForm';
@@ -45,11 +44,10 @@ export function createNotices(dependencies: NoticeDependencies) {
       kind: 'notice',
       subjectId: plan.id,
       userId: plan.userId,
-      dependencies: listPlanUploadDependencies(plan),
     });
   }
 
-  /** Queues no report unless the plan is filed, or its filing is queued. */
+  /** Queues no report unless the plan is filed, or its filing is queued or unconfirmed. */
   async function enqueueDescentReport(
     transaction: Transaction,
     planId: string,
@@ -58,14 +56,12 @@ export function createNotices(dependencies: NoticeDependencies) {
     const plan = await findPlanDetails(transaction, planId);
     if (!plan) return;
     const filingKey: UploadKey = { kind: 'notice', subjectId: planId };
-    if (!(await hasOpenFiling(transaction, plan))) {
-      // A later Retry of a failed filing would file a past climb, and no report would follow it.
-      const filing = findNoticeUpload(await listUploads(transaction, plan.userId), planId);
-      if (filing?.state === 'failed') await uploads.discard(transaction, filingKey);
-      return;
+    const filing = findNoticeUpload(await listUploads(transaction, plan.userId), planId);
+    // A later Retry of a failed filing would file a past climb, and an unsent update is obsolete.
+    if (filing?.state === 'failed' || plan.noticeState === 'filed') {
+      await uploads.discard(transaction, filingKey);
     }
-    // An unsent update is obsolete now, and must not delay the report.
-    if (plan.noticeState === 'filed') await uploads.discard(transaction, filingKey);
+    if (!(await hasOpenFiling(transaction, plan))) return;
     await saveDescentReport(transaction, { planId, userId: plan.userId, descendedAt });
     await uploads.enqueue(transaction, {
       kind: 'descentReport',
@@ -124,7 +120,7 @@ export function createNotices(dependencies: NoticeDependencies) {
     const { api } = await session.requireAuthorization();
     // The report is queued first: after the finish, nothing would offer to repeat this.
     if (planId !== null) {
-      await plans.restorePlans();
+      await plans.restorePlan(planId);
       await reportDescent(planId);
     }
     await api.request('post', '/climbs/{id}/finish', { path: { id } });

@@ -25,7 +25,7 @@ export function registerNoticeUploads({
     // fails the filing instead of leaving it waiting.
     async send(attempt) {
       const { subjectId: id, api } = attempt;
-      await plans.fillElevations();
+      await plans.fillPlanElevations(id);
       if (!(await plans.sendPlan(attempt))) return undefined;
       const notice = await api.request('post', '/plans/{id}/notice', { path: { id } });
       return (transaction) => plans.writeNotice(transaction, id, notice);
@@ -42,7 +42,8 @@ export function registerNoticeUploads({
   async function sendDescentReport({ subjectId: id, api }: UploadAttempt) {
     const report = await findDescentReport(database, id);
     const plan = await findPlanDetails(database, id);
-    if (!report || (plan && plan.noticeState !== 'filed')) return null;
+    if (!report || (plan && plan.noticeState !== 'filed' && !plan.hasUnconfirmedFiling))
+      return null;
     try {
       return await api.request('post', '/plans/{id}/descent', {
         path: { id },

@@ -4,6 +4,7 @@ import {
   findPlanRoute,
   listPlanIdsNeedingElevations,
   markElevationsLookedUp,
+  needsElevations,
 } from '../../db/planRepository';
 import type { Coordinate } from '../../domain/geo/coordinate';
 import {
@@ -20,11 +21,13 @@ const LOOKUP_BATCH_SIZE = 250;
 
 const getCoordinateKey = ({ lat, lon }: Coordinate) => `${lat},${lon}`;
 
-/** Returns a function that completes every stored route from the server's elevation service. */
+/** Completes stored routes from the server's elevation service. */
 export function createElevationFiller(
   { services, database, session }: Core & { session: Session },
   writer: PlanWriter,
-): () => Promise<void> {
+) {
+  const tasksByPlanId = new Map<string, () => Promise<void>>();
+
   async function fetchElevations(allCoordinates: Coordinate[]) {
     const elevationsByKey = new Map<string, number | null>();
     for (let offset = 0; offset < allCoordinates.length; offset += LOOKUP_BATCH_SIZE) {
@@ -39,7 +42,8 @@ export function createElevationFiller(
     return elevationsByKey;
   }
 
-  async function fillPlan(planId: string): Promise<void> {
+  async function fillRoute(planId: string): Promise<void> {
+    if (!services.connectivity.isOnline() || !(await needsElevations(database, planId))) return;
     const requestedRoute = await findPlanRoute(database, planId);
     if (!requestedRoute) return;
     const elevationsByKey = await fetchElevations(listMissingElevationCoordinates(requestedRoute));
@@ -59,10 +63,20 @@ export function createElevationFiller(
     });
   }
 
-  return createCoalescedTask(async () => {
+  /** Waits for no other plan, and does not repeat a lookup of this plan that is under way. */
+  function fillPlanElevations(planId: string): Promise<void> {
+    const runTask =
+      tasksByPlanId.get(planId) ??
+      createCoalescedTask(() => tolerateApiError('Looking up elevations', fillRoute(planId)));
+    tasksByPlanId.set(planId, runTask);
+    return runTask();
+  }
+
+  const fillElevations = createCoalescedTask(async () => {
     for (const planId of await listPlanIdsNeedingElevations(database, session.getOwnerId())) {
-      if (!services.connectivity.isOnline()) return;
-      await tolerateApiError('Looking up elevations', fillPlan(planId));
+      await fillPlanElevations(planId);
     }
   });
+
+  return { fillPlanElevations, fillElevations };
 }

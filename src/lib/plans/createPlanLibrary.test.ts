@@ -2,6 +2,7 @@ import { buildMember, buildPlan } from '../../../test/builders/buildPlan';
 import { buildOutAndBackRoute, buildRoute, ORIGIN } from '../../../test/builders/buildRoute';
 import { buildUser, OTHER_USER_ID } from '../../../test/builders/buildUser';
 import { restartRuntime, startRuntime } from '../../../test/startRuntime';
+import { planQueryKeys } from './planQueryKeys';
 
 const parseJapanTime = (text) => Date.parse(`${text}:00+09:00`);
 
@@ -115,6 +116,20 @@ describe('editing', () => {
       title: 'Renamed',
       route: buildRoute(),
     });
+  });
+
+  it("refreshes the plan's own query, and no other plan's", async () => {
+    const { plans, queryClient } = await startRuntime();
+    const [editedPlan, otherPlan] = [await plans.createPlan(), await plans.createPlan()];
+    const queryKeys = [editedPlan, otherPlan].map(({ id }) => planQueryKeys.plan(id));
+    queryKeys.forEach((queryKey) => queryClient.setQueryData(queryKey, null));
+
+    await plans.saveFields(editedPlan.id, { title: 'Renamed' });
+
+    expect(queryKeys.map((key) => queryClient.getQueryState(key).isInvalidated)).toEqual([
+      true,
+      false,
+    ]);
   });
 
   it('moves a default descent time with the route', async () => {

@@ -18,12 +18,14 @@ import type { Route } from '../../domain/route/route';
 import { i18n } from '../../i18n/i18n';
 import type { Session } from '../auth/createSession';
 import type { Core } from '../runtime/core';
+import { invalidateAfterCommit } from '../runtime/invalidateAfterCommit';
 import { runInBackground } from '../runtime/runInBackground';
 import { watchForeground } from '../runtime/watchForeground';
 import { watchReconnect } from '../runtime/watchReconnect';
 import type { UploadQueue } from '../uploads/createUploadQueue';
 import { createElevationFiller } from './createElevationFiller';
-import { createPlanBackup } from './createPlanBackup';
+import { createPlanRestorer } from './createPlanRestorer';
+import { createPlanSender } from './createPlanSender';
 import { createPlanWriter } from './createPlanWriter';
 import { planQueryKeys } from './planQueryKeys';
 
@@ -36,17 +38,21 @@ function requirePlan<Found extends PlanDetails>(plan: Found | null, planId: stri
 
 /** The current account's plans. Every operation works offline and signed out. */
 export function createPlanLibrary(dependencies: Core & { session: Session; uploads: UploadQueue }) {
-  const { services, database, session, uploads } = dependencies;
+  const { services, database, queryClient, session, uploads } = dependencies;
   const writer = createPlanWriter(dependencies);
-  const backup = createPlanBackup(dependencies, writer);
-  const fillElevations = createElevationFiller(dependencies, writer);
+  const sender = createPlanSender(dependencies, writer);
+  const restorer = createPlanRestorer(dependencies, writer);
+  const elevations = createElevationFiller(dependencies, writer);
 
-  const requestElevations = () => runInBackground('Filling elevations', fillElevations());
+  const requestAllElevations = () =>
+    runInBackground('Filling elevations', elevations.fillElevations());
+  const requestElevations = (planId: string) =>
+    runInBackground('Filling elevations', elevations.fillPlanElevations(planId));
 
   function requestSynchronization(): void {
     const description = 'Restoring plans';
-    runInBackground(description, tolerateApiError(description, backup.restorePlans()));
-    requestElevations();
+    runInBackground(description, tolerateApiError(description, restorer.restorePlans()));
+    requestAllElevations();
   }
 
   session.watchSignIn(requestSynchronization);
@@ -54,7 +60,7 @@ export function createPlanLibrary(dependencies: Core & { session: Session; uploa
   async function start(): Promise<void> {
     watchReconnect(services.connectivity, requestSynchronization);
     watchForeground(requestSynchronization);
-    requestElevations();
+    requestAllElevations();
   }
 
   /** Returns null for a deleted plan, and for another account's. */
@@ -70,7 +76,7 @@ export function createPlanLibrary(dependencies: Core & { session: Session; uploa
       editedAt: writer.getNextEditedAt(),
     });
     await database.runTransaction((transaction) => writer.writePlan(transaction, plan, plan.route));
-    requestElevations();
+    requestElevations(plan.id);
     return plan;
   }
 
@@ -102,7 +108,7 @@ export function createPlanLibrary(dependencies: Core & { session: Session; uploa
       const editedAt = writer.getNextEditedAt(plan.editedAt);
       await writer.writeRoute(transaction, { ...plan, editedAt }, transformRoute(plan.route));
     });
-    requestElevations();
+    requestElevations(planId);
   }
 
   /** The server cancels the plan's filing, unless a descent report closes it first. */
@@ -129,7 +135,7 @@ export function createPlanLibrary(dependencies: Core & { session: Session; uploa
   /** Makes the plan the one that the Map tab shows. */
   async function writeActivation(transaction: Transaction, planId: string): Promise<void> {
     await markPlanActive(transaction, planId);
-    writer.invalidatePlans(transaction, planQueryKeys.activeId);
+    invalidateAfterCommit(queryClient, transaction, planQueryKeys.activeId);
   }
 
   return {
@@ -149,8 +155,9 @@ export function createPlanLibrary(dependencies: Core & { session: Session; uploa
     deleteIfBlank,
     activatePlan: (planId: string) =>
       database.runTransaction((transaction) => writeActivation(transaction, planId)),
-    fillElevations,
-    ...backup,
+    ...elevations,
+    ...sender,
+    ...restorer,
     writeFields,
     writeActivation,
     writeNotice: writer.writeNotice,

@@ -7,9 +7,10 @@ import { getDefaultDescentAt } from '../../domain/plan/defaultDates';
 import type { Plan, PlanDetails } from '../../domain/plan/plan';
 import type { Route } from '../../domain/route/route';
 import { SECOND_MS, type Instant } from '../../domain/time/instant';
-import type { UploadKey } from '../../domain/upload/upload';
 import type { Core } from '../runtime/core';
+import { createCoalescedTask } from '../runtime/createCoalescedTask';
 import { invalidateAfterCommit } from '../runtime/invalidateAfterCommit';
+import { runInBackground } from '../runtime/runInBackground';
 import type { UploadQueue } from '../uploads/createUploadQueue';
 import { parsePlanNotice } from './planConversions';
 import { planQueryKeys } from './planQueryKeys';
@@ -19,19 +20,21 @@ const BACKUP_DELAY_MS = 3 * SECOND_MS;
 
 export type PlanWriter = ReturnType<typeof createPlanWriter>;
 
-/** A filed plan shows on the watcher page, so "sharing off" must reach the server before it. */
-export function listPlanUploadDependencies({ userId }: PlanDetails): UploadKey[] {
-  return userId === null ? [] : [{ kind: 'sharingSettings', subjectId: userId }];
-}
-
 /** Changes plans inside a transaction, together with their uploads and the screens' queries. */
 export function createPlanWriter({
   services,
   queryClient,
   uploads,
 }: Core & { uploads: UploadQueue }) {
-  function invalidatePlans(transaction: Transaction, queryKey = planQueryKeys.all): void {
-    invalidateAfterCommit(queryClient, transaction, queryKey);
+  // These queries read every plan, so a run of changes shares one refresh.
+  const refreshAggregates = createCoalescedTask(() =>
+    queryClient.invalidateQueries({ queryKey: planQueryKeys.aggregates }),
+  );
+
+  /** Leaves the queries of other plans alone, because each would parse its whole route again. */
+  function invalidatePlan(transaction: Transaction, planId: string): void {
+    invalidateAfterCommit(queryClient, transaction, planQueryKeys.plan(planId));
+    transaction.afterCommit(() => runInBackground('Refreshing plans', refreshAggregates()));
   }
 
   /** Returns the `editedAt` for a change that the user makes now. */
@@ -48,15 +51,15 @@ export function createPlanWriter({
       subjectId: plan.id,
       userId: plan.userId,
       delayMs: BACKUP_DELAY_MS,
-      dependencies: listPlanUploadDependencies(plan),
     });
-    invalidatePlans(transaction);
+    invalidatePlan(transaction, plan.id);
   }
 
   /** Replaces `plan.route`. A descent time that the user has not chosen or filed follows it. */
   async function writeRoute(transaction: Transaction, plan: Plan, route: Route): Promise<void> {
     const isDescentDerived =
       plan.noticeState === 'draft' &&
+      !plan.hasUnconfirmedFiling &&
       plan.plannedDescentAt === getDefaultDescentAt(plan.route, plan.startAt) &&
       !(await hasUpload(transaction, { kind: 'notice', subjectId: plan.id }));
     const plannedDescentAt = isDescentDerived
@@ -71,7 +74,7 @@ export function createPlanWriter({
     notice: ApiSchema<'PlanNotice'>,
   ): Promise<void> {
     const values = { ...parsePlanNotice(notice), revision: notice.noticeRevision };
-    if (await savePlanNotice(transaction, planId, values)) invalidatePlans(transaction);
+    if (await savePlanNotice(transaction, planId, values)) invalidatePlan(transaction, planId);
   }
 
   /** Removes the plan from this phone, with its unsent backup and filing. */
@@ -79,11 +82,11 @@ export function createPlanWriter({
     await deletePlanRow(transaction, planId);
     await uploads.discard(transaction, { kind: 'plan', subjectId: planId });
     await uploads.discard(transaction, { kind: 'notice', subjectId: planId });
-    invalidatePlans(transaction);
+    invalidatePlan(transaction, planId);
   }
 
   return {
-    invalidatePlans,
+    invalidatePlan,
     getNextEditedAt,
     writePlan,
     writeRoute,

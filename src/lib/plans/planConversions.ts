@@ -26,12 +26,14 @@ export function buildPlanUpload(plan: Plan): ApiSchema<'PlanUpload'> {
 }
 
 export function parsePlanNotice(notice: ApiSchema<'PlanNotice'>): PlanNotice {
-  const { noticeState, noticeRef, noticeRefusalReason, filedEditedAt } = notice;
+  const { noticeState, noticeRef, noticeRefusalReason, filedEditedAt, hasUnconfirmedFiling } =
+    notice;
   return {
     noticeState,
     noticeRef,
     noticeRefusalReason,
     filedEditedAt: filedEditedAt === null ? null : Date.parse(filedEditedAt),
+    hasUnconfirmedFiling,
   };
 }
 

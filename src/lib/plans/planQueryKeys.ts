@@ -1,7 +1,8 @@
 export const planQueryKeys = {
-  all: ['plans'],
-  summaries: ['plans', 'summaries'],
-  activeId: ['plans', 'activeId'],
   plan: (planId: string | null) => ['plans', 'plan', planId],
-  lastWith: (field: string, planId: string) => ['plans', 'lastWith', field, planId],
+  /** The queries that a change of any plan can affect. */
+  aggregates: ['plans', 'aggregates'],
+  summaries: ['plans', 'aggregates', 'summaries'],
+  activeId: ['plans', 'aggregates', 'activeId'],
+  lastWith: (field: string, planId: string) => ['plans', 'aggregates', 'lastWith', field, planId],
 };

@@ -10,11 +10,15 @@ import type { SharingSettings } from './accountSchemas';
 import { User } from './user.entity';
 import { generateShareToken } from './userService';
 
-/** Always applies the interval, and applies the switch unless a later change is already stored. */
+/** Applies a given interval always, and the switch unless a later change is already stored. */
 export async function updateSharingSettings(
   { dataSource, clock }: Context,
   userId: string,
-  { shareEnabled, shareIntervalMin, changedAt }: SharingSettings,
+  {
+    shareEnabled,
+    shareIntervalMin,
+    changedAt,
+  }: Omit<SharingSettings, 'shareIntervalMin'> & Partial<SharingSettings>,
 ): Promise<void> {
   const shareChangedAt = min([changedAt, clock.now()]);
 
@@ -26,7 +30,10 @@ export async function updateSharingSettings(
     const isLatestChange = shareChangedAt >= user.shareChangedAt;
     const switchChanges = isLatestChange ? { shareEnabled, shareChangedAt } : {};
     if (isLatestChange && !shareEnabled) await copyWatchedPlans(manager, user, shareChangedAt);
-    await manager.update(User, userId, { shareIntervalMin, ...switchChanges });
+    await manager.update(User, userId, {
+      shareIntervalMin: shareIntervalMin ?? user.shareIntervalMin,
+      ...switchChanges,
+    });
 
     // A phone that reconnects can deliver a shared climb before the settings that allow it.
     const earlyClimbs = await manager.find(Climb, {

@@ -1,6 +1,7 @@
 import type { Context } from '../../context';
 import { requireProvider } from '../../providers/requireProvider';
 import { Plan } from '../plans/plan.entity';
+import { hasOpenFiling } from '../plans/planQueries';
 import { forwardDescentReport } from './descentService';
 import { updateNotice } from './updateNotice';
 
@@ -9,7 +10,7 @@ import { updateNotice } from './updateNotice';
  * report that is still waiting. Throws a 503 error when the system cannot be reached.
  */
 export async function closeFiling(context: Context, plan: Plan): Promise<void> {
-  if (plan.noticeState !== 'filed' && !plan.hasUnconfirmedFiling) return;
+  if (!hasOpenFiling(plan)) return;
   if (plan.descendedAt) {
     await forwardDescentReport(context, plan, plan.descendedAt);
     return;
@@ -20,6 +21,7 @@ export async function closeFiling(context: Context, plan: Plan): Promise<void> {
     noticeRef: null,
     noticeRefusalReason: null,
     filedEditedAt: null,
+    hasUnconfirmedFiling: false,
   });
 }
 

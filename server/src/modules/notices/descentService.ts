@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import { createNotFoundError, HttpError } from '../../http/httpError';
 import { requireProvider } from '../../providers/requireProvider';
 import { Plan } from '../plans/plan.entity';
-import { getPlan, type PlanKey } from '../plans/planQueries';
+import { getPlan, hasOpenFiling, type PlanKey } from '../plans/planQueries';
 import type { PlanNotice } from '../plans/planSchemas';
 import { updateNotice } from './updateNotice';
 
@@ -15,7 +15,11 @@ export async function forwardDescentReport(
   descendedAt: Date,
 ): Promise<Plan | null> {
   await requireProvider(context.providers, 'notice').reportDescent(key.id, descendedAt);
-  return updateNotice(context, key, { noticeState: 'descended', noticeRefusalReason: null });
+  return updateNotice(context, key, {
+    noticeState: 'descended',
+    noticeRefusalReason: null,
+    hasUnconfirmedFiling: false,
+  });
 }
 
 /** Stores the report before forwarding it, so watchers learn of it while the system is down. */
@@ -26,7 +30,7 @@ export async function reportDescent(
 ): Promise<PlanNotice> {
   const plan = await getPlan(context.dataSource.manager, key);
   if (plan.noticeState === 'descended') return plan;
-  if (plan.noticeState !== 'filed') {
+  if (!hasOpenFiling(plan)) {
     const message = `noticeState must be filed, found ${plan.noticeState}`;
     throw new HttpError(409, 'notice_not_filed', message);
   }
@@ -43,7 +47,7 @@ export async function reportDescent(
 export async function forwardWaitingDescentReports(context: Context): Promise<void> {
   const plans = await context.dataSource.manager.find(Plan, {
     select: { id: true, userId: true, descendedAt: true },
-    where: { noticeState: 'filed', descendedAt: Not(IsNull()) },
+    where: { noticeState: Not('descended'), descendedAt: Not(IsNull()) },
     order: { descendedAt: 'ASC' },
   });
   for (const plan of plans) {

@@ -1,13 +1,13 @@
 import type { Context } from '../../context';
 import { createNotFoundError, HttpError } from '../../http/httpError';
-import type { Filing } from '../../providers/notice/noticeProvider';
+import type { Filing, FilingResult } from '../../providers/notice/noticeProvider';
 import { requireProvider } from '../../providers/requireProvider';
-import { Plan } from '../plans/plan.entity';
-import { getPlan, type PlanKey } from '../plans/planQueries';
+import type { Plan } from '../plans/plan.entity';
+import { getPlan, hasOpenFiling, type PlanKey } from '../plans/planQueries';
 import type { PlanNotice } from '../plans/planSchemas';
 import { closeFiling } from './cancelOpenFilings';
 import { NoticeAccount } from './noticeAccount.entity';
-import { updateNotice } from './updateNotice';
+import { updateNotice, type NoticeChanges } from './updateNotice';
 
 function listUnmetRequirements(plan: Plan, account: NoticeAccount | null): string[] {
   const unmet: string[] = [];
@@ -44,6 +44,19 @@ function buildFiling(plan: Plan, accountId: string): Filing {
   };
 }
 
+function getNoticeChanges(plan: Plan, result: FilingResult): NoticeChanges {
+  if (result.status === 'refused') {
+    const noticeState = plan.noticeState === 'filed' ? 'filed' : 'failed';
+    return { noticeState, noticeRefusalReason: result.reason };
+  }
+  return {
+    noticeState: 'filed',
+    noticeRef: result.reference,
+    noticeRefusalReason: null,
+    filedEditedAt: plan.editedAt,
+  };
+}
+
 /** A user who is told "not filed" reports no descent, so an unanswered attempt must not survive. */
 async function cancelUnconfirmedFiling(context: Context, plan: Plan): Promise<void> {
   if (plan.hasUnconfirmedFiling) await closeFiling(context, plan);
@@ -56,8 +69,8 @@ async function cancelUnconfirmedFiling(context: Context, plan: Plan): Promise<vo
 export async function filePlan(context: Context, key: PlanKey): Promise<PlanNotice> {
   const { manager } = context.dataSource;
   const plan = await getPlan(manager, key);
-  const isFiled = plan.noticeState === 'filed';
-  const isUpToDate = isFiled && plan.filedEditedAt?.getTime() === plan.editedAt.getTime();
+  const isUpToDate =
+    plan.noticeState === 'filed' && plan.filedEditedAt?.getTime() === plan.editedAt.getTime();
   if (isUpToDate || plan.descendedAt) return plan;
 
   const provider = requireProvider(context.providers, 'notice');
@@ -71,24 +84,20 @@ export async function filePlan(context: Context, key: PlanKey): Promise<PlanNoti
   }
 
   // No transaction spans the call: a slow system must not hold database connections.
-  if (!isFiled) await manager.update(Plan, key, { hasUnconfirmedFiling: true });
+  if (!hasOpenFiling(plan)) await updateNotice(context, key, { hasUnconfirmedFiling: true });
   const result = await provider.putFiling(plan.id, buildFiling(plan, account.accountId));
 
   if (result.status === 'refused') await cancelUnconfirmedFiling(context, plan);
-  const updatedPlan = await updateNotice(
-    context,
-    key,
-    result.status === 'refused'
-      ? { noticeState: isFiled ? 'filed' : 'failed', noticeRefusalReason: result.reason }
-      : {
-          noticeState: 'filed',
-          noticeRef: result.reference,
-          noticeRefusalReason: null,
-          filedEditedAt: plan.editedAt,
-        },
-  );
-  if (updatedPlan) return updatedPlan;
-  // The plan was deleted during the call.
-  await provider.cancelFiling(plan.id);
-  throw createNotFoundError('Plan');
+  const updatedPlan = await updateNotice(context, key, {
+    ...getNoticeChanges(plan, result),
+    hasUnconfirmedFiling: false,
+  });
+
+  // A deletion or a descent report during the call can have reached the system before the filing.
+  if (!updatedPlan) {
+    await provider.cancelFiling(plan.id);
+    throw createNotFoundError('Plan');
+  }
+  if (updatedPlan.descendedAt) await provider.reportDescent(plan.id, updatedPlan.descendedAt);
+  return updatedPlan;
 }

@@ -251,6 +251,45 @@ describe('descent', () => {
   });
 });
 
+describe('a filing whose response was lost', () => {
+  beforeEach(loseFilingResponse);
+
+  it("is listed as unconfirmed for the account's other phones", async () => {
+    const { body } = await user.http.get('/plans');
+
+    expect(body.plans).toMatchObject([{ hasUnconfirmedFiling: true, noticeRevision: 1 }]);
+  });
+
+  it('is closed by a descent report', async () => {
+    const { body } = await reportDescent().expect(200);
+
+    expect(body).toMatchObject({ noticeState: 'descended', hasUnconfirmedFiling: false });
+    expect(getFilingState()).toBe('descended');
+  });
+
+  it('is closed later by a descent report that arrives while the system is down', async () => {
+    setMode('unavailable');
+    await reportDescent().expect(503);
+    setMode('accepting');
+
+    await forwardWaitingDescentReports(server.context);
+
+    expect(getFilingState()).toBe('descended');
+  });
+
+  it('is not left open by a retry that a descent report overtakes', async () => {
+    const { putFiling } = provider;
+    vi.spyOn(provider, 'putFiling').mockImplementation(async (...parameters) => {
+      await reportDescent();
+      return putFiling(...parameters);
+    });
+
+    await filePlan().expect(200);
+
+    expect(getFilingState()).toBe('descended');
+  });
+});
+
 describe('cancellation', () => {
   it('follows the deletion of a filed plan', async () => {
     await filePlan();

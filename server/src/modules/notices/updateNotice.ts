@@ -7,7 +7,7 @@ import type { PlanKey } from '../plans/planQueries';
 import type { PlanNotice } from '../plans/planSchemas';
 import { notifyShareChanged } from '../share/shareChannel';
 
-type NoticeChanges = Partial<Omit<PlanNotice, 'noticeRevision'> & Pick<Plan, 'descendedAt'>>;
+export type NoticeChanges = Partial<Omit<PlanNotice, 'noticeRevision'> & Pick<Plan, 'descendedAt'>>;
 
 /** Returns the updated plan, or null when it has been deleted. `descended` is final. */
 export function updateNotice(
@@ -19,7 +19,7 @@ export function updateNotice(
     await manager.update(
       Plan,
       { id, userId, noticeState: Not('descended') },
-      { ...changes, hasUnconfirmedFiling: false, noticeRevision: () => 'notice_revision + 1' },
+      { ...changes, noticeRevision: () => 'notice_revision + 1' },
     );
     if (changes.descendedAt) await finishClimbsOfPlan(manager, { id, userId }, changes.descendedAt);
     await notifyShareChanged(manager, userId);

@@ -5,7 +5,7 @@ import type { Itinerary, Member, NoticeState, PlanRoute, PlanSource } from './pl
 
 @Entity('plans')
 @Index('plans_unforwarded_descent_idx', ['descendedAt'], {
-  where: `notice_state = 'filed' AND descended_at IS NOT NULL`,
+  where: `notice_state <> 'descended' AND descended_at IS NOT NULL`,
 })
 export class Plan {
   @PrimaryColumn('uuid')
@@ -77,7 +77,7 @@ export class Plan {
   @Column('boolean', { default: false })
   hasUnconfirmedFiling: boolean;
 
-  /** Set on receipt of the report. `noticeState` stays `filed` until the system has it too. */
+  /** Set on receipt of the report. `noticeState` is `descended` once the system has it too. */
   @Column('timestamptz', { nullable: true })
   descendedAt: Date | null;
 }

@@ -10,6 +10,11 @@ export interface PlanKey {
   userId: string;
 }
 
+/** True when the notification system holds, or may hold, a filing that awaits a descent report. */
+export function hasOpenFiling(plan: Plan): boolean {
+  return plan.noticeState === 'filed' || plan.hasUnconfirmedFiling;
+}
+
 /** Returns the plan without its `route`. */
 export async function getPlan(manager: EntityManager, key: PlanKey): Promise<Plan> {
   const plan = await manager.findOneBy(Plan, key);
@@ -36,6 +41,7 @@ export async function getPlanIndex(manager: EntityManager, userId: string): Prom
       noticeRef: true,
       noticeRefusalReason: true,
       filedEditedAt: true,
+      hasUnconfirmedFiling: true,
       noticeRevision: true,
     },
     where: { userId },

@@ -86,6 +86,14 @@ export const planUploadSchema = planContentSchema
 
 export type PlanUpload = z.output<typeof planUploadSchema>;
 
+export const planUploadQuerySchema = z.object({
+  sharingOffAt: instantSchema.optional().meta({
+    description:
+      'When the user turned sharing off, if PUT /account/sharing has not delivered that change. ' +
+      'It is applied first, so that watchers never see this version.',
+  }),
+});
+
 const noticeStateSchema = z.enum(['draft', 'filed', 'descended', 'failed']);
 
 export type NoticeState = z.output<typeof noticeStateSchema>;
@@ -96,6 +104,9 @@ export const planNoticeSchema = z
     noticeRef: z.string().nullable(),
     noticeRefusalReason: z.string().nullable(),
     filedEditedAt: instantSchema.nullable(),
+    hasUnconfirmedFiling: z.boolean().meta({
+      description: 'A first filing was sent without an answer, so the system may hold it',
+    }),
     noticeRevision: z.int().meta({ description: 'Increases with each change of these fields' }),
   })
   .meta({ id: 'PlanNotice' });

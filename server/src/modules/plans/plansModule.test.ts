@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { buildPlanUpload } from '../../../test/builders/buildPlanUpload';
+import { createClimber } from '../../../test/createClimber';
 import { createSignedInUser, type SignedInUser } from '../../../test/createSignedInUser';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 
@@ -81,6 +82,20 @@ describe('backup', () => {
 
     expect(body.code).toBe('validation_failed');
   });
+});
+
+it('applies sharingOffAt before a plan can be filed and shown to watchers', async () => {
+  const climber = await createClimber(server);
+  const { shareIntervalMin } = (await climber.http.get('/account')).body;
+
+  await climber.http
+    .put(`/plans/${planId}`)
+    .query({ sharingOffAt: server.context.clock.now().toISOString() })
+    .send(buildPlanUpload())
+    .expect(200);
+
+  const { body } = await climber.http.get('/account');
+  expect(body).toMatchObject({ shareEnabled: false, shareIntervalMin });
 });
 
 describe('deletion', () => {

@@ -4,6 +4,7 @@ import type { Context } from '../../context';
 import { defineJsonRoute } from '../../http/defineRoute';
 import { idParamsSchema } from '../../http/fieldSchemas';
 import type { Route } from '../../http/route';
+import { updateSharingSettings } from '../account/sharingSettingsService';
 import type { ModuleDefinition } from '../serverModule';
 import { DeletedPlan } from './deletedPlan.entity';
 import { Plan } from './plan.entity';
@@ -13,6 +14,7 @@ import {
   planBackupSchema,
   planIndexSchema,
   planNoticeSchema,
+  planUploadQuerySchema,
   planUploadSchema,
 } from './planSchemas';
 import { deletePlan, savePlan } from './planService';
@@ -43,11 +45,16 @@ function createPlanRoutes(context: Context): Route[] {
       path: '/plans/{id}',
       summary: 'Back up a plan; a version with an earlier editedAt is ignored',
       auth: 'required',
-      request: { params: idParamsSchema, body: planUploadSchema },
+      request: { params: idParamsSchema, query: planUploadQuerySchema, body: planUploadSchema },
       maxBodyBytes: MAX_PLAN_BODY_BYTES,
       response: planNoticeSchema,
-      handle: ({ session, params, body }) =>
-        savePlan(context, { id: params.id, userId: session.userId }, body),
+      async handle({ session: { userId }, params, query, body }) {
+        if (query.sharingOffAt) {
+          const settings = { shareEnabled: false, changedAt: query.sharingOffAt };
+          await updateSharingSettings(context, userId, settings);
+        }
+        return savePlan(context, { id: params.id, userId }, body);
+      },
     }),
     defineJsonRoute({
       method: 'delete',

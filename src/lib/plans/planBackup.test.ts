@@ -150,6 +150,20 @@ describe('restore', () => {
     expect(await runtime.plans.listPlans()).toEqual([]);
   });
 
+  it('keeps the plans that arrived when another download fails', async () => {
+    const backup = { ...buildPlanUpload(buildPlan()), ...buildPlanNotice() };
+    const plans = ['failing', 'arriving'].map((id) => ({ ...backup, id }));
+    api.respond('get /plans', { plans, deletedPlanIds: [] });
+    api.respond('get /plans/{id}', ({ path }) => {
+      if (path.id === 'failing') throw createApiError(500, 'internal_error');
+      return backup;
+    });
+
+    await expect(runtime.plans.restorePlans()).rejects.toMatchObject({ status: 500 });
+
+    expect(await runtime.plans.listPlans()).toMatchObject([{ id: 'arriving' }]);
+  });
+
   it('ignores a notice state that is older than the stored one', async () => {
     const plan = await fileNewPlan(runtime);
     serveBackup(plan, { notice: buildPlanNotice() });
