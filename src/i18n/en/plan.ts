@@ -23,6 +23,11 @@ export const plan = {
       message:
         'A point in {{fileName}} has no valid latitude and longitude. Fix or remove it, then try again.',
     },
+    outlierPoint: {
+      title: 'A point in this GPX file is far from the route',
+      message:
+        '{{fileName}} has a point at {{coordinate}}, far from the points beside it. Fix or remove it, then try again.',
+    },
     tooFewPoints: {
       title: 'This GPX file has no route',
       message: 'A route needs a track, a route or waypoints with at least two different points.',

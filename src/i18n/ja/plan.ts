@@ -24,6 +24,11 @@ export const plan: typeof english = {
       message:
         '{{fileName}}に緯度・経度が正しくない地点があります。その地点を修正するか削除してから、もう一度お試しください。',
     },
+    outlierPoint: {
+      title: 'ルートから大きく離れた地点があります',
+      message:
+        '{{fileName}}の地点（{{coordinate}}）が前後の地点から大きく離れています。修正するか削除してから、もう一度お試しください。',
+    },
     tooFewPoints: {
       title: 'このGPXファイルにはルートがありません',
       message: '異なる2地点以上を含むトラック、ルート、またはウェイポイントが必要です。',
