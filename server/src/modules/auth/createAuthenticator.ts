@@ -14,8 +14,7 @@ export type Authenticate = (bearerToken: string) => Promise<Session | null>;
 
 const selectSessions = createPreparedQuery<Session>(
   'select_sessions',
-  `SELECT user_id AS "userId", token_hash AS "tokenHash"
-   FROM unnest($1::text[]) AS token_hash JOIN sessions USING (token_hash)`,
+  'SELECT user_id AS "userId", token_hash AS "tokenHash" FROM sessions WHERE token_hash = ANY($1)',
 );
 
 /** Requests that arrive in one turn of the event loop share one query. Nothing is cached. */
