@@ -1,3 +1,5 @@
+import type { Coordinate } from '../geo/coordinate';
+
 export const MAX_GPX_POINT_COUNT = 20_000;
 const MAX_GPX_SIZE_MB = 30;
 
@@ -15,11 +17,16 @@ export type GpxErrorCode = keyof typeof MESSAGES_BY_CODE;
 
 export class GpxError extends Error {
   readonly code: GpxErrorCode;
+  /** The point at fault, when the error concerns one. */
+  readonly coordinate: Coordinate | null;
 
-  constructor(code: GpxErrorCode, options?: ErrorOptions) {
-    super(MESSAGES_BY_CODE[code], options);
+  constructor(code: GpxErrorCode, options: ErrorOptions & { coordinate?: Coordinate } = {}) {
+    const { coordinate = null } = options;
+    const location = coordinate ? `: lat ${coordinate.lat}, lon ${coordinate.lon}` : '';
+    super(MESSAGES_BY_CODE[code] + location, options);
     this.name = 'GpxError';
     this.code = code;
+    this.coordinate = coordinate;
   }
 }
 
