@@ -48,7 +48,7 @@ export function MapLegend({ camera, isInteractive }: { camera: Camera; isInterac
 }
 
 const styles = StyleSheet.create({
-  legend: { flexShrink: 1, alignItems: 'flex-start', gap: 2, pointerEvents: 'box-none' },
+  legend: { alignItems: 'flex-start', gap: 2, pointerEvents: 'box-none' },
   plate: {
     paddingHorizontal: spacing.xs + 2,
     borderRadius: radii.sm,

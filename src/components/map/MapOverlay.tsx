@@ -4,54 +4,36 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import type { Rectangle } from '../../domain/map/labelLayout';
-import type { Camera, Insets, Size } from '../../domain/map/viewport';
+import type { Camera, Insets } from '../../domain/map/viewport';
+import { OVERLAY_MARGINS, type OverlayLayoutHandlers } from '../../hooks/map/useOverlayObstacles';
 import type { OfflineGap } from '../../hooks/map/useTileLayers';
 import { Chip } from '../common/Chip';
 import { MapLegend } from './MapLegend';
-
-const LEGEND_SIZE = { width: 120, height: 30 };
 
 interface MapOverlayProps {
   camera: Camera;
   insets: Insets;
   isInteractive: boolean;
   offlineGap: OfflineGap | null;
-  onControlsLayout(size: Size): void;
+  layoutHandlers: OverlayLayoutHandlers;
   /** The buttons. */
   children: ReactNode;
 }
 
-/** Returns where the legend and the buttons lie on the map, for labels to stay clear of. */
-export function getFooterRectangles(
-  mapSize: Size,
-  bottomInset: number,
-  controlsSize: Size,
-): Rectangle[] {
-  const bottom = mapSize.height - bottomInset - spacing.sm;
-  const controlsLeft = mapSize.width - spacing.md - controlsSize.width;
-  return [
-    { ...LEGEND_SIZE, x: spacing.sm, y: bottom - LEGEND_SIZE.height },
-    { ...controlsSize, x: controlsLeft, y: bottom - controlsSize.height },
-  ];
-}
-
-/** What stays fixed over the map: the offline notice, the legend and the buttons. */
+/** What stays fixed over the map: the offline chip, the legend and the buttons. */
 export function MapOverlay({ insets: { top, bottom }, offlineGap, ...props }: MapOverlayProps) {
   const { t } = useTranslation();
+  const { layoutHandlers } = props;
   return (
     <View style={[styles.overlay, { top, bottom }]}>
-      <View style={styles.notice}>
+      <View testID="map-chip" style={styles.chip} onLayout={layoutHandlers.chip}>
         {offlineGap && <Chip icon={MapTrifoldIcon} label={t(`map.offline.${offlineGap}`)} />}
       </View>
-      <View style={styles.footer}>
+      <View testID="map-legend" style={styles.legend} onLayout={layoutHandlers.legend}>
         <MapLegend camera={props.camera} isInteractive={props.isInteractive} />
-        <View
-          style={styles.controls}
-          onLayout={(event) => props.onControlsLayout(event.nativeEvent.layout)}
-        >
-          {props.children}
-        </View>
+      </View>
+      <View style={styles.controls} onLayout={layoutHandlers.controls}>
+        {props.children}
       </View>
     </View>
   );
@@ -59,16 +41,24 @@ export function MapOverlay({ insets: { top, bottom }, offlineGap, ...props }: Ma
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
-  notice: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, pointerEvents: 'none' },
-  footer: {
+  chip: {
+    alignSelf: 'flex-start',
+    marginHorizontal: OVERLAY_MARGINS.chip.x,
+    marginTop: OVERLAY_MARGINS.chip.y,
+    pointerEvents: 'none',
+  },
+  legend: {
     position: 'absolute',
-    left: spacing.sm,
-    right: spacing.md,
-    bottom: spacing.sm,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
+    left: OVERLAY_MARGINS.legend.x,
+    bottom: OVERLAY_MARGINS.legend.y,
     pointerEvents: 'box-none',
   },
-  controls: { alignItems: 'flex-end', gap: spacing.sm, pointerEvents: 'box-none' },
+  controls: {
+    position: 'absolute',
+    right: OVERLAY_MARGINS.controls.x,
+    bottom: OVERLAY_MARGINS.controls.y,
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
 });

@@ -11,12 +11,13 @@ import { JAPAN_BOUNDS } from '../../domain/tiles/mapArea';
 import { useMapCamera, type MapFocus } from '../../hooks/map/useMapCamera';
 import { useMapLines, type MapLineOptions } from '../../hooks/map/useMapLines';
 import { useMeasuredSize } from '../../hooks/map/useMeasuredSize';
+import { useOverlayObstacles } from '../../hooks/map/useOverlayObstacles';
 import { usePosition } from '../../hooks/map/usePosition';
 import { useTileLayers } from '../../hooks/map/useTileLayers';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { MapMarker } from '../../services/mapView';
 import { createAccuracyCircle, createPositionMarker } from './createPositionMarker';
-import { getFooterRectangles, MapOverlay } from './MapOverlay';
+import { MapOverlay } from './MapOverlay';
 import { PositionSheet } from './PositionSheet';
 import { RecenterButton } from './RecenterButton';
 import { useAnnotationMarkers, type AnnotationOptions } from './useAnnotationMarkers';
@@ -78,7 +79,6 @@ export function TrailMap(props: TrailMapProps) {
   const { MapView } = useRuntime().services;
   const isFocused = useIsFocused();
   const { size, onLayout } = useMeasuredSize();
-  const [controlsSize, setControlsSize] = useState({ width: 0, height: 0 });
   const [isPositionSheetOpen, setIsPositionSheetOpen] = useState(false);
 
   const insets = useMemo(() => ({ top, bottom, left: 0, right: 0 }), [top, bottom]);
@@ -99,10 +99,8 @@ export function TrailMap(props: TrailMapProps) {
   );
   const { offlineGap, ...tileProps } = useTileLayers(viewport, props.showsFootprints ?? false);
   const { lines, routeLine } = useMapLines(props);
-  const surface = useMemo(
-    () => ({ viewport, insets, obstacles: getFooterRectangles(size, bottom, controlsSize) }),
-    [viewport, insets, size, bottom, controlsSize],
-  );
+  const { obstacles, layoutHandlers } = useOverlayObstacles(size, insets);
+  const surface = useMemo(() => ({ viewport, insets, obstacles }), [viewport, insets, obstacles]);
   const markers = [
     ...useAnnotationMarkers(surface, routeLine, props),
     ...cullMarkers(props.markers ?? [], viewport),
@@ -138,7 +136,7 @@ export function TrailMap(props: TrailMapProps) {
         insets={insets}
         isInteractive={isInteractive}
         offlineGap={offlineGap}
-        onControlsLayout={setControlsSize}
+        layoutHandlers={layoutHandlers}
       >
         {props.controls}
         {showsPosition && (

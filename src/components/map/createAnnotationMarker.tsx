@@ -4,7 +4,7 @@ import Svg, { Text as SvgText } from 'react-native-svg';
 import { mapColors, mapTypography } from '../../constants/map';
 import { colors, radii, sizes } from '../../constants/theme';
 import { getLabelRectangle, type LabelSide } from '../../domain/map/labelLayout';
-import type { PlacedAnnotation } from '../../domain/map/mapAnnotations';
+import type { LaidOutAnnotation } from '../../domain/map/mapAnnotations';
 import type { MapMarker } from '../../services/mapView';
 import { HALO_WIDTH_PT, LABEL_LINE_HEIGHT_PT, type MapAnnotation } from './createAnnotations';
 import { PLACE_ICONS } from './placeIcons';
@@ -81,7 +81,7 @@ function Bubble({ annotation: { title, labelSize } }: { annotation: MapAnnotatio
 export function createAnnotationMarker({
   annotation,
   labelSide,
-}: PlacedAnnotation<MapAnnotation>): MapMarker {
+}: LaidOutAnnotation<MapAnnotation>): MapMarker {
   const { id, coordinate, radiusPt, labelSize, hasPin, accessibilityLabel, onPress } = annotation;
   const label = labelSide && getLabelRectangle(labelSide, labelSize, radiusPt);
   const extentPt = onPress ? sizes.touchTarget / 2 : radiusPt;

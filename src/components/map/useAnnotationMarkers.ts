@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Coordinate } from '../../domain/geo/coordinate';
 import type { LabelSurface } from '../../domain/map/labelLayout';
-import { placeAnnotations } from '../../domain/map/mapAnnotations';
+import { layOutAnnotations } from '../../domain/map/mapAnnotations';
 import type { PlacePoint } from '../../domain/place/placePoint';
 import type { Route, RoutePoint } from '../../domain/route/route';
 import { useViewportPlaces } from '../../hooks/map/useViewportPlaces';
@@ -84,6 +84,6 @@ export function useAnnotationMarkers(
       routeAnnotations,
       ...sortByPriority(otherPlaces).map((place) => [createPlacePin(place, false, onPlacePress)]),
     ];
-    return placeAnnotations(surface, groups, routeLine).map(createAnnotationMarker);
+    return layOutAnnotations(surface, groups, routeLine).map(createAnnotationMarker);
   }, [surface, routeLine, route, routeAnnotations, places, selectedPlace, onPlacePress]);
 }

@@ -4,7 +4,9 @@ export function memoizeByReference<Key extends object, Value extends object>(
 ): (key: Key) => Value {
   const cache = new WeakMap<Key, Value>();
   return (key) => {
-    const value = cache.get(key) ?? compute(key);
+    const cachedValue = cache.get(key);
+    if (cachedValue) return cachedValue;
+    const value = compute(key);
     cache.set(key, value);
     return value;
   };

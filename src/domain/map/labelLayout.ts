@@ -1,6 +1,6 @@
 import type { Coordinate } from '../geo/coordinate';
 import {
-  projectToScreen,
+  createScreenProjection,
   type Insets,
   type ScreenPoint,
   type Size,
@@ -14,10 +14,12 @@ export const LABEL_GAP_PT = 4;
 
 const NARROW_CHARACTERS = " ,.:'-Iijlftr";
 const WIDE_CHARACTERS = 'MWmw';
-const OFF_SCREEN_COST = 10;
 const LINE_PROBE_FRACTIONS = [0.1, 0.3, 0.5, 0.7, 0.9];
 
-export type LabelSide = 'right' | 'left' | 'above' | 'below';
+/** In order of preference. */
+const LABEL_SIDES = ['right', 'left', 'above', 'below'] as const;
+
+export type LabelSide = (typeof LABEL_SIDES)[number];
 
 export interface Rectangle extends ScreenPoint, Size {}
 
@@ -25,7 +27,7 @@ export interface Rectangle extends ScreenPoint, Size {}
 export interface LabelSurface {
   viewport: Viewport;
   insets: Insets;
-  /** Views on the map, such as its buttons. Labels avoid them, but a pin is never dropped for one. */
+  /** Views on the map, such as its legend and buttons. No pin or label is placed under one. */
   obstacles: Rectangle[];
 }
 
@@ -54,8 +56,13 @@ export function doRectanglesOverlap(first: Rectangle, second: Rectangle): boolea
   );
 }
 
-function overlapsAny(rectangle: Rectangle, others: Rectangle[]): boolean {
-  return others.some((other) => doRectanglesOverlap(other, rectangle));
+function containsRectangle(outer: Rectangle, inner: Rectangle): boolean {
+  return (
+    inner.x >= outer.x &&
+    inner.y >= outer.y &&
+    inner.x + inner.width <= outer.x + outer.width &&
+    inner.y + inner.height <= outer.y + outer.height
+  );
 }
 
 /** Returns where a label lies, relative to the point that it stays `clearancePt` away from. */
@@ -84,54 +91,43 @@ export function createLabelLayout(
     width: viewport.width - insets.left - insets.right,
     height: viewport.height - insets.top - insets.bottom,
   };
-  const occupiedRectangles: Rectangle[] = [];
-
-  function translateToScreen(coordinate: Coordinate, rectangle: Rectangle): Rectangle {
-    const { x, y } = projectToScreen(viewport, coordinate);
-    return { ...rectangle, x: x + rectangle.x, y: y + rectangle.y };
-  }
-
-  function getPinRectangle(coordinate: Coordinate, radiusPt: number): Rectangle {
-    const [x, y, width, height] = [-radiusPt, -radiusPt, 2 * radiusPt, 2 * radiusPt];
-    return translateToScreen(coordinate, { x, y, width, height });
-  }
+  const occupiedRectangles = obstacles.filter(({ width, height }) => width > 0 && height > 0);
+  const projectCoordinate = createScreenProjection(viewport);
 
   function isAvailable(rectangle: Rectangle): boolean {
-    return doRectanglesOverlap(rectangle, screen) && !overlapsAny(rectangle, occupiedRectangles);
-  }
-
-  function calculateCost({ x, y, width, height }: Rectangle): number {
-    const isClipped =
-      x < screen.x ||
-      y < screen.y ||
-      x + width > screen.x + screen.width ||
-      y + height > screen.y + screen.height;
-    const crossings = LINE_PROBE_FRACTIONS.filter((fraction) =>
-      isOnLine({ x: x + width * fraction, y: y + height / 2 }),
+    return (
+      containsRectangle(screen, rectangle) &&
+      !occupiedRectangles.some((other) => doRectanglesOverlap(other, rectangle))
     );
-    return (isClipped ? OFF_SCREEN_COST : 0) + crossings.length;
   }
 
-  /** Returns false, and reserves nothing, when the pin is off the screen or its space is taken. */
+  function countLineCrossings({ x, y, width, height }: Rectangle): number {
+    return LINE_PROBE_FRACTIONS.filter((fraction) =>
+      isOnLine({ x: x + width * fraction, y: y + height / 2 }),
+    ).length;
+  }
+
+  /** Returns false, and reserves nothing, when the pin would be clipped or its space is taken. */
   function reservePin(coordinate: Coordinate, radiusPt: number): boolean {
-    const rectangle = getPinRectangle(coordinate, radiusPt);
-    const isCenterOnScreen = doRectanglesOverlap(getPinRectangle(coordinate, 0), screen);
-    if (!isCenterOnScreen || !isAvailable(rectangle)) return false;
+    const { x, y } = projectCoordinate(coordinate);
+    const sizePt = 2 * radiusPt;
+    const rectangle = { x: x - radiusPt, y: y - radiusPt, width: sizePt, height: sizePt };
+    if (!isAvailable(rectangle)) return false;
     occupiedRectangles.push(rectangle);
     return true;
   }
 
-  /** Returns the reserved side, or null when no side is free. */
+  /** Returns the reserved side, or null when `coordinate` is off the screen or no side is free. */
   function reserveLabel(coordinate: Coordinate, size: Size, clearancePt: number): LabelSide | null {
-    const [best] = (['right', 'left', 'above', 'below'] as const)
-      .map((side) => ({
-        side,
-        rectangle: translateToScreen(coordinate, getLabelRectangle(side, size, clearancePt)),
-      }))
-      .filter(({ rectangle }) => isAvailable(rectangle) && !overlapsAny(rectangle, obstacles))
-      .map((candidate) => ({ ...candidate, cost: calculateCost(candidate.rectangle) }))
-      .sort((first, second) => first.cost - second.cost);
-    if (!best || best.cost >= OFF_SCREEN_COST) return null;
+    const { x, y } = projectCoordinate(coordinate);
+    if (!containsRectangle(screen, { x, y, width: 0, height: 0 })) return null;
+    const [best] = LABEL_SIDES.flatMap((side) => {
+      const offset = getLabelRectangle(side, size, clearancePt);
+      const rectangle = { ...offset, x: x + offset.x, y: y + offset.y };
+      if (!isAvailable(rectangle)) return [];
+      return [{ side, rectangle, crossingCount: countLineCrossings(rectangle) }];
+    }).sort((first, second) => first.crossingCount - second.crossingCount);
+    if (!best) return null;
     occupiedRectangles.push(best.rectangle);
     return best.side;
   }

@@ -16,13 +16,8 @@ export interface PathRun {
 export type ChunkSimplifier = (chunks: Coordinate[][]) => Coordinate[][];
 
 function getChunkKey(chunk: Coordinate[]): string {
-  let [latSum, lonSum] = [0, 0];
-  for (const { lat, lon } of chunk) {
-    latSum += lat;
-    lonSum += lon;
-  }
-  const { lat, lon } = getElement(chunk, 0);
-  return `${chunk.length} ${lat} ${lon} ${latSum} ${lonSum}`;
+  const checksum = chunk.reduce((sum, { lat, lon }, index) => sum + (index + 1) * lat * lon, 0);
+  return `${chunk.length} ${checksum}`;
 }
 
 export function createChunkSimplifier(): ChunkSimplifier {
@@ -54,11 +49,13 @@ function splitLegsIntoChunks({ path, routePoints }: Route, fromSeq: number, toSe
   const chunks: PathPoint[][] = [];
   let startIndex = routePoints[fromSeq]?.pathIndex ?? 0;
   for (const { pathIndex: endIndex } of routePoints.slice(fromSeq + 1, toSeq + 1)) {
+    let isUntraced = !!path[startIndex + 1]?.isUntracedFromPrev;
     for (let index = startIndex + 1; index <= endIndex; index += 1) {
-      const isSameKind = !path[index]?.isUntracedFromPrev === !path[index + 1]?.isUntracedFromPrev;
-      if (index < endIndex && isSameKind) continue;
+      const isNextUntraced = !!path[index + 1]?.isUntracedFromPrev;
+      if (index < endIndex && isNextUntraced === isUntraced) continue;
       chunks.push(path.slice(startIndex, index + 1));
       startIndex = index;
+      isUntraced = isNextUntraced;
     }
   }
   return chunks;

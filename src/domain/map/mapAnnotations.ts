@@ -1,19 +1,12 @@
 import type { Coordinate } from '../geo/coordinate';
-import { findProjectionsWithin } from '../geo/pathProjection';
 import {
   createLabelLayout,
   MAX_LAID_OUT_MARKER_COUNT,
   type LabelSide,
   type LabelSurface,
 } from './labelLayout';
-import {
-  calculateMetersPerPoint,
-  unprojectFromScreen,
-  type ScreenPoint,
-  type Size,
-} from './viewport';
-
-const LINE_CLEARANCE_PT = 12;
+import { createLineGrid } from './lineGrid';
+import type { Size } from './viewport';
 
 export interface Annotation {
   coordinate: Coordinate;
@@ -26,7 +19,7 @@ export interface Annotation {
   requiresLabel: boolean;
 }
 
-export interface PlacedAnnotation<Item> {
+export interface LaidOutAnnotation<Item> {
   annotation: Item;
   /** Null for a pin whose label has no room. */
   labelSide: LabelSide | null;
@@ -34,31 +27,26 @@ export interface PlacedAnnotation<Item> {
 
 /**
  * Returns the annotations that fit on the screen. `groups` and their elements are in order of
- * priority. Within a group all pins are placed before any label, so no label hides a route point.
+ * priority. Within a group all pins are laid out before any label, so no label hides a route point.
  */
-export function placeAnnotations<Item extends Annotation>(
+export function layOutAnnotations<Item extends Annotation>(
   surface: LabelSurface,
   groups: Item[][],
   pathToAvoid: Coordinate[],
-): PlacedAnnotation<Item>[] {
-  const { viewport } = surface;
-  const clearanceM = LINE_CLEARANCE_PT * calculateMetersPerPoint(viewport);
-  const isOnLine = (point: ScreenPoint) =>
-    pathToAvoid.length > 0 &&
-    findProjectionsWithin(pathToAvoid, unprojectFromScreen(viewport, point), clearanceM).length > 0;
-  const layout = createLabelLayout(surface, isOnLine);
-  const placed: PlacedAnnotation<Item>[] = [];
+): LaidOutAnnotation<Item>[] {
+  const layout = createLabelLayout(surface, createLineGrid(surface.viewport, pathToAvoid));
+  const laidOut: LaidOutAnnotation<Item>[] = [];
 
   for (const group of groups) {
     const candidates = group.filter(
       ({ hasPin, coordinate, radiusPt }) => !hasPin || layout.reservePin(coordinate, radiusPt),
     );
     for (const annotation of candidates) {
-      if (placed.length === MAX_LAID_OUT_MARKER_COUNT) return placed;
+      if (laidOut.length === MAX_LAID_OUT_MARKER_COUNT) return laidOut;
       const { coordinate, labelSize, radiusPt, requiresLabel } = annotation;
       const labelSide = layout.reserveLabel(coordinate, labelSize, radiusPt);
-      if (labelSide || !requiresLabel) placed.push({ annotation, labelSide });
+      if (labelSide || !requiresLabel) laidOut.push({ annotation, labelSide });
     }
   }
-  return placed;
+  return laidOut;
 }

@@ -5,9 +5,9 @@ import { getTileZoom, MIN_TILE_ZOOM, type Tile } from '../tiles/tile';
 import { listBoxSpans, listTiles } from '../tiles/tileSpans';
 import {
   calculateMetersPerPoint,
+  createScreenProjection,
   fitCamera,
   getViewportBounds,
-  projectToScreen,
   projectToWorld,
   TILE_SIZE_PT,
   type ScreenPoint,
@@ -50,8 +50,8 @@ export function layOutThumbnail(
   const getTop = (y: number) => Math.round(y * tileSizePt - worldCenter.y + size.height / 2);
 
   return {
-    points: simplifyPath(path, calculateMetersPerPoint(viewport) / 2).map((point) =>
-      projectToScreen(viewport, point),
+    points: simplifyPath(path, calculateMetersPerPoint(viewport) / 2).map(
+      createScreenProjection(viewport),
     ),
     tiles: listTiles(spans).map((tile) => {
       const [left, top] = [getLeft(tile.x), getTop(tile.y)];

@@ -45,13 +45,20 @@ function unprojectFromWorld({ x, y }: ScreenPoint, zoom: number): Coordinate {
   return { lat, lon };
 }
 
-export function projectToScreen(viewport: Viewport, coordinate: Coordinate): ScreenPoint {
+/** Returns `projectToScreen` for many coordinates in one viewport. */
+export function createScreenProjection(viewport: Viewport) {
   const center = projectToWorld(viewport.center, viewport.zoom);
-  const point = projectToWorld(coordinate, viewport.zoom);
-  return {
-    x: point.x - center.x + viewport.width / 2,
-    y: point.y - center.y + viewport.height / 2,
+  return (coordinate: Coordinate): ScreenPoint => {
+    const point = projectToWorld(coordinate, viewport.zoom);
+    return {
+      x: point.x - center.x + viewport.width / 2,
+      y: point.y - center.y + viewport.height / 2,
+    };
   };
+}
+
+export function projectToScreen(viewport: Viewport, coordinate: Coordinate): ScreenPoint {
+  return createScreenProjection(viewport)(coordinate);
 }
 
 export function unprojectFromScreen(viewport: Viewport, point: ScreenPoint): Coordinate {

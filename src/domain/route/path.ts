@@ -17,8 +17,8 @@ function interpolatePathPoint(from: PathPoint, to: PathPoint, fraction: number):
     from.elevationM === null || to.elevationM === null
       ? null
       : interpolateNumber(from.elevationM, to.elevationM, fraction);
-  const point = { ...interpolateCoordinate(from, to, fraction), elevationM };
-  return setUntracedFromPrev(point, to.isUntracedFromPrev);
+  const { lat, lon } = interpolateCoordinate(from, to, fraction);
+  return setUntracedFromPrev({ lat, lon, elevationM }, to.isUntracedFromPrev);
 }
 
 /** Returns the position `distanceM` along a non-empty `path`, clamped to its ends. */

@@ -1,6 +1,6 @@
 import { getDistanceM } from '../geo/geometry';
 import { getElement } from '../geo/getElement';
-import { getPathDistancesM, getPathLengthM } from '../geo/pathDistance';
+import { createSegmentMeasurer, getPathDistancesM, getPathLengthM } from '../geo/pathDistance';
 import type { Instant } from '../time/instant';
 import { getMaxElevationStepM } from './ascent';
 import { setUntracedFromPrev, subdivideSegment } from './path';
@@ -26,11 +26,12 @@ export interface PreparedPath {
 
 /** Keeps both ends, both sides of an untraced segment, and otherwise points 20 m apart. */
 function downsamplePoints(points: readonly SourcePoint[]): SourcePoint[] {
+  const measureSegmentM = createSegmentMeasurer();
   let previous = getElement(points, 0);
   return points.filter((point, index) => {
     const next = points[index + 1];
     const isRequired = !next || next.isUntracedFromPrev || point.isUntracedFromPrev;
-    const distanceM = getDistanceM(previous, point);
+    const distanceM = measureSegmentM(previous, point);
     const isRetained =
       index === 0 || (isRequired ? distanceM > 0 : distanceM >= MIN_POINT_SPACING_M);
     if (isRetained) previous = point;

@@ -1,7 +1,7 @@
 import type { Coordinate } from '../geo/coordinate';
 import { getElement } from '../geo/getElement';
 import { memoizeByReference } from '../geo/memoizeByReference';
-import { getPathLengthM } from '../geo/pathDistance';
+import { getPathDistancesM, getPathLengthM } from '../geo/pathDistance';
 import { getPathPointAtDistance, hasUntracedSegment } from './path';
 import type { Route, RoutePoint } from './route';
 import { getRouteProfile } from './routeProfile';
@@ -30,17 +30,23 @@ function roundLegMin(minutes: number): number {
   return Math.max(1, Math.round(minutes));
 }
 
-function measureLeg(route: Route, from: RoutePoint, to: RoutePoint): RouteLeg {
+/** Returns the distance, ascent and descent of the leg that ends at route point `toSeq`. */
+function measureLeg(route: Route, toSeq: number) {
   const { distancesM, ascentsM, descentsM, sampleIndexes } = getRouteProfile(route);
-  const fromIndex = getElement(sampleIndexes, from.seq);
-  const toIndex = getElement(sampleIndexes, to.seq);
+  const fromIndex = getElement(sampleIndexes, toSeq - 1);
+  const toIndex = getElement(sampleIndexes, toSeq);
   const getChange = (series: number[]) =>
     getElement(series, toIndex) - getElement(series, fromIndex);
   const distanceM = getChange(distancesM);
   const ascentM = getChange(ascentsM);
   const descentM = getChange(descentsM);
-  const midpointM = getElement(distancesM, fromIndex) + distanceM / 2;
   const computedStandardMin = roundLegMin(getStandardMin(distanceM, ascentM, descentM));
+  return { distanceM, ascentM, descentM, computedStandardMin };
+}
+
+function createLeg(route: Route, from: RoutePoint, to: RoutePoint): RouteLeg {
+  const { distanceM, ascentM, descentM, computedStandardMin } = measureLeg(route, to.seq);
+  const midpointM = getElement(getPathDistancesM(route.path), from.pathIndex) + distanceM / 2;
   const timeScale = to.standardMinFromPrev / computedStandardMin;
   const { lat, lon } = getPathPointAtDistance(route.path, midpointM);
   return {
@@ -61,7 +67,7 @@ function measureLeg(route: Route, from: RoutePoint, to: RoutePoint): RouteLeg {
 export const getRouteLegs = memoizeByReference((route: Route): RouteLeg[] =>
   route.routePoints
     .slice(1)
-    .map((to, index) => measureLeg(route, getElement(route.routePoints, index), to)),
+    .map((to, index) => createLeg(route, getElement(route.routePoints, index), to)),
 );
 
 export function getRouteTotals(route: Route): RouteTotals {
@@ -78,20 +84,23 @@ export function getRouteTotals(route: Route): RouteTotals {
  * Returns `route` with each route point's `seq`, position and, unless overwritten, leg time derived
  * from the path. Call it after any change to `path` or to a `pathIndex`.
  */
-export function recomputeRoute({ path, routePoints }: Route): Route {
-  const positionedPoints = routePoints.map((routePoint, seq) => {
-    const { lat, lon, elevationM } = getElement(path, routePoint.pathIndex);
+export function recomputeRoute(route: Route): Route {
+  const routePoints = route.routePoints.map((routePoint, seq) => {
+    const { lat, lon, elevationM } = getElement(route.path, routePoint.pathIndex);
     const pathElevationM = elevationM === null ? null : Math.round(elevationM);
-    return { ...routePoint, seq, lat, lon, elevationM: routePoint.elevationM ?? pathElevationM };
+    const isStandardMinOverwritten = seq > 0 && routePoint.isStandardMinOverwritten;
+    const computedStandardMin = seq > 0 ? measureLeg(route, seq).computedStandardMin : 0;
+    return {
+      ...routePoint,
+      seq,
+      lat,
+      lon,
+      elevationM: routePoint.elevationM ?? pathElevationM,
+      isStandardMinOverwritten,
+      standardMinFromPrev: isStandardMinOverwritten
+        ? routePoint.standardMinFromPrev
+        : computedStandardMin,
+    };
   });
-  const legs = getRouteLegs({ path, routePoints: positionedPoints });
-  return {
-    path,
-    routePoints: positionedPoints.map((routePoint) => {
-      const leg = legs[routePoint.seq - 1];
-      if (!leg) return { ...routePoint, standardMinFromPrev: 0, isStandardMinOverwritten: false };
-      if (routePoint.isStandardMinOverwritten) return routePoint;
-      return { ...routePoint, standardMinFromPrev: leg.computedStandardMin };
-    }),
-  };
+  return { path: route.path, routePoints };
 }

@@ -32,17 +32,28 @@ export const getRoutePointDistancesM = memoizeByReference((route: Route): readon
   return route.routePoints.map(({ pathIndex }) => getElement(pathDistancesM, pathIndex));
 });
 
+/** Interpolates between the known elevations in one pass, as `sampleDistancesM` is ascending. */
 function sampleElevations(path: PathPoint[], sampleDistancesM: number[]): number[] {
   const pathDistancesM = getPathDistancesM(path);
-  const distancesM: number[] = [];
-  const elevationsM: number[] = [];
-  path.forEach(({ elevationM }, index) => {
-    if (elevationM === null) return;
-    distancesM.push(getElement(pathDistancesM, index));
-    elevationsM.push(elevationM);
-  });
-  if (elevationsM.length === 0) return [];
-  return sampleDistancesM.map((distanceM) => interpolateSeries(distancesM, elevationsM, distanceM));
+  const samplesM: number[] = [];
+  let fromDistanceM = 0;
+  let fromElevationM: number | null = null;
+  for (let index = 0; index < path.length; index++) {
+    const elevationM = path[index]?.elevationM ?? null;
+    if (elevationM === null) continue;
+    const distanceM = pathDistancesM[index] ?? 0;
+    let sampleDistanceM = sampleDistancesM[samplesM.length];
+    while (sampleDistanceM !== undefined && sampleDistanceM < distanceM) {
+      const fraction = (sampleDistanceM - fromDistanceM) / (distanceM - fromDistanceM);
+      samplesM.push(interpolateNumber(fromElevationM ?? elevationM, elevationM, fraction));
+      sampleDistanceM = sampleDistancesM[samplesM.length];
+    }
+    fromDistanceM = distanceM;
+    fromElevationM = elevationM;
+  }
+  if (fromElevationM === null) return [];
+  while (samplesM.length < sampleDistancesM.length) samplesM.push(fromElevationM);
+  return samplesM;
 }
 
 /** Samples each leg evenly, about every 50 m, so that no summit falls between two samples. */
@@ -61,9 +72,10 @@ function sampleRoute(route: Route): RouteProfile {
   const elevationsM = sampleElevations(route.path, distancesM);
   const ascentsM: number[] = [];
   const descentsM: number[] = [];
+  const maxStepM = getMaxElevationStepM(spacingM);
   let ascent = INITIAL_ASCENT_STATE;
   for (let index = 0; index < distancesM.length; index++) {
-    ascent = addElevationSample(ascent, elevationsM[index] ?? 0, getMaxElevationStepM(spacingM));
+    ascent = addElevationSample(ascent, elevationsM[index] ?? 0, maxStepM);
     ascentsM.push(ascent.ascentM);
     descentsM.push(ascent.descentM);
   }

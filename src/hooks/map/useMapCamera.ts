@@ -18,7 +18,7 @@ import type { CameraRequest } from '../../services/mapView';
 const FIT_PADDING_FRACTION = 0.14;
 /** The camera stays still, and a pinch is not interrupted, until the dot has moved this far. */
 const FOLLOW_TOLERANCE_PT = 12;
-const LEGEND_CLEARANCE_PT = 16;
+const LEGEND_CLEARANCE_PT = 32;
 const MIN_RECENTER_ZOOM = 13;
 
 /** A box stays fitted until the user pans. A point is shown once, at `minZoom` or closer. */
