@@ -90,11 +90,16 @@ export const DeviceLine = memo(function DeviceLine(props: MapLine & { zIndex: nu
 
 interface DeviceMarkerProps {
   marker: MapMarker;
+  /**
+   * The native marker receives no accessibility prop: screen readers read its title. A title also
+   * opens a callout on each press, so it is set only while one is on.
+   */
+  hasTitle: boolean;
   /** Android gives a marker every press on it, even when it has no handler. */
   onUnhandledPress(): void;
 }
 
-export function DeviceMarker({ marker, onUnhandledPress }: DeviceMarkerProps) {
+export function DeviceMarker({ marker, hasTitle, onUnhandledPress }: DeviceMarkerProps) {
   const { size, appearanceKey = '' } = marker;
   const anchor = getMarkerAnchor(marker);
   const [drawnAppearanceKey, setDrawnAppearanceKey] = useState<string | null>(null);
@@ -117,8 +122,7 @@ export function DeviceMarker({ marker, onUnhandledPress }: DeviceMarkerProps) {
       centerOffset={{ x: size.width / 2 - anchor.x, y: size.height / 2 - anchor.y }}
       zIndex={MARKER_BASE_Z_INDEX + (marker.zIndex ?? 0)}
       tracksViewChanges={drawnAppearanceKey !== appearanceKey}
-      accessibilityRole={marker.onPress ? 'button' : 'image'}
-      accessibilityLabel={marker.accessibilityLabel}
+      title={hasTitle ? marker.accessibilityLabel : undefined}
       stopPropagation
       onPress={() => (marker.onPress ?? onUnhandledPress)()}
     >

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { buildCoordinate, ORIGIN } from '../../../test/builders/buildRoute';
 import { DeviceMapView } from './DeviceMapView';
@@ -89,6 +89,8 @@ const getAll = (type) => screen.UNSAFE_getAllByType(type);
 beforeEach(() => {
   jest.useFakeTimers();
   mockAnimateToRegion.mockClear();
+  jest.spyOn(AccessibilityInfo, 'isScreenReaderEnabled').mockReturnValue(new Promise(() => {}));
+  jest.spyOn(AccessibilityInfo, 'addEventListener').mockReturnValue({ remove() {} });
 });
 
 afterEach(() => jest.restoreAllMocks());
@@ -246,6 +248,18 @@ describe('markers', () => {
 
     update({ markers: [{ ...marker, appearanceKey: 'selected' }] });
     expect(getAll('Marker')[0].props.tracksViewChanges).toBe(true);
+  });
+
+  it.each([
+    [true, 'Pin'],
+    [false, undefined],
+  ])('with a screen reader on: %s, has the title %s', async (isEnabled, title) => {
+    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(isEnabled);
+
+    renderMap({ markers: [marker] });
+    await act(async () => {});
+
+    expect(getAll('Marker')[0].props.title).toBe(title);
   });
 
   it('does not report a press on a marker as a press on the map', () => {

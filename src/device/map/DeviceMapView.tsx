@@ -6,6 +6,7 @@ import type { MapViewProps } from '../../services/mapView';
 import { DeviceLine, DeviceMarker, DeviceTileLayer } from './DeviceMapLayers';
 import { getLineKeys } from './getLineKeys';
 import { convertToCamera, convertToCoordinate, convertToLatLng, convertToRegion } from './region';
+import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
 
 const CAMERA_ANIMATION_DURATION_MS = 350;
 
@@ -14,6 +15,7 @@ export function DeviceMapView(props: MapViewProps) {
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
   const [initialRegion] = useState(() => convertToRegion(cameraRequest, size));
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const isAndroid = Platform.OS === 'android';
   // Apple Maps measures its zoom limits in 512-point tiles.
   const zoomLimitOffset = isAndroid ? 0 : -1;
@@ -91,6 +93,7 @@ export function DeviceMapView(props: MapViewProps) {
           // An iOS marker grows with its content and never shrinks, which would shift its anchor.
           key={`${marker.id}-${marker.size.width}-${marker.size.height}`}
           marker={marker}
+          hasTitle={isScreenReaderEnabled}
           onUnhandledPress={() => isInteractive && props.onPress(marker.coordinate)}
         />
       ))}
