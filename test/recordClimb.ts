@@ -12,6 +12,7 @@ const ACKNOWLEDGED_OPERATIONS = [
   'delete /records/{id}',
   'put /notes/{id}',
   'delete /notes/{id}',
+  'put /media/{id}/thumbnail',
   'delete /media/{id}',
 ];
 
@@ -34,6 +35,7 @@ export async function startRecordRuntime({ user = buildUser(), isOnline = true }
   api.respond('put /climbs/{id}', ({ body }) => body);
   api.respond('post /media', acknowledgeChunk);
   api.respond('get /records/mine', { items: [], nextCursor: null });
+  api.respond('get /climbs/unrecorded', { climbs: [] });
   api.respond('get /records/mine/{id}', createApiError(404, 'not_found'));
   connectivity.setOnline(isOnline);
   return runtime;

@@ -20,7 +20,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
 jest.mock('expo-video', () => ({
-  useVideoPlayer: (source) => ({ source }),
+  useVideoPlayer: jest.fn((source) => ({ source, addListener: jest.fn(() => ({ remove() {} })) })),
   VideoView: 'VideoView',
 }));
 jest.mock('react-native/Libraries/Modal/Modal', () => ({

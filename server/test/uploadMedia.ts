@@ -38,6 +38,10 @@ export function sendChunk(
     .attach('chunk', bytes.subarray(offsetBytes, endBytes), 'chunk');
 }
 
+export function sendThumbnail(user: SignedInUser, videoId: string, bytes = DEFAULT_PHOTO) {
+  return user.http.put(`/media/${videoId}/thumbnail`).attach('chunk', bytes, 'chunk');
+}
+
 /** Uploads a whole file, by default a small photo, and returns its id. */
 export async function uploadMedia(user: SignedInUser, fields: UploadFields): Promise<string> {
   const upload = buildMediaUpload(fields);

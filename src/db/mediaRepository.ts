@@ -2,16 +2,16 @@ import type { MediaItem } from '../domain/record/attachment';
 import type { SqlExecutor } from '../services/sqlConnection';
 
 const SELECT_MEDIA = `SELECT id, climb_id AS climbId, user_id AS userId, kind, file_path AS filePath,
-  size_bytes AS sizeBytes, taken_at AS takenAt, lat, lon, upload_state AS uploadState,
-  uploaded_bytes AS uploadedBytes, remote_path AS remotePath,
+  thumbnail_path AS thumbnailPath, size_bytes AS sizeBytes, taken_at AS takenAt, lat, lon,
+  upload_state AS uploadState, uploaded_bytes AS uploadedBytes, remote_path AS remotePath,
   remote_thumbnail_path AS remoteThumbnailPath FROM media`;
 
 /** Of an item that is already stored, only the remote paths change. */
 export async function saveMedia(executor: SqlExecutor, item: MediaItem): Promise<void> {
   await executor.run(
-    `INSERT INTO media (id, climb_id, user_id, kind, file_path, size_bytes, taken_at, lat, lon,
-       upload_state, uploaded_bytes, remote_path, remote_thumbnail_path)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+    `INSERT INTO media (id, climb_id, user_id, kind, file_path, thumbnail_path, size_bytes,
+       taken_at, lat, lon, upload_state, uploaded_bytes, remote_path, remote_thumbnail_path)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
      ON CONFLICT (id) DO UPDATE SET
        remote_path = excluded.remote_path, remote_thumbnail_path = excluded.remote_thumbnail_path`,
     [
@@ -20,6 +20,7 @@ export async function saveMedia(executor: SqlExecutor, item: MediaItem): Promise
       item.userId,
       item.kind,
       item.filePath,
+      item.thumbnailPath,
       item.sizeBytes,
       item.takenAt,
       item.lat,

@@ -4,11 +4,11 @@ import type { SqlExecutor } from '../services/sqlConnection';
 const SELECT_NOTES =
   'SELECT id, climb_id AS climbId, user_id AS userId, text, at, lat, lon FROM notes';
 
-/** Keeps the stored note when one has the same id. */
-export async function insertNote(executor: SqlExecutor, note: Note): Promise<void> {
+/** Of a note that is already stored, only the text changes. */
+export async function saveNote(executor: SqlExecutor, note: Note): Promise<void> {
   await executor.run(
     `INSERT INTO notes (id, climb_id, user_id, text, at, lat, lon) VALUES (?, ?, ?, ?, ?, ?, ?)
-     ON CONFLICT DO NOTHING`,
+     ON CONFLICT (id) DO UPDATE SET text = excluded.text`,
     [note.id, note.climbId, note.userId, note.text, note.at, note.lat, note.lon],
   );
 }

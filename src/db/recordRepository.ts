@@ -35,7 +35,8 @@ export async function saveRecordRow(executor: SqlExecutor, record: TripRecord): 
        updated_at = excluded.updated_at, cover_media_id = excluded.cover_media_id,
        captions_json = excluded.captions_json, started_at = excluded.started_at,
        ended_at = excluded.ended_at, distance_m = excluded.distance_m,
-       ascent_m = excluded.ascent_m, highest_m = excluded.highest_m`,
+       ascent_m = excluded.ascent_m, highest_m = excluded.highest_m,
+       altitude_offset_m = excluded.altitude_offset_m, passages_json = excluded.passages_json`,
     [
       record.id,
       record.userId,
@@ -95,9 +96,10 @@ export function listRecordRows(
        iif(id IN (SELECT record_id FROM record_tracks) AND cover.record_id IS NULL,
          NULL, remote_cover_path) AS remoteCoverPath
      FROM records LEFT JOIN (
-       SELECT climb_id AS record_id, file_path, row_number() OVER (
-         PARTITION BY climb_id ORDER BY media.id IS cover_media_id DESC, taken_at, media.rowid
-       ) AS rank
+       SELECT climb_id AS record_id, coalesce(thumbnail_path, file_path) AS file_path,
+         row_number() OVER (
+           PARTITION BY climb_id ORDER BY media.id IS cover_media_id DESC, taken_at, media.rowid
+         ) AS rank
        FROM media JOIN records ON records.id = climb_id
        WHERE kind = 'photo' AND taken_at BETWEEN started_at AND ended_at
      ) AS cover ON cover.record_id = id AND rank = 1

@@ -1,8 +1,15 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import type { VideoThumbnail } from 'expo-video';
 
-import type { MediaPicker, MediaSource, PickedMedia } from '../services/mediaPicker';
+import {
+  THUMBNAIL_SIDE_PX,
+  type MediaPicker,
+  type MediaSource,
+  type PickedMedia,
+} from '../services/mediaPicker';
+import { extractVideoFrame } from './extractVideoFrame';
 import { readExifCaptureTime } from './readExifCaptureTime';
 
 const MAX_PHOTO_SIDE_PX = 4096;
@@ -28,23 +35,47 @@ function launchPicker(source: MediaSource): Promise<ImagePicker.ImagePickerResul
   return ImagePicker.launchCameraAsync({ ...COMMON_OPTIONS, mediaTypes });
 }
 
-/** The server cannot read HEIC. Encoding also applies the orientation and drops the metadata. */
-async function convertToJpeg({ uri, width, height }: ImagePicker.ImagePickerAsset) {
-  const context = ImageManipulator.manipulate(uri);
-  if (Math.max(width, height) > MAX_PHOTO_SIDE_PX) {
-    context.resize(width >= height ? { width: MAX_PHOTO_SIDE_PX } : { height: MAX_PHOTO_SIDE_PX });
+/** Encoding also applies the orientation and drops the metadata. */
+async function saveJpeg(
+  source: string | VideoThumbnail,
+  { width, height }: { width: number; height: number },
+  maxSidePx: number,
+) {
+  const context = ImageManipulator.manipulate(source);
+  if (Math.max(width, height) > maxSidePx) {
+    context.resize(width >= height ? { width: maxSidePx } : { height: maxSidePx });
   }
   // The garbage collector does not see the native bitmaps, which take tens of megabytes each.
   const image = await context.renderAsync().finally(() => context.release());
   const options = { format: SaveFormat.JPEG, compress: JPEG_QUALITY };
-  return (await image.saveAsync(options).finally(() => image.release())).uri;
+  return image.saveAsync(options).finally(() => image.release());
 }
 
-async function toPickedMedia(asset: ImagePicker.ImagePickerAsset): Promise<PickedMedia> {
-  const kind = asset.type === 'video' ? 'video' : 'photo';
-  const uri = kind === 'photo' ? await convertToJpeg(asset) : asset.uri;
+/** The server cannot read HEIC. */
+async function preparePhoto(asset: ImagePicker.ImagePickerAsset) {
+  const photo = await saveJpeg(asset.uri, asset, MAX_PHOTO_SIDE_PX);
+  const thumbnail = await saveJpeg(photo.uri, photo, THUMBNAIL_SIDE_PX);
+  return { kind: 'photo', uri: photo.uri, thumbnailUri: thumbnail.uri } as const;
+}
+
+/** A video that was just recorded is kept even if its frame cannot be read. */
+async function prepareVideo({ uri }: ImagePicker.ImagePickerAsset) {
+  try {
+    const frame = await extractVideoFrame(uri, THUMBNAIL_SIDE_PX);
+    const thumbnail = await saveJpeg(frame, frame, THUMBNAIL_SIDE_PX).finally(() =>
+      frame.release(),
+    );
+    return { kind: 'video', uri, thumbnailUri: thumbnail.uri } as const;
+  } catch (error) {
+    console.warn(`Creating the thumbnail of ${uri} failed`, error);
+    return { kind: 'video', uri, thumbnailUri: null } as const;
+  }
+}
+
+async function prepareMedia(asset: ImagePicker.ImagePickerAsset): Promise<PickedMedia> {
+  const media = await (asset.type === 'video' ? prepareVideo(asset) : preparePhoto(asset));
   const takenAt = readExifCaptureTime(asset.exif ?? {});
-  return { kind, uri, sizeBytes: new File(uri).size, takenAt };
+  return { ...media, sizeBytes: new File(media.uri).size, takenAt };
 }
 
 export const deviceMediaPicker: MediaPicker = {
@@ -58,7 +89,7 @@ export const deviceMediaPicker: MediaPicker = {
 
     // One at a time, because 30 decoded photos do not fit in memory.
     const items: PickedMedia[] = [];
-    for (const asset of result.assets) items.push(await toPickedMedia(asset));
+    for (const asset of result.assets) items.push(await prepareMedia(asset));
     return { status: 'picked', items };
   },
 };

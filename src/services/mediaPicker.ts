@@ -1,5 +1,7 @@
 import type { Instant } from '../domain/time/instant';
 
+export const THUMBNAIL_SIDE_PX = 960;
+
 export type MediaSource = 'photoCamera' | 'videoCamera' | 'library';
 
 export interface PickedMedia {
@@ -8,6 +10,8 @@ export interface PickedMedia {
   /** A temporary file; pass it to `FileStore.importFile`. */
   uri: string;
   sizeBytes: number;
+  /** A temporary JPEG of at most THUMBNAIL_SIDE_PX; null when a video's frame cannot be read. */
+  thumbnailUri: string | null;
   /** The capture time in the file's metadata, when it has one. */
   takenAt: Instant | null;
 }

@@ -4,6 +4,7 @@ export function buildPickedMedia(overrides = {}) {
   return {
     kind: 'photo',
     uri: 'file:///cache/a.jpg',
+    thumbnailUri: null,
     sizeBytes: 300_000,
     takenAt: null,
     ...overrides,

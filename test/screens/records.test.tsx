@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
+import { useVideoPlayer } from 'expo-video';
 
 import RecordsScreen from '../../app/(tabs)/records';
 import RecordScreen from '../../app/record/[id]';
@@ -243,6 +244,17 @@ describe('the editor', () => {
     expect((await getView()).media).toHaveLength(1);
   });
 
+  it('corrects the text of a note, and keeps its time and position', async () => {
+    const { getView } = await openEditor();
+    const [note] = (await getView()).notes;
+
+    await press(/^Edit Note/);
+    fireEvent.changeText(screen.getByDisplayValue('Windy on top'), 'Calm on top');
+    await press('Save note');
+
+    expect((await getView()).notes).toEqual([{ ...note, text: 'Calm on top' }]);
+  });
+
   it('removes a note after confirmation', async () => {
     const { getView } = await openEditor();
 
@@ -278,6 +290,17 @@ describe('the record screen', () => {
     await press('Photo 1 of 1 · First light');
 
     expect(screen.getByText('First light')).toBeVisible();
+  });
+
+  it('says so when a video cannot be loaded', async () => {
+    const media = [{ ...buildPublicRecord().media[0], kind: 'video' }];
+    await openPublicRecord(buildPublicRecord({ media }));
+    await press('Video 1 of 1 · First light');
+    const [, onStatusChange] = useVideoPlayer.mock.results.at(-1).value.addListener.mock.lastCall;
+
+    act(() => onStatusChange({ status: 'error' }));
+
+    expect(screen.getByText(/^Can't be shown now/)).toBeVisible();
   });
 
   it('copies the link of a public record, and offers no menu to a reader', async () => {

@@ -1,5 +1,9 @@
 import type { DocumentPicker } from '../../../src/services/documentPicker';
-import type { MediaPicker, PickedMedia } from '../../../src/services/mediaPicker';
+import {
+  THUMBNAIL_SIDE_PX,
+  type MediaPicker,
+  type PickedMedia,
+} from '../../../src/services/mediaPicker';
 import { drawRidgePhoto, recordRidgeVideo } from './previewCamera';
 import { requestPreviewPermission } from './previewPermissions';
 
@@ -13,18 +17,30 @@ function chooseFiles(options: { accept: string; multiple: boolean }): Promise<Fi
   });
 }
 
-async function convertToJpeg(image: Blob): Promise<Blob> {
-  if (image.type === 'image/jpeg') return image;
+async function encodeJpeg(image: ImageBitmapSource, maxSidePx = Infinity): Promise<Blob> {
   const bitmap = await createImageBitmap(image);
-  const canvas = new OffscreenCanvas(bitmap.width, bitmap.height);
-  canvas.getContext('2d')?.drawImage(bitmap, 0, 0);
+  const scale = Math.min(1, maxSidePx / Math.max(bitmap.width, bitmap.height));
+  const canvas = new OffscreenCanvas(bitmap.width * scale, bitmap.height * scale);
+  canvas.getContext('2d')?.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
   return canvas.convertToBlob({ type: 'image/jpeg' });
+}
+
+/** Resolves with null when the browser cannot decode the video. */
+function loadVideo(uri: string): Promise<HTMLVideoElement | null> {
+  const video = Object.assign(document.createElement('video'), { src: uri, preload: 'auto' });
+  return new Promise((resolve) => {
+    video.requestVideoFrameCallback(() => resolve(video));
+    video.addEventListener('error', () => resolve(null));
+  });
 }
 
 async function createPickedMedia(source: Blob): Promise<PickedMedia> {
   const kind = source.type.startsWith('video/') ? 'video' : 'photo';
-  const blob = kind === 'photo' ? await convertToJpeg(source) : source;
-  return { kind, uri: URL.createObjectURL(blob), sizeBytes: blob.size, takenAt: null };
+  const blob = kind === 'photo' && source.type !== 'image/jpeg' ? await encodeJpeg(source) : source;
+  const uri = URL.createObjectURL(blob);
+  const image = kind === 'photo' ? blob : await loadVideo(uri);
+  const thumbnailUri = image && URL.createObjectURL(await encodeJpeg(image, THUMBNAIL_SIDE_PX));
+  return { kind, uri, thumbnailUri, sizeBytes: blob.size, takenAt: null };
 }
 
 export const previewDocumentPicker: DocumentPicker = {

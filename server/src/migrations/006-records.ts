@@ -33,6 +33,7 @@ export class CreateRecords1790000000006 implements MigrationInterface {
         lat double precision,
         lon double precision,
         is_complete boolean NOT NULL,
+        has_thumbnail boolean NOT NULL,
         signing_key text NOT NULL,
         created_at timestamptz NOT NULL
       );

@@ -26,16 +26,22 @@ export function MediaSection(props: SectionProps) {
   if (media.length === 0) return null;
   return (
     <section class="media" aria-label={text.media}>
-      {media.map(({ id, url, thumbnailUrl, caption, takenAt }) => {
+      {media.map(({ id, kind, url, thumbnailUrl, caption, takenAt }) => {
         const time = formatRecordTime(takenAt, props);
         return (
-          <figure class={thumbnailUrl ? undefined : 'is-video'}>
-            {thumbnailUrl ? (
+          <figure class={kind === 'video' ? 'is-video' : undefined}>
+            {kind === 'photo' ? (
               <a id={`photo-${id}`} href={url}>
-                <img src={thumbnailUrl} alt={text.formatPhotoLabel(time)} loading="lazy" />
+                <img src={thumbnailUrl ?? url} alt={text.formatPhotoLabel(time)} loading="lazy" />
               </a>
             ) : (
-              <video src={url} controls playsInline preload="metadata" />
+              <video
+                src={url}
+                poster={thumbnailUrl ?? undefined}
+                controls
+                playsInline
+                preload="metadata"
+              />
             )}
             <figcaption class="caption">
               <time>{time}</time> {caption}

@@ -1,5 +1,6 @@
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
-import type { ReactNode } from 'react';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,11 +8,13 @@ import { radii, spacing } from '../../constants/theme';
 import { MAX_CAPTION_LENGTH } from '../../domain/record/attachment';
 import type { MediaView } from '../../domain/record/recordView';
 import type { RecordForm } from '../../hooks/records/useRecordEditor';
+import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { FormTextField } from '../common/FormTextField';
-import { AppText } from '../common/AppText';
+import { IconButton } from '../common/IconButton';
+import { CutBadge } from './CutBadge';
 import { MediaThumbnail } from './MediaThumbnail';
 
 interface MediaEditorCardProps {
@@ -19,26 +22,30 @@ interface MediaEditorCardProps {
   item: MediaView;
   label: string;
   isCover: boolean;
-  /** Null unless the item lies in a part that is cut. */
-  cutBadge: ReactNode;
-  removeButton: ReactNode;
-  onOpen(): void;
+  isCut: boolean;
+  onOpen(id: string): void;
+  onRemove(item: MediaView): void;
 }
 
-export function MediaEditorCard(props: MediaEditorCardProps) {
-  const { form, item, label, isCover, cutBadge } = props;
+export const MediaEditorCard = memo(function MediaEditorCard(props: MediaEditorCardProps) {
+  const { form, item, label, isCover, isCut, onOpen, onRemove } = props;
   const { t } = useTranslation();
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <MediaThumbnail item={item} label={label} onPress={props.onOpen} style={styles.thumbnail} />
+        <MediaThumbnail
+          item={item}
+          label={label}
+          onPress={() => onOpen(item.id)}
+          style={styles.thumbnail}
+        />
         <View style={styles.details}>
           <AppText variant="caption" tone="secondary">
             {label}
           </AppText>
-          {cutBadge}
+          {isCut && <CutBadge />}
           {isCover && <Badge icon={StarIcon} tone="primary" label={t('record.editor.cover')} />}
-          {item.kind === 'photo' && !isCover && !cutBadge && (
+          {item.kind === 'photo' && !isCover && !isCut && (
             <Button
               variant="secondary"
               isCompact
@@ -48,7 +55,13 @@ export function MediaEditorCard(props: MediaEditorCardProps) {
             />
           )}
         </View>
-        {props.removeButton}
+        <IconButton
+          icon={TrashIcon}
+          tone="secondary"
+          label={t('record.editor.remove', { item: label })}
+          onPress={() => onRemove(item)}
+          style={styles.removeButton}
+        />
       </View>
       <FormTextField
         control={form.control}
@@ -59,12 +72,13 @@ export function MediaEditorCard(props: MediaEditorCardProps) {
       />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.md },
   thumbnail: { width: '34%', aspectRatio: 4 / 3, borderRadius: radii.md },
   details: { flex: 1, gap: spacing.sm },
+  removeButton: { marginTop: -spacing.sm, marginHorizontal: -spacing.md },
   coverButton: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: spacing.md },
 });

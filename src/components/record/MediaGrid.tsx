@@ -1,15 +1,23 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import type { MediaView } from '../../domain/record/recordView';
+import { useDeferredMedia } from '../../hooks/records/useDeferredMedia';
 import { joinDetails } from '../../i18n/formatQuantity';
-import { formatMediaLabel } from './formatMediaLabel';
+import { formatMediaLabel } from './formatAttachmentLabel';
 import { MediaThumbnail } from './MediaThumbnail';
 
-export function MediaGrid({ media, onOpen }: { media: MediaView[]; onOpen(id: string): void }) {
+interface MediaGridProps {
+  media: MediaView[];
+  onOpen(id: string): void;
+}
+
+export const MediaGrid = memo(function MediaGrid({ media, onOpen }: MediaGridProps) {
+  const renderedMedia = useDeferredMedia(media);
   return (
     <View style={styles.grid}>
-      {media.map((item) => (
+      {renderedMedia.map((item) => (
         <View key={item.id} style={styles.cell}>
           <MediaThumbnail
             item={item}
@@ -21,7 +29,7 @@ export function MediaGrid({ media, onOpen }: { media: MediaView[]; onOpen(id: st
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },

@@ -1,9 +1,9 @@
 import { Image } from 'expo-image';
 import { ImageIcon } from 'phosphor-react-native/src/icons/Image';
-import { PlayCircleIcon } from 'phosphor-react-native/src/icons/PlayCircle';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, iconSizes, radii } from '../../constants/theme';
+import { colors, iconSizes, radii, spacing } from '../../constants/theme';
 import type { MediaView } from '../../domain/record/recordView';
 import { Touchable } from '../common/Touchable';
 
@@ -17,17 +17,18 @@ interface MediaThumbnailProps {
 export function MediaThumbnail({ item, label, onPress, style }: MediaThumbnailProps) {
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={[styles.thumbnail, style]}>
-      {item.kind === 'video' ? (
-        <PlayCircleIcon size={iconSizes.xl} color={colors.text} weight="fill" />
-      ) : (
-        <ImageIcon size={iconSizes.lg} color={colors.textMuted} />
-      )}
+      {item.kind === 'photo' && <ImageIcon size={iconSizes.lg} color={colors.textMuted} />}
       {item.thumbnailUri !== null && (
         <Image
           source={{ uri: item.thumbnailUri }}
           accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />
+      )}
+      {item.kind === 'video' && (
+        <View style={styles.playBadge}>
+          <PlayIcon size={iconSizes.sm} color={colors.text} weight="fill" />
+        </View>
       )}
     </Touchable>
   );
@@ -41,4 +42,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceElevated,
     overflow: 'hidden',
   },
+  playBadge: { padding: spacing.sm, borderRadius: radii.full, backgroundColor: colors.scrim },
 });

@@ -14,7 +14,7 @@ import { joinDetails } from '../../i18n/formatQuantity';
 import { formatDateTime } from '../../i18n/formatTime';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
-import { formatMediaLabel } from './formatMediaLabel';
+import { formatMediaLabel } from './formatAttachmentLabel';
 import { MediaViewerPage } from './MediaViewerPage';
 
 interface MediaViewerProps {

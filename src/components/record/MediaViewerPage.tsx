@@ -1,3 +1,4 @@
+import { useEventListener } from 'expo';
 import { Image } from 'expo-image';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
@@ -15,15 +16,19 @@ const MAX_ZOOM_SCALE = 5;
 interface PageProps {
   uri: string;
   label: string;
+  onError(): void;
 }
 
-function Video({ uri, label }: PageProps) {
+function Video({ uri, label, onError }: PageProps) {
   const player = useVideoPlayer(uri);
-  return <VideoView player={player} aria-label={label} nativeControls style={styles.video} />;
+  useEventListener(player, 'statusChange', ({ status }) => status === 'error' && onError());
+  return (
+    <VideoView player={player} accessibilityLabel={label} nativeControls style={styles.video} />
+  );
 }
 
 /** Zooms around the fingers while they pinch, and springs back, so that swiping always pages. */
-function ZoomablePhoto({ uri, label, onError }: PageProps & { onError(): void }) {
+function ZoomablePhoto({ uri, label, onError }: PageProps) {
   const scale = useSharedValue(1);
   const origin = useSharedValue([0, 0, 0]);
   const pinch = Gesture.Pinch()
@@ -66,8 +71,12 @@ export function MediaViewerPage({ item, label, isCurrent }: MediaViewerPageProps
       <EmptyState icon={CloudSlashIcon} title={label} message={t('record.viewer.unavailable')} />
     );
   }
-  if (item.kind === 'video') return isCurrent && <Video uri={item.uri} label={label} />;
-  return <ZoomablePhoto uri={item.uri} label={label} onError={() => setHasFailed(true)} />;
+  const pageProps = { uri: item.uri, label, onError: () => setHasFailed(true) };
+  return item.kind === 'video' ? (
+    isCurrent && <Video {...pageProps} />
+  ) : (
+    <ZoomablePhoto {...pageProps} />
+  );
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 }, video: { width: '100%', height: '100%' } });

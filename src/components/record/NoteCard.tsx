@@ -9,26 +9,29 @@ import { Card } from '../common/Card';
 
 interface NoteCardProps {
   note: NoteView;
-  badge?: ReactNode;
+  /** Beside the time. */
   action?: ReactNode;
+  /** Below the text. */
+  children?: ReactNode;
 }
 
-export function NoteCard({ note, badge, action }: NoteCardProps) {
+export function NoteCard({ note, action, children }: NoteCardProps) {
   return (
     <Card style={styles.card}>
-      <View style={styles.text}>
-        <AppText variant="caption" tone="secondary">
+      <View style={styles.header}>
+        <AppText variant="caption" tone="secondary" style={styles.time}>
           {formatDateTime(note.at)}
         </AppText>
-        <AppText selectable>{note.text}</AppText>
-        {badge}
+        {action}
       </View>
-      {action}
+      <AppText selectable>{note.text}</AppText>
+      {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', paddingVertical: spacing.md },
-  text: { flex: 1, gap: spacing.xs },
+  card: { gap: spacing.xs, paddingVertical: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  time: { flex: 1 },
 });

@@ -42,6 +42,9 @@ export function TimeSlider({ label, bounds, value, keptSide, onChange }: TimeSli
           onPress={() => onChange(value - MINUTE_MS)}
         />
         <Slider
+          // A native view reads only these two, and the preview only the `aria-` props.
+          accessibilityLabel={label}
+          accessibilityValue={{ text: formattedValue }}
           aria-label={label}
           aria-valuenow={countMinutes(value)}
           aria-valuetext={formattedValue}

@@ -3,18 +3,14 @@ import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 import { NoteIcon } from 'phosphor-react-native/src/icons/Note';
 import { VideoCameraIcon } from 'phosphor-react-native/src/icons/VideoCamera';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, iconSizes, radii, sizes } from '../../constants/theme';
 import { getCoordinate, type OptionalCoordinate } from '../../domain/record/attachment';
 import type { Attachments } from '../../domain/record/recordView';
-import { formatClockTime } from '../../i18n/formatTime';
 import type { MapMarker } from '../../services/mapView';
-import { AppText } from '../common/AppText';
-import { Sheet } from '../common/Sheet';
-import { formatMediaLabel } from './formatMediaLabel';
-import { MediaViewer } from './MediaViewer';
+import { AttachmentViewer } from './AttachmentViewer';
+import { formatMediaLabel, formatNoteLabel } from './formatAttachmentLabel';
 
 const MARKER_SIZE = { width: sizes.touchTarget, height: sizes.touchTarget };
 /** The pin stands on a stem, clear of the GPS dot or the summit that it shares a position with. */
@@ -35,8 +31,8 @@ function Pin({ icon: PinIcon }: { icon: Icon }) {
 }
 
 /** Returns map pins for `attachments`, and the viewer that a pin opens, which the caller renders. */
-export function useAttachmentMarkers({ media, notes }: Attachments) {
-  const { t } = useTranslation();
+export function useAttachmentMarkers(attachments: Attachments) {
+  const { media, notes } = attachments;
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
   const markers = useMemo(() => {
@@ -55,31 +51,19 @@ export function useAttachmentMarkers({ media, notes }: Attachments) {
       return [marker];
     }
     return [
-      ...notes.flatMap((note) =>
-        createMarkers(note, NoteIcon, t('record.note.at', { time: formatClockTime(note.at) })),
-      ),
+      ...notes.flatMap((note) => createMarkers(note, NoteIcon, formatNoteLabel(note))),
       ...media.flatMap((item) =>
         createMarkers(item, MEDIA_ICONS[item.kind], formatMediaLabel(item, media)),
       ),
     ];
-  }, [media, notes, t]);
+  }, [media, notes]);
 
-  const close = () => setSelectedId(null);
-  const mediaIndex = media.findIndex(({ id }) => id === selectedId);
-  const note = notes.find(({ id }) => id === selectedId);
   const viewer = (
-    <>
-      {mediaIndex >= 0 && <MediaViewer media={media} initialIndex={mediaIndex} onClose={close} />}
-      {note && (
-        <Sheet
-          isOpen
-          title={t('record.note.at', { time: formatClockTime(note.at) })}
-          onClose={close}
-        >
-          <AppText selectable>{note.text}</AppText>
-        </Sheet>
-      )}
-    </>
+    <AttachmentViewer
+      attachments={attachments}
+      selectedId={selectedId}
+      onClose={() => setSelectedId(null)}
+    />
   );
   return { markers, viewer, openAttachment: setSelectedId };
 }

@@ -7,6 +7,7 @@ export const CREATE_RECORDS = `
     user_id TEXT,
     kind TEXT NOT NULL CHECK (kind IN ('photo', 'video')),
     file_path TEXT,
+    thumbnail_path TEXT,
     size_bytes INTEGER NOT NULL,
     taken_at INTEGER NOT NULL,
     lat REAL,

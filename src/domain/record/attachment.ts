@@ -22,6 +22,8 @@ export interface MediaItem extends OptionalCoordinate {
   kind: MediaKind;
   /** A FileStore path; null for media that another phone uploaded. */
   filePath: string | null;
+  /** A FileStore path; null also when the picker made no thumbnail. */
+  thumbnailPath: string | null;
   sizeBytes: number;
   takenAt: Instant;
   /** The server has received no byte of a `pending` item. */

@@ -10,7 +10,6 @@ export interface MediaView extends OptionalCoordinate {
   caption: string;
   /** Null when the file is neither on this phone nor on the server. */
   uri: string | null;
-  /** Null for a video. */
   thumbnailUri: string | null;
 }
 

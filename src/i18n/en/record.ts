@@ -40,6 +40,7 @@ export const record = {
   },
   note: {
     title: 'Add a note',
+    editTitle: 'Edit note',
     label: 'What do you want to remember?',
     placeholder: 'Water at the hut, ice on the ladder…',
     hint: 'Saved with the time and your position',
@@ -116,6 +117,7 @@ export const record = {
     setCover: 'Use as cover',
     addMedia: 'Add photos or videos',
     cutBadge: 'Cut: only you see it',
+    edit: 'Edit {{item}}',
     remove: 'Remove {{item}}',
     removeTitle: {
       photo: 'Remove this photo?',

@@ -41,6 +41,7 @@ export const record: typeof english = {
   },
   note: {
     title: 'メモを追加',
+    editTitle: 'メモを編集',
     label: '残しておきたいこと',
     placeholder: '水場の状況、ハシゴの凍結など',
     hint: '時刻と現在地も一緒に保存されます',
@@ -117,6 +118,7 @@ export const record: typeof english = {
     setCover: '表紙にする',
     addMedia: '写真・動画を追加',
     cutBadge: 'カット・非公開',
+    edit: '{{item}}を編集',
     remove: '{{item}}を削除',
     removeTitle: {
       photo: 'この写真を削除しますか？',

@@ -28,7 +28,9 @@ async function addVideo(runtime, climbId) {
     runtime.services.files.sizesByPath.set(path, VIDEO_SIZE_BYTES);
     return VIDEO_SIZE_BYTES;
   });
-  await runtime.records.addMedia(climbId, [buildPickedMedia({ kind: 'video' })]);
+  await runtime.records.addMedia(climbId, [
+    buildPickedMedia({ kind: 'video', thumbnailUri: 'file:///cache/frame.jpg' }),
+  ]);
   return (await listClimbMedia(runtime.database, climbId)).at(-1);
 }
 
@@ -70,6 +72,15 @@ describe('adding', () => {
 
     const { media } = await runtime.records.getRecordView(recordId);
     expect(media.filter((item) => item.lat === null)).toHaveLength(1);
+  });
+
+  it("shows a video's thumbnail", async () => {
+    const { runtime, climbId } = await startOfflineClimb();
+
+    const { id } = await addVideo(runtime, climbId);
+
+    const { media } = await runtime.records.getAttachments(climbId);
+    expect(media).toMatchObject([{ thumbnailUri: `file:///documents/media/${id}.thumbnail.jpg` }]);
   });
 
   it('refuses a file over the limit without copying it', async () => {
@@ -135,6 +146,20 @@ describe('uploading', () => {
       expect(await listUploadStates(restartedRuntime, climbId)).toEqual(['done']);
     },
   );
+
+  it("is done only when the server also has the video's thumbnail", async () => {
+    const { runtime, climbId, api } = await startOfflineClimb();
+    await addVideo(runtime, climbId);
+    api.respond('put /media/{id}/thumbnail', createNetworkError('Signal lost'));
+    await reconnect(runtime);
+    const statesWithoutThumbnail = await listUploadStates(runtime, climbId);
+
+    api.respond('put /media/{id}/thumbnail');
+    await runtime.uploads.flushAll();
+
+    expect(statesWithoutThumbnail).toEqual(['uploading']);
+    expect(await listUploadStates(runtime, climbId)).toEqual(['done']);
+  });
 
   it('sends a live position while a video is still uploading', async () => {
     const runtime = await startSharingRuntime({ shareEnabled: true });

@@ -49,12 +49,14 @@ export function createMediaLibrary(dependencies: RecordDependencies) {
     climbId: string,
     picked: PickedMedia,
   ): Promise<AddMediaOutcome['status']> {
-    const { kind } = picked;
+    const { kind, thumbnailUri } = picked;
     if (picked.sizeBytes > MAX_MEDIA_SIZE_BYTES[kind]) return 'tooLarge';
     const id = randomUUID();
     const filePath = `media/${id}.${FILE_EXTENSIONS[kind]}`;
+    const thumbnailPath = `media/${id}.thumbnail.jpg`;
     try {
       const sizeBytes = await services.files.importFile(picked.uri, filePath);
+      if (thumbnailUri) await services.files.importFile(thumbnailUri, thumbnailPath);
       await database.runTransaction(async (transaction) => {
         const { at, ...origin } = await locateAttachment(
           dependencies,
@@ -67,6 +69,7 @@ export function createMediaLibrary(dependencies: RecordDependencies) {
           climbId,
           kind,
           filePath,
+          thumbnailPath: thumbnailUri ? thumbnailPath : null,
           sizeBytes,
           takenAt: at,
           ...origin,
@@ -82,7 +85,7 @@ export function createMediaLibrary(dependencies: RecordDependencies) {
       return 'saved';
     } catch (error) {
       console.warn(`Importing ${picked.uri} failed`, error);
-      await services.files.deleteFiles([filePath]);
+      await services.files.deleteFiles([filePath, thumbnailPath]);
       return 'notSaved';
     }
   }
@@ -90,8 +93,9 @@ export function createMediaLibrary(dependencies: RecordDependencies) {
   /** Each file succeeds or fails alone, so a full disk loses nothing that is already saved. */
   async function addMedia(climbId: string, items: PickedMedia[]): Promise<AddMediaOutcome[]> {
     const outcomes: AddMediaOutcome[] = [];
-    for (const item of items)
+    for (const item of items) {
       outcomes.push({ kind: item.kind, status: await importMedia(climbId, item) });
+    }
     return outcomes;
   }
 

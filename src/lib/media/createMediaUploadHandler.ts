@@ -1,9 +1,10 @@
 import type { Api } from '../../api/api';
 import { ApiError } from '../../api/apiError';
+import type { Transaction } from '../../db/database';
 import { findMedia, updateMediaUpload } from '../../db/mediaRepository';
 import { getCoordinate, type MediaItem } from '../../domain/record/attachment';
 import { formatIsoInstant, MINUTE_MS } from '../../domain/time/instant';
-import type { Transaction } from '../../db/database';
+import type { FileChunk } from '../../services/files';
 import { invalidateRecords, recordQueryKeys } from '../records/recordQueryKeys';
 import type { Core } from '../runtime/core';
 import type { UploadHandler } from '../uploads/uploadHandler';
@@ -33,8 +34,30 @@ export function createMediaUploadHandler(core: Core): UploadHandler {
     throw new ApiError({ status: 410, code: 'media_file_missing', message });
   }
 
-  async function sendChunk(api: Api, item: MediaItem, path: string, offsetBytes: number) {
-    const form = new FormData();
+  async function sendForm<Response>(
+    fields: Record<string, string | number>,
+    chunk: FileChunk,
+    send: (options: { body: FormData; timeoutMs: number }) => Promise<Response>,
+  ): Promise<Response> {
+    const body = new FormData();
+    for (const [name, value] of Object.entries(fields)) body.append(name, String(value));
+    const releaseChunk = await services.files.appendChunk(body, 'chunk', chunk);
+    try {
+      return await send({ body, timeoutMs: CHUNK_TIMEOUT_MS });
+    } finally {
+      releaseChunk();
+    }
+  }
+
+  /** The server cannot decode a video. A thumbnail is far smaller than one chunk. */
+  async function sendVideoThumbnail(api: Api, { id, thumbnailPath: path }: MediaItem) {
+    if (path === null || (await services.files.getUri(path)) === null) return;
+    await sendForm({}, { path, offsetBytes: 0, lengthBytes: CHUNK_SIZE_BYTES }, (options) =>
+      api.request('put', '/media/{id}/thumbnail', { path: { id }, ...options }),
+    );
+  }
+
+  function sendChunk(api: Api, item: MediaItem, path: string, offsetBytes: number) {
     const fields = {
       remoteKey: item.id,
       climbId: item.climbId,
@@ -44,18 +67,10 @@ export function createMediaUploadHandler(core: Core): UploadHandler {
       takenAt: formatIsoInstant(item.takenAt),
       ...getCoordinate(item),
     };
-    for (const [name, value] of Object.entries(fields)) form.append(name, String(value));
     const lengthBytes = Math.min(CHUNK_SIZE_BYTES, item.sizeBytes - offsetBytes);
-    const releaseChunk = await services.files.appendChunk(form, 'chunk', {
-      path,
-      offsetBytes,
-      lengthBytes,
-    });
-    try {
-      return await api.request('post', '/media', { body: form, timeoutMs: CHUNK_TIMEOUT_MS });
-    } finally {
-      releaseChunk();
-    }
+    return sendForm(fields, { path, offsetBytes, lengthBytes }, (options) =>
+      api.request('post', '/media', options),
+    );
   }
 
   return {
@@ -75,6 +90,7 @@ export function createMediaUploadHandler(core: Core): UploadHandler {
         if (isComplete) break;
         offsetBytes = receivedBytes;
       }
+      if (item.kind === 'video') await sendVideoThumbnail(api, item);
       return async (transaction) => {
         await storeProgress(transaction, mediaId, 'done', item.sizeBytes);
       };

@@ -5,7 +5,9 @@ import type { FileStore } from '../../services/files';
 const BATCH_SIZE = 25;
 
 export async function deleteMediaFiles(files: FileStore, media: MediaItem[]): Promise<void> {
-  const paths = media.flatMap(({ filePath }) => filePath ?? []);
+  const paths = media
+    .flatMap(({ filePath, thumbnailPath }) => [filePath, thumbnailPath])
+    .filter((path) => path !== null);
   for (let index = 0; index < paths.length; index += BATCH_SIZE) {
     await files.deleteFiles(paths.slice(index, index + BATCH_SIZE));
   }

@@ -1,8 +1,6 @@
-import { listSavedPlaces } from '../../db/savedPlaceRepository';
-import type { Climb } from '../../domain/climb/climb';
-import { listPassages } from '../../domain/climb/listPassages';
+import type { Climb, Passage } from '../../domain/climb/climb';
 import type { TrackPoint } from '../../domain/climb/trackPoint';
-import { expandBoundingBox, getBoundingBox } from '../../domain/geo/boundingBox';
+import type { PlacePoint } from '../../domain/place/placePoint';
 import { findWalkingRange } from '../../domain/record/findWalkingRange';
 import { listRecordPassages, selectTitleSummits } from '../../domain/record/recordPassages';
 import {
@@ -14,15 +12,22 @@ import {
   isWithinRange,
   MAX_RECORD_TITLE_LENGTH,
   type RecordPassage,
+  type TimeRange,
   type TripRecord,
 } from '../../domain/record/tripRecord';
-import { LANDMARK_RADIUS_M } from '../../domain/route/landmarks';
 import { truncateText } from '../../domain/text/truncateText';
 import type { Instant } from '../../domain/time/instant';
 import { formatPlaceName } from '../../i18n/formatName';
 import { formatShortDate } from '../../i18n/formatTime';
 import { i18n } from '../../i18n/i18n';
-import type { SqlExecutor } from '../../services/sqlConnection';
+
+interface DraftSource extends TimeRange, Pick<TripRecord, 'id' | 'userId' | 'updatedAt'> {
+  track: TrackPoint[];
+  nearbyPlaces: PlacePoint[];
+  /** Only the recording phone has these and `totals`. */
+  routePassages?: Passage[];
+  totals?: Pick<Climb, 'distanceM' | 'ascentM'>;
+}
 
 // The plan's title is never used: it was written in private, and can name the party.
 function formatTitle(passages: RecordPassage[], startedAt: Instant): string {
@@ -33,41 +38,25 @@ function formatTitle(passages: RecordPassage[], startedAt: Instant): string {
   );
 }
 
-async function listNearbyPlaces(executor: SqlExecutor, track: TrackPoint[]) {
-  if (track.length === 0) return [];
-  return listSavedPlaces(
-    executor,
-    expandBoundingBox(getBoundingBox(track), LANDMARK_RADIUS_M),
-    null,
-  );
-}
-
 /** Returns the private draft of a finished climb, with travel by vehicle cut from both ends. */
-export async function buildDraft(
-  executor: SqlExecutor,
-  climb: Climb,
-  track: TrackPoint[],
-  now: Instant,
-): Promise<TripRecord> {
-  const { startedAt } = climb;
+export function buildDraft(source: DraftSource): TripRecord {
+  const { id, userId, updatedAt, startedAt, endedAt, track } = source;
   const climbRange = extendRange({ startedAt, endedAt: startedAt }, [
-    climb.endedAt ?? now,
+    endedAt,
     ...track.map((point) => point.t),
   ]);
   const range = findWalkingRange(track, climbRange);
-  const places = await listNearbyPlaces(executor, track);
-  const passages = listRecordPassages(listPassages(climb), track, places);
+  const passages = listRecordPassages(source.routePassages ?? [], track, source.nearbyPlaces);
   const trackFields = {
     ...range,
     passages,
     altitudeOffsetM: estimateAltitudeOffsetM(track, passages),
   };
-  const statistics = calculateStatistics(track, trackFields);
   const isTrackWhole = track.every((point) => isWithinRange(range, point.t));
 
   return {
-    id: climb.id,
-    userId: climb.userId,
+    id,
+    userId,
     title: formatTitle(
       passages.filter(({ at }) => isWithinRange(range, at)),
       range.startedAt,
@@ -76,12 +65,12 @@ export async function buildDraft(
     visibility: 'private',
     state: 'draft',
     publishedAt: null,
-    updatedAt: now,
+    updatedAt,
     coverMediaId: null,
     captions: {},
     ...trackFields,
-    ...statistics,
+    ...calculateStatistics(track, trackFields),
     // The climb's own totals leave out what was covered while paused, as its screen showed.
-    ...(isTrackWhole && { distanceM: climb.distanceM, ascentM: climb.ascentM }),
+    ...(isTrackWhole && source.totals),
   };
 }

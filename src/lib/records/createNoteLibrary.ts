@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { Transaction } from '../../db/database';
-import { deleteNoteRow, findNote, insertNote } from '../../db/noteRepository';
+import { deleteNoteRow, findNote, saveNote } from '../../db/noteRepository';
 import type { Note } from '../../domain/record/attachment';
 import { formatIsoInstant } from '../../domain/time/instant';
 import { locateAttachment } from '../media/locateAttachment';
@@ -32,14 +32,26 @@ export function createNoteLibrary(dependencies: RecordDependencies) {
     return uploads.enqueue(transaction, { kind: 'note', subjectId: id, userId, dependencies });
   }
 
-  /** Rejects `text` over the length limit. */
+  /** Rejects a note whose text is over the length limit. */
+  async function writeNote(transaction: Transaction, note: Note): Promise<void> {
+    await saveNote(transaction, { ...note, text: noteTextSchema.parse(note.text) });
+    await enqueueNote(transaction, note);
+    invalidateRecords(dependencies, transaction);
+  }
+
   function addNote(climbId: string, text: string): Promise<void> {
     return database.runTransaction(async (transaction) => {
       const origin = await locateAttachment(dependencies, transaction, climbId, null);
-      const note = { id: randomUUID(), climbId, text: noteTextSchema.parse(text), ...origin };
-      await insertNote(transaction, note);
-      await enqueueNote(transaction, note);
-      invalidateRecords(dependencies, transaction);
+      await writeNote(transaction, { id: randomUUID(), climbId, text, ...origin });
+    });
+  }
+
+  /** Keeps the note's time and position. */
+  function editNote(noteId: string, text: string): Promise<void> {
+    return database.runTransaction(async (transaction) => {
+      const note = await findNote(transaction, noteId);
+      if (!note) throw new Error(`No note has the id ${noteId}`);
+      await writeNote(transaction, { ...note, text });
     });
   }
 
@@ -60,5 +72,5 @@ export function createNoteLibrary(dependencies: RecordDependencies) {
     });
   }
 
-  return { addNote, removeNote };
+  return { addNote, editNote, removeNote };
 }

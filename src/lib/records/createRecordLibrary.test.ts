@@ -1,8 +1,7 @@
 import { buildWalk } from '../../../test/builders/buildFix';
-import { buildPickedMedia, buildRemoteRecord, RECORD_ID } from '../../../test/builders/buildRecord';
+import { buildPickedMedia } from '../../../test/builders/buildRecord';
 import { buildRoute, ORIGIN } from '../../../test/builders/buildRoute';
 import { buildUser, OTHER_USER_ID } from '../../../test/builders/buildUser';
-import { createApiError } from '../../../test/fakes/createFakeApi';
 import {
   driveAway,
   publishRecord,
@@ -57,6 +56,17 @@ describe('the draft', () => {
 
     expect(runtime.climb.store.getState().climb.state).toBe('active');
     expect(await runtime.database.getAll('SELECT id FROM records')).toEqual([]);
+  });
+
+  it('is dated from the start, so that it never replaces an edit from another phone', async () => {
+    const runtime = await startRecordRuntime();
+    const startedAt = runtime.services.clock.now();
+
+    await recordClimb(runtime);
+    await runtime.uploads.flushAll();
+
+    const [{ body }] = runtime.services.api.getRequests('put /records/{id}');
+    expect(Date.parse(body.updatedAt)).toBe(startedAt);
   });
 
   it('corrects the GPS altitude to sea level from the points passed', async () => {
@@ -144,6 +154,22 @@ describe('publishing', () => {
     expect(api.getRequests('put /records/{id}').at(-1).body.state).toBe('draft');
   });
 
+  it('waits until a corrected note has reached the server', async () => {
+    const runtime = await startRecordRuntime();
+    const { api } = runtime.services;
+    const id = await recordClimb(runtime);
+    await runtime.uploads.flushAll();
+    const [note] = (await runtime.records.getAttachments(id)).notes;
+    api.respond('put /notes/{id}', createNetworkError('Signal lost'));
+    await runtime.records.editNote(note.id, 'Calm on top');
+
+    await publishRecord(runtime, id);
+    await runtime.uploads.flushAll();
+
+    expect(api.getRequests('put /notes/{id}').at(-1).body.text).toBe('Calm on top');
+    expect(api.getRequests('put /records/{id}').at(-1).body.state).toBe('draft');
+  });
+
   it('makes a record private without waiting for other uploads', async () => {
     const runtime = await startRecordRuntime();
     const { api } = runtime.services;
@@ -208,75 +234,4 @@ it("hides one account's records from the next", async () => {
   expect(await runtime.records.listOwnRecords()).toEqual([]);
   expect(await runtime.records.getOwnRecord(id)).toBeNull();
   await expect(runtime.records.deleteRecord(id)).rejects.toThrow('has no record');
-});
-
-describe('restoring', () => {
-  async function restoreRecord() {
-    const runtime = await startRecordRuntime();
-    const { api } = runtime.services;
-    api.respond('get /records/mine', ({ query }) =>
-      query
-        ? { items: [buildRemoteRecord()], nextCursor: null }
-        : { items: [], nextCursor: 'next' },
-    );
-    api.respond('get /records/mine/{id}', buildRemoteRecord());
-    await runtime.records.syncRecords();
-    return { runtime, records: runtime.records, api };
-  }
-
-  it("lists the account's records from every page", async () => {
-    const { records } = await restoreRecord();
-
-    expect(await records.listOwnRecords()).toMatchObject([
-      { status: 'public', coverUri: 'https://shirube.test/media/photo/thumbnail?signature=1' },
-    ]);
-  });
-
-  it('keeps the track, media and notes of an opened record for use offline', async () => {
-    const { runtime, records } = await restoreRecord();
-    await records.getRecordView(RECORD_ID);
-    runtime.services.connectivity.setOnline(false);
-
-    expect(await records.getRecordView(RECORD_ID)).toMatchObject({
-      path: [{ elevationM: 1500 }, { elevationM: 1800 }],
-      media: [{ caption: 'First light', uri: 'https://shirube.test/media/photo?signature=1' }],
-      notes: [{ text: 'Water at the hut' }],
-    });
-  });
-
-  it('keeps an edit that was made and sent while the list was being fetched', async () => {
-    const { runtime, records, api } = await restoreRecord();
-    api.respond('get /records/mine', async () => {
-      await records.makePrivate(RECORD_ID);
-      await runtime.uploads.flushAll();
-      return { items: [buildRemoteRecord()], nextCursor: null };
-    });
-
-    await records.syncRecords();
-
-    expect(await records.listOwnRecords()).toMatchObject([{ status: 'private' }]);
-  });
-
-  it('does not bring back a record whose deletion is waiting', async () => {
-    const { records, api } = await restoreRecord();
-    api.respond('delete /records/{id}', createNetworkError('Signal lost'));
-    await records.deleteRecord(RECORD_ID);
-
-    await records.syncRecords();
-
-    expect(await records.listOwnRecords()).toEqual([]);
-  });
-
-  it.each([
-    ['removes a record that another phone deleted', createApiError(410, 'record_deleted'), 0],
-    ['keeps a record that the server has lost', createApiError(404, 'not_found'), 1],
-  ])('%s', async (_, error, expectedRecordCount) => {
-    const { records, api } = await restoreRecord();
-    api.respond('get /records/mine', { items: [], nextCursor: null });
-    api.respond('get /records/mine/{id}', error);
-
-    await records.syncRecords();
-
-    expect(await records.listOwnRecords()).toHaveLength(expectedRecordCount);
-  });
 });

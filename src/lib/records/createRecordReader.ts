@@ -38,8 +38,8 @@ export function createRecordReader(dependencies: RecordDependencies, sync: Recor
   async function buildMediaView(item: MediaItem, caption = ''): Promise<MediaView> {
     const { id, kind, takenAt, lat, lon, filePath } = item;
     const uri = await resolveUri(filePath, item.remotePath);
-    const thumbnailUri =
-      kind === 'photo' ? await resolveUri(filePath, item.remoteThumbnailPath) : null;
+    const thumbnailPath = item.thumbnailPath ?? (kind === 'photo' ? filePath : null);
+    const thumbnailUri = await resolveUri(thumbnailPath, item.remoteThumbnailPath);
     return { id, kind, takenAt, lat, lon, caption, uri, thumbnailUri };
   }
 

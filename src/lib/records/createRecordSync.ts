@@ -3,7 +3,7 @@ import { getErrorCode } from '../../api/apiError';
 import { deleteClimb } from '../../db/climbRepository';
 import type { Transaction } from '../../db/database';
 import { deleteMediaRow, listClimbMedia, saveMedia } from '../../db/mediaRepository';
-import { deleteNoteRow, insertNote, listClimbNotes } from '../../db/noteRepository';
+import { deleteNoteRow, listClimbNotes, saveNote } from '../../db/noteRepository';
 import {
   findRecordTrack,
   listRecordRows,
@@ -15,8 +15,9 @@ import { listUploads } from '../../db/uploadRepository';
 import type { Upload } from '../../domain/upload/upload';
 import { deleteMediaFiles } from '../media/deleteMediaFiles';
 import { runInBackground } from '../runtime/runInBackground';
+import { draftRemoteClimbs } from './draftRemoteClimbs';
 import { purgeRecord } from './purgeRecord';
-import { parseOwnRecord } from './recordConversions';
+import { parseOwnRecord, parseTrack } from './recordConversions';
 import type { RecordDependencies } from './recordDependencies';
 import { invalidateRecords } from './recordQueryKeys';
 
@@ -91,6 +92,7 @@ export function createRecordSync(dependencies: RecordDependencies) {
         climbId: remote.id,
         takenAt: Date.parse(item.takenAt),
         filePath: null,
+        thumbnailPath: null,
         uploadState: 'done',
         uploadedBytes: item.sizeBytes,
         remotePath: url,
@@ -111,7 +113,7 @@ export function createRecordSync(dependencies: RecordDependencies) {
       if (!isChanged(id)) await deleteNoteRow(transaction, id);
     }
     for (const note of remote.notes.filter(({ id }) => !isChanged(id))) {
-      await insertNote(transaction, {
+      await saveNote(transaction, {
         ...note,
         userId,
         climbId: remote.id,
@@ -142,8 +144,7 @@ export function createRecordSync(dependencies: RecordDependencies) {
         await mergeNotes(remote, merge);
         const storedTrack = await findRecordTrack(transaction, recordId);
         if (storedTrack && storedTrack.length >= remote.track.length) return;
-        const track = remote.track.map((point) => ({ ...point, t: Date.parse(point.t) }));
-        await saveRecordTrack(transaction, recordId, track);
+        await saveRecordTrack(transaction, recordId, parseTrack(remote.track));
       },
     );
   }
@@ -159,6 +160,7 @@ export function createRecordSync(dependencies: RecordDependencies) {
       return storedIds.filter((id) => !remoteIds.has(id) && !merge.isChanged(id));
     });
     for (const recordId of absentIds) await syncRecord(recordId);
+    for (const recordId of await draftRemoteClimbs(dependencies)) await syncRecord(recordId);
   }
 
   return { syncRecord, syncRecords };

@@ -1,5 +1,6 @@
 import { deleteClimb } from '../../db/climbRepository';
 import type { Transaction } from '../../db/database';
+import { listClimbNotes } from '../../db/noteRepository';
 import {
   findRecord,
   findRecordTrack,
@@ -10,13 +11,15 @@ import { listTrackPoints } from '../../db/trackPointRepository';
 import { listUploads } from '../../db/uploadRepository';
 import { getStatisticsForRange } from '../../domain/record/recordTrack';
 import { getRecordStatus, type TripRecord } from '../../domain/record/tripRecord';
-import type { UploadKey } from '../../domain/upload/upload';
-import { buildDraft } from './buildDraft';
+import type { UploadKey, UploadKind } from '../../domain/upload/upload';
+import { draftLocalClimb } from './draftLocalClimb';
 import { purgeRecord } from './purgeRecord';
 import { buildRecordUpload } from './recordConversions';
 import type { RecordDependencies } from './recordDependencies';
 import type { RecordEdit } from './recordForm';
 import { invalidateRecords, recordQueryKeys } from './recordQueryKeys';
+
+const REMOVAL_KINDS: UploadKind[] = ['mediaDeletion', 'noteDeletion'];
 
 /** Creates, changes and deletes records on the phone, and uploads each change. */
 export function createRecordWriter(dependencies: RecordDependencies) {
@@ -50,23 +53,24 @@ export function createRecordWriter(dependencies: RecordDependencies) {
       const track = await listTrackPoints(transaction, event.climb.id);
       await writeRecord(
         transaction,
-        await buildDraft(transaction, event.climb, track, services.clock.now()),
+        await draftLocalClimb(transaction, event.climb, track, event.at),
       );
       await saveRecordTrack(transaction, event.climb.id, track);
     },
   });
 
-  /** A record goes public only with its whole track, and after what was removed from it has gone. */
+  /** A record goes public only with its whole track, its corrected notes and its removals. */
   async function listDependencies(
     transaction: Transaction,
     record: TripRecord,
   ): Promise<UploadKey[]> {
     const climbKey: UploadKey = { kind: 'climb', subjectId: record.id };
     if (getRecordStatus(record) !== 'public') return [climbKey];
-    const removals = (await listUploads(transaction, record.userId))
-      .filter(({ kind }) => kind === 'mediaDeletion' || kind === 'noteDeletion')
+    const noteIds = (await listClimbNotes(transaction, record.id)).map(({ id }) => id);
+    const changes = (await listUploads(transaction, record.userId))
+      .filter(({ kind, subjectId }) => REMOVAL_KINDS.includes(kind) || noteIds.includes(subjectId))
       .map(({ kind, subjectId }) => ({ kind, subjectId }));
-    return [climbKey, { kind: 'trackPoints', subjectId: record.id }, ...removals];
+    return [climbKey, { kind: 'trackPoints', subjectId: record.id }, ...changes];
   }
 
   async function writeRecord(transaction: Transaction, record: TripRecord): Promise<void> {

@@ -14,7 +14,7 @@ import { createFinishedClimb } from '../../../test/createRecord';
 import { createSignedInUser } from '../../../test/createSignedInUser';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 import { startTestServer } from '../../../test/startTestServer';
-import { buildMediaUpload, sendChunk, uploadMedia } from '../../../test/uploadMedia';
+import { buildMediaUpload, sendChunk, sendThumbnail, uploadMedia } from '../../../test/uploadMedia';
 import { deleteOrphanedChunks } from './chunkFiles';
 import { deleteAbandonedUploads } from './mediaService';
 
@@ -25,6 +25,7 @@ vi.mock('node:fs/promises', async (importOriginal) => {
 
 const FRAMES = randomBytes(4000);
 const VIDEO = buildVideo(FRAMES);
+const GPS_EXIF = { IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '36/1 16/1 55/1' } };
 
 const writeToDisk = writeFile.getMockImplementation();
 const server = await setUpTestServer();
@@ -33,6 +34,10 @@ const climbId = await createFinishedClimb(user);
 
 function buildVideoUpload(bytes = VIDEO) {
   return buildMediaUpload({ climbId, kind: 'video', bytes });
+}
+
+function createImage() {
+  return sharp({ create: { width: 2000, height: 1000, channels: 3, background: 'teal' } });
 }
 
 async function downloadMedia(id, suffix = '') {
@@ -163,12 +168,9 @@ it('accepts a live position while more uploads than database connections wait', 
 });
 
 describe('photos', () => {
-  const createImage = () =>
-    sharp({ create: { width: 2000, height: 1000, channels: 3, background: 'teal' } });
-
   it('removes EXIF and applies its orientation, in the photo and its thumbnail', async () => {
     const bytes = await createImage()
-      .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '36/1 16/1 55/1' } })
+      .withExif(GPS_EXIF)
       .withMetadata({ orientation: 6 })
       .jpeg()
       .toBuffer();
@@ -200,6 +202,33 @@ describe('videos', () => {
 
     expect(video.includes(VIDEO_LOCATION)).toBe(false);
     expect(video.indexOf(FRAMES)).toBe(bytes.indexOf(FRAMES));
+  });
+
+  it('serves the uploaded thumbnail without its EXIF', async () => {
+    const id = await uploadMedia(user, buildVideoUpload());
+    const bytes = await createImage().withExif(GPS_EXIF).jpeg().toBuffer();
+
+    await sendThumbnail(user, id, bytes).expect(204);
+
+    const thumbnail = await sharp(await downloadMedia(id, '/thumbnail')).metadata();
+    expect([thumbnail.width, thumbnail.exif]).toEqual([960, undefined]);
+  });
+
+  it('refuses a thumbnail that is not an image, and then has none', async () => {
+    const id = await uploadMedia(user, buildVideoUpload());
+
+    const response = await sendThumbnail(user, id, VIDEO);
+
+    expect(response.status).toBe(415);
+    expect((await user.http.get(`/media/${id}/thumbnail`)).body.code).toBe('not_found');
+  });
+
+  it("refuses a thumbnail for another user's video", async () => {
+    const id = await uploadMedia(user, buildVideoUpload());
+
+    const response = await sendThumbnail(await createSignedInUser(server), id);
+
+    expect(response.status).toBe(404);
   });
 
   it('serves a byte range', async () => {

@@ -37,6 +37,10 @@ export class MediaItem {
   @Column('boolean')
   isComplete: boolean;
 
+  /** The server makes a photo's thumbnail. The phone sends a video's, after the video. */
+  @Column('boolean')
+  hasThumbnail: boolean;
+
   /** The secret that signs the owner's URLs. */
   @Column('text')
   signingKey: string;

@@ -11,7 +11,14 @@ const mediaKindSchema = z.enum(['photo', 'video']);
 
 export type MediaKind = z.output<typeof mediaKindSchema>;
 
-/** Multipart fields are strings, and `chunk` is the temporary file that the parser wrote. */
+/** The temporary file that the multipart parser wrote. */
+const chunkFileSchema = z
+  .object({ path: z.string(), size: z.number() })
+  .meta({ type: 'string', format: 'binary' });
+
+export const thumbnailUploadSchema = z.object({ chunk: chunkFileSchema });
+
+/** Multipart fields are strings. */
 export const mediaChunkSchema = z
   .object({
     remoteKey: uuidSchema.meta({ description: 'The id of the media item' }),
@@ -22,9 +29,7 @@ export const mediaChunkSchema = z
     takenAt: instantSchema,
     lat: z.coerce.number().pipe(latitudeSchema).optional(),
     lon: z.coerce.number().pipe(longitudeSchema).optional(),
-    chunk: z
-      .object({ path: z.string(), size: z.number() })
-      .meta({ type: 'string', format: 'binary' }),
+    chunk: chunkFileSchema,
   })
   .refine(({ offsetBytes, chunk, sizeBytes }) => offsetBytes + chunk.size <= sizeBytes, {
     path: ['chunk'],
@@ -48,7 +53,10 @@ export const mediaItemSchema = z
     lat: z.number().nullable(),
     lon: z.number().nullable(),
     url: z.string().meta({ description: "A path. The owner's is signed and lasts at least 24 h" }),
-    thumbnailUrl: z.string().nullable().meta({ description: 'Null for a video' }),
+    thumbnailUrl: z
+      .string()
+      .nullable()
+      .meta({ description: 'Null for a video whose thumbnail was not uploaded' }),
   })
   .meta({ id: 'MediaItem' });
 

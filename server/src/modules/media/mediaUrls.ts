@@ -16,7 +16,7 @@ export const signatureQuerySchema = z.object({
 
 export function describePublicMedia(item: MediaItem, queryString = ''): MediaItemView {
   const { id, kind, sizeBytes, takenAt, lat, lon } = item;
-  const thumbnailUrl = kind === 'photo' ? `/media/${id}/thumbnail${queryString}` : null;
+  const thumbnailUrl = item.hasThumbnail ? `/media/${id}/thumbnail${queryString}` : null;
   return {
     id,
     kind,

@@ -1,6 +1,6 @@
 import { readFile, writeFile } from 'node:fs/promises';
 
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 import type { MediaPaths } from './mediaFiles';
 import { UnsupportedMediaError } from './unsupportedMediaError';
@@ -11,23 +11,31 @@ const MAX_PIXEL_COUNT = 120_000_000;
 /** Writes the photo and its thumbnail as upright JPEG files, which sharp leaves without metadata. */
 export async function processPhoto(paths: MediaPaths): Promise<void> {
   const upload = await readFile(paths.partial);
-  // Some cameras write files that decode with a warning.
-  const image = sharp(upload, { failOn: 'error', limitInputPixels: MAX_PIXEL_COUNT })
-    .rotate()
-    .flatten({ background: 'white' });
   const [content, thumbnail] = await Promise.all([
-    image.clone().jpeg({ quality: 90 }).toBuffer(),
-    image
-      .clone()
-      .resize(THUMBNAIL_SIZE_PX, THUMBNAIL_SIZE_PX, { fit: 'inside', withoutEnlargement: true })
-      .jpeg({ quality: 78 })
-      .toBuffer(),
-  ]).catch((error: unknown) => {
-    throw new UnsupportedMediaError(
-      `The photo is corrupt or has over ${MAX_PIXEL_COUNT} pixels`,
-      error,
-    );
-  });
+    encodeJpeg(openImage(upload), 90),
+    createThumbnail(upload),
+  ]);
   await writeFile(paths.content, content, { flush: true });
   await writeFile(paths.thumbnail, thumbnail, { flush: true });
+}
+
+export function createThumbnail(upload: Buffer): Promise<Buffer> {
+  const options = { fit: 'inside', withoutEnlargement: true } as const;
+  return encodeJpeg(openImage(upload).resize(THUMBNAIL_SIZE_PX, THUMBNAIL_SIZE_PX, options), 78);
+}
+
+function openImage(upload: Buffer): Sharp {
+  // Some cameras write files that decode with a warning.
+  return sharp(upload, { failOn: 'error', limitInputPixels: MAX_PIXEL_COUNT })
+    .rotate()
+    .flatten({ background: 'white' });
+}
+
+async function encodeJpeg(image: Sharp, quality: number): Promise<Buffer> {
+  try {
+    return await image.jpeg({ quality }).toBuffer();
+  } catch (error) {
+    const message = `The image is corrupt or has over ${MAX_PIXEL_COUNT} pixels`;
+    throw new UnsupportedMediaError(message, error);
+  }
 }

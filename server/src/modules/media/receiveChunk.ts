@@ -61,7 +61,7 @@ function registerItem({ dataSource, clock }: Context, userId: string, upload: Me
       .createQueryBuilder()
       .insert()
       .into(MediaItem)
-      .values({ ...fields, isComplete: false, createdAt: clock.now() })
+      .values({ ...fields, isComplete: false, hasThumbnail: false, createdAt: clock.now() })
       .orIgnore()
       .execute();
   });
@@ -102,6 +102,6 @@ async function appendChunk(
     else await rm(paths.content, { force: true });
     throw error;
   }
-  await manager.update(MediaItem, id, { isComplete: true });
+  await manager.update(MediaItem, id, { isComplete: true, hasThumbnail: kind === 'photo' });
   return { receivedBytes, isComplete: true };
 }

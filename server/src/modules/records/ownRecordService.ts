@@ -14,7 +14,13 @@ import { listTrackPoints } from '../trackPoints/trackPointQueries';
 import { findCover } from './findCover';
 import { lockClimbContent } from './lockClimbContent';
 import { RecordDeletion } from './recordDeletion.entity';
-import type { OwnRecord, OwnRecordDetail, Page, RecordUpload } from './recordSchemas';
+import type {
+  OwnRecord,
+  OwnRecordDetail,
+  Page,
+  RecordUpload,
+  UnrecordedClimb,
+} from './recordSchemas';
 import { refreshPublication } from './refreshPublication';
 import { isPublic, TripRecord } from './tripRecord.entity';
 
@@ -75,6 +81,21 @@ export async function listOwnRecords(
     items: records.map((record) => describeOwnRecord(record, media, clock.now())),
     nextCursor: records[PAGE_SIZE - 1]?.id ?? null,
   };
+}
+
+/** Returns the finished climbs that have no record and whose record was not deleted. */
+export function listUnrecordedClimbs(
+  { dataSource }: Context,
+  userId: string,
+): Promise<UnrecordedClimb[]> {
+  return dataSource.query(
+    `SELECT id, started_at AS "startedAt", ended_at AS "endedAt" FROM climbs
+     WHERE user_id = $1 AND ended_at IS NOT NULL
+       AND NOT EXISTS (SELECT FROM trip_records WHERE id = climbs.id)
+       AND NOT EXISTS (SELECT FROM record_deletions WHERE id = climbs.id)
+     ORDER BY started_at`,
+    [userId],
+  );
 }
 
 /** Includes the cut parts, which the owner can restore. */

@@ -1,10 +1,11 @@
 import { expect, it } from 'vitest';
 
 import { buildPassage } from '../../../test/builders/buildRecordUpload';
+import { buildVideo } from '../../../test/builders/buildVideo';
 import { createNote, createRecord, putRecord } from '../../../test/createRecord';
 import { createSignedInUser } from '../../../test/createSignedInUser';
 import { setUpTestServer } from '../../../test/setUpTestServer';
-import { uploadMedia } from '../../../test/uploadMedia';
+import { sendThumbnail, uploadMedia } from '../../../test/uploadMedia';
 
 const MARKUP = '"><script>alert(1)</script>';
 
@@ -28,6 +29,16 @@ it.each([
   const { text } = await server.http.get(`/trips/${id}`).set('Accept-Language', language);
 
   expect(phrases.filter((phrase) => !text.includes(phrase))).toEqual([]);
+});
+
+it("shows a video's thumbnail as its poster", async () => {
+  const bytes = buildVideo(Buffer.alloc(4));
+  const videoId = await uploadMedia(user, { climbId: id, kind: 'video', bytes });
+  await sendThumbnail(user, videoId);
+
+  const { text } = await server.http.get(`/trips/${id}`);
+
+  expect(text).toContain(`<video src="/media/${videoId}" poster="/media/${videoId}/thumbnail"`);
 });
 
 it('lists the records that match a search', async () => {

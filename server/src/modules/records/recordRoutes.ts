@@ -4,7 +4,13 @@ import type { Context } from '../../context';
 import { defineJsonRoute, defineRawRoute, describeContent } from '../../http/defineRoute';
 import { idParamsSchema, uuidSchema } from '../../http/fieldSchemas';
 import type { Route } from '../../http/route';
-import { deleteRecord, getOwnRecord, listOwnRecords, saveRecord } from './ownRecordService';
+import {
+  deleteRecord,
+  getOwnRecord,
+  listOwnRecords,
+  listUnrecordedClimbs,
+  saveRecord,
+} from './ownRecordService';
 import { getPublicRecord, listPublicRecords } from './publicRecordService';
 import {
   createPageSchema,
@@ -14,6 +20,7 @@ import {
   publicRecordSchema,
   publicRecordSummarySchema,
   recordUploadSchema,
+  unrecordedClimbSchema,
 } from './recordSchemas';
 import { renderGpx } from './renderGpx';
 
@@ -39,6 +46,17 @@ export function createRecordRoutes(context: Context): Route[] {
       request: { params: idParamsSchema },
       response: ownRecordDetailSchema,
       handle: ({ params: { id }, session: { userId } }) => getOwnRecord(context, { id, userId }),
+    }),
+    defineJsonRoute({
+      method: 'get',
+      path: '/climbs/unrecorded',
+      summary: "List the user's finished climbs whose record has not been uploaded",
+      auth: 'required',
+      request: {},
+      response: z.object({ climbs: z.array(unrecordedClimbSchema) }),
+      handle: async ({ session }) => ({
+        climbs: await listUnrecordedClimbs(context, session.userId),
+      }),
     }),
     defineJsonRoute({
       method: 'put',

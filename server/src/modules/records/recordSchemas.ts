@@ -79,6 +79,12 @@ export const ownRecordDetailSchema = z
 
 export type OwnRecordDetail = z.output<typeof ownRecordDetailSchema>;
 
+export const unrecordedClimbSchema = z
+  .object({ id: z.string(), startedAt: instantSchema, endedAt: instantSchema })
+  .meta({ id: 'UnrecordedClimb' });
+
+export type UnrecordedClimb = z.output<typeof unrecordedClimbSchema>;
+
 export const publicRecordSummarySchema = z
   .object({ ...listedFields, ...summaryFields, authorName: z.string() })
   .meta({ id: 'PublicRecordSummary' });

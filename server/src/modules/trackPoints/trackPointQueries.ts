@@ -35,6 +35,14 @@ export async function insertTrackPoints(
   return insertedCount;
 }
 
+export async function countTrackPoints(manager: EntityManager, climbId: string): Promise<number> {
+  const [{ pointCount }] = await manager.query<[{ pointCount: number }]>(
+    'SELECT count(*)::int AS "pointCount" FROM track_points WHERE climb_id = $1',
+    [climbId],
+  );
+  return pointCount;
+}
+
 export function listTrackPoints(
   manager: EntityManager,
   climbId: string,
