@@ -93,5 +93,6 @@ export async function startDevServer(port: number) {
     await dropDatabase(databaseName);
   }
 
-  return { url, request, getTime, advanceTimeTo, advanceToNextMorning, stop };
+  const databaseUrl = getDatabaseUrl(databaseName);
+  return { url, databaseUrl, request, getTime, advanceTimeTo, advanceToNextMorning, stop };
 }

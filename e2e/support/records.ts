@@ -53,8 +53,8 @@ export function listUploadStates(page: Page): Promise<string[]> {
   });
 }
 
-export async function waitUntilUploaded(page: Page): Promise<void> {
+export async function waitUntilUploaded(page: Page, timeoutMs = 60_000): Promise<void> {
   const listQueue = () =>
     page.evaluate(() => window.runtime.database.getAll('SELECT kind, error_code FROM uploads'));
-  await expect.poll(listQueue, { timeout: 60_000 }).toEqual([]);
+  await expect.poll(listQueue, { timeout: timeoutMs }).toEqual([]);
 }
