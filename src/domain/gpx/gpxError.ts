@@ -8,6 +8,7 @@ const MAX_GPX_SIZE_BYTES = MAX_GPX_SIZE_MB * 1024 * 1024;
 const MESSAGES_BY_CODE = {
   unreadable: 'Not a readable GPX file',
   invalidCoordinate: 'Not a readable GPX file: a point has no valid latitude and longitude',
+  outlierPoint: 'A point in the GPX file is far from the points beside it',
   tooFewPoints: 'The GPX file has fewer than 2 distinct points',
   tooManyPoints: 'The GPX file has more than 20,000 points',
   tooLarge: `The GPX file is larger than ${MAX_GPX_SIZE_MB} MB`,

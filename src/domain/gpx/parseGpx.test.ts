@@ -76,6 +76,10 @@ describe('a point', () => {
     ['<ele>-1.000000</ele>', null],
     ['<ele>-9999</ele>', null],
     ['<extensions><ele>5</ele></extensions>', null],
+    ['<extensions><x:ele>5</x:ele></extensions><ele>7</ele>', 7],
+    ['<!-- <ele>5</ele> --><ele>7</ele>', 7],
+    ['<ele><![CDATA[7]]></ele>', 7],
+    ['<elevation>5</elevation>', null],
   ])('with %s has the elevation %s', (children, elevationM) => {
     expect(parseFirstPoint(children).elevationM).toBe(elevationM);
   });
@@ -169,6 +173,45 @@ describe('exporter quirks', () => {
   });
 });
 
+describe('a point far off the path', () => {
+  const points = Array.from({ length: 9 }, (_, index) => buildCoordinate(0, 30 * index));
+  const timedPoints = points.map((point, index) => ({ ...point, at: 1e12 + index * 30_000 }));
+  const moveNorth = (path, index, offsetDeg) =>
+    path.with(index, { ...path[index], lat: path[index].lat + offsetDeg });
+  const buildRouteFile = (path) =>
+    buildGpxDocument(`<rte>${path.map((point) => buildGpxPoint('rtept', point)).join('')}</rte>`);
+
+  it.each([
+    [0, 1],
+    [1, 1],
+    [4, 0.01],
+    [8, -10],
+  ])('is left out of a recording, at index %d and %d degrees away', (index, offsetDeg) => {
+    const text = buildGpx({ points: moveNorth(timedPoints, index, offsetDeg) });
+
+    expect(parseText(text)).toEqual(
+      parseText(buildGpx({ points: timedPoints.toSpliced(index, 1) })),
+    );
+  });
+
+  it.each([
+    ['a route', buildRouteFile(moveNorth(timedPoints, 4, 1))],
+    ['a track without times', buildGpx({ points: moveNorth(points, 4, 1) })],
+  ])('is named in the refusal of %s', (_, text) => {
+    expect(() => parseText(text)).toThrow(/far from the points beside it: lat 37\.251/);
+  });
+
+  it.each([
+    ['a straight spur to a summit', [0, 200, 5000, 200, 0]],
+    ['an out-and-back of three points', [0, 9000, 0]],
+    ['a gap between two parts', [0, 30, 60, 50_000, 50_030, 50_060]],
+  ])('is not found in %s', (_, distancesM) => {
+    const text = buildGpxDocument(`<rte>${buildPoints('rtept', distancesM)}</rte>`);
+
+    expect(parseText(text).points).toHaveLength(distancesM.length);
+  });
+});
+
 describe('refusals', () => {
   it.each([
     ['an empty file', ''],
@@ -223,7 +266,7 @@ describe('refusals', () => {
       fc.property(fc.nat(bytes.length), insertions, (index, insertion) => {
         const content = Buffer.concat([bytes.subarray(0, index), insertion, bytes.subarray(index)]);
 
-        expect([null, 'unreadable', 'invalidCoordinate', 'tooFewPoints']).toContain(
+        expect([null, 'unreadable', 'invalidCoordinate', 'outlierPoint', 'tooFewPoints']).toContain(
           getErrorCode(content),
         );
       }),

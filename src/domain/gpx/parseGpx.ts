@@ -5,12 +5,16 @@ import type { Waypoint } from '../route/landmarks';
 import type { SourcePoint } from '../route/preparePath';
 import { truncateText } from '../text/truncateText';
 import type { Instant } from '../time/instant';
+import { findOutliers } from './findOutliers';
 import { assertGpxSize, GpxError } from './gpxError';
 import {
   getAttribute,
   getChildren,
   getChildText,
+  getPointTexts,
+  getTrackPointTexts,
   parseGpxElement,
+  type PointTexts,
   type XmlElement,
 } from './parseXml';
 
@@ -29,6 +33,7 @@ const TIME_ZONE_PATTERN = /(?:Z|[+-]\d\d:?\d\d)$/i;
 
 export interface GpxPoint extends SourcePoint {
   at: Instant | null;
+  /** Null for a track point, whose name is not read. */
   name: string | null;
 }
 
@@ -45,31 +50,28 @@ function parseDecimal(text: string | null): number {
   return text === null ? NaN : Number(text.replace(',', '.'));
 }
 
-function readElevationM(element: XmlElement): number | null {
-  const text = getChildText(element, 'ele');
+function parseElevationM(text: string | null): number | null {
   if (text === null || AMBIGUOUS_COMMA_PATTERN.test(text)) return null;
   const elevationM = parseDecimal(text);
   const isPossible = elevationM >= MIN_ELEVATION_M && elevationM <= MAX_ELEVATION_M;
   return isPossible && !UNKNOWN_ELEVATIONS_M.includes(elevationM) ? elevationM : null;
 }
 
-function readTime(element: XmlElement): Instant | null {
-  const text = getChildText(element, 'time');
+function parseTime(text: string | null): Instant | null {
   if (text === null) return null;
   // GPX times are UTC, but Date.parse reads a time without a zone as local.
   const at = Date.parse(TIME_ZONE_PATTERN.test(text) ? text : `${text}Z`);
   return Number.isNaN(at) ? null : at;
 }
 
-function readPoint(element: XmlElement): GpxPoint {
+function readPoint(element: XmlElement, { elevation, time, name }: PointTexts): GpxPoint {
   const lat = parseDecimal(getAttribute(element, 'lat'));
   const lon = parseDecimal(getAttribute(element, 'lon'));
   if (!(Math.abs(lat) <= 90 && Math.abs(lon) <= 180)) {
     const cause = new RangeError(`lat and lon must be valid degrees, received ${lat} and ${lon}`);
     throw new GpxError('invalidCoordinate', { cause });
   }
-  const name = getChildText(element, 'name');
-  return { lat, lon, elevationM: readElevationM(element), at: readTime(element), name };
+  return { lat, lon, elevationM: parseElevationM(elevation), at: parseTime(time), name };
 }
 
 /** Receivers write 0, 0 until their first fix. */
@@ -77,12 +79,29 @@ function hasPosition({ lat, lon }: GpxPoint): boolean {
   return lat !== 0 || lon !== 0;
 }
 
-function joinSegments(segments: XmlElement[], pointTag: string): GpxPoint[] {
+function readSegments(segments: XmlElement[], pointTag: 'trkpt' | 'rtept' | 'wpt'): GpxPoint[][] {
+  const getTexts = pointTag === 'trkpt' ? getTrackPointTexts : getPointTexts;
+  return segments.map((segment) =>
+    getChildren(segment, pointTag)
+      .map((element) => readPoint(element, getTexts(element)))
+      .filter(hasPosition),
+  );
+}
+
+/** An outlier of a recording is a GPS error. Any other may be a stop of the route, so it throws. */
+function removeOutliers(segments: GpxPoint[][], isTrack: boolean): GpxPoint[][] {
+  const outliers = new Set(findOutliers(segments.flat()));
+  for (const coordinate of outliers) {
+    if (!isTrack || coordinate.at === null) throw new GpxError('outlierPoint', { coordinate });
+  }
+  return segments.map((segment) => segment.filter((point) => !outliers.has(point)));
+}
+
+function joinSegments(segments: GpxPoint[][]): GpxPoint[] {
   const points: GpxPoint[] = [];
   for (const segment of segments) {
-    const previous = points[points.length - 1];
-    const segmentPoints = getChildren(segment, pointTag).map(readPoint).filter(hasPosition);
-    segmentPoints.forEach((point, index) => {
+    const previous = points.at(-1);
+    segment.forEach((point, index) => {
       const isUntraced =
         index === 0 && previous && getDistanceM(previous, point) > MAX_TRACED_JOIN_M;
       points.push(isUntraced ? { ...point, isUntracedFromPrev: true } : point);
@@ -109,14 +128,16 @@ export function parseGpx(bytes: Uint8Array): Gpx {
   const root = parseGpxElement(convert(bytes, { to: 'UNICODE', type: 'string' }));
   const tracks = getChildren(root, 'trk');
   const routes = getChildren(root, 'rte');
-  const trackSegments = tracks.flatMap((track) => getChildren(track, 'trkseg'));
-  const routePoints = joinSegments(routes, 'rtept');
-  const waypoints = joinSegments([root], 'wpt');
+  const trackElements = tracks.flatMap((track) => getChildren(track, 'trkseg'));
+  const trackSegments = readSegments(trackElements, 'trkpt');
+  const routeSegments = readSegments(routes, 'rtept');
+  const waypointSegments = readSegments([root], 'wpt');
 
-  const points = [joinSegments(trackSegments, 'trkpt'), routePoints, waypoints].find(
-    hasDistinctPoints,
+  const pathSegments = [trackSegments, routeSegments, waypointSegments].find((segments) =>
+    hasDistinctPoints(segments.flat()),
   );
-  if (!points) throw new GpxError('tooFewPoints');
+  const points = joinSegments(removeOutliers(pathSegments ?? [], pathSegments === trackSegments));
+  if (!hasDistinctPoints(points)) throw new GpxError('tooFewPoints');
 
   const names = [...getChildren(root, 'metadata'), root, ...tracks, ...routes].map((element) =>
     getChildText(element, 'name'),
@@ -124,6 +145,6 @@ export function parseGpx(bytes: Uint8Array): Gpx {
   return {
     name: names.find((name) => name !== null) ?? null,
     points,
-    waypoints: listNamedPoints([...waypoints, ...routePoints]),
+    waypoints: listNamedPoints([...waypointSegments, ...routeSegments].flat()),
   };
 }

@@ -7,6 +7,12 @@ const POINT_TAGS = ['trkpt', 'rtept', 'wpt'];
 const ATTRIBUTES_KEY = ':@';
 const TEXT_KEY = '#text';
 
+/** Comments, CDATA delimiters, and the extensions, which can hold any tag. */
+const IGNORED_MARKUP_PATTERN =
+  /<!--[^]*?-->|<!\[CDATA\[|\]\]>|<(?:\w+:)?extensions>[^]*extensions>/g;
+const ELEVATION_PATTERN = /<(?:\w+:)?ele(?:\s[^<>]*)?>([^<]*)/;
+const TIME_PATTERN = /<(?:\w+:)?time(?:\s[^<>]*)?>([^<]*)/;
+
 /** The parser's ordered form: `{ [tag]: childNodes, ':@': attributes }` or `{ '#text': text }`. */
 type XmlNode = Record<string, unknown>;
 
@@ -14,6 +20,8 @@ export interface XmlElement {
   attributes: unknown;
   childNodes: XmlNode[];
 }
+
+export type PointTexts = Record<'elevation' | 'time' | 'name', string | null>;
 
 function isNodeList(value: unknown): value is XmlNode[] {
   return Array.isArray(value);
@@ -38,6 +46,24 @@ export function getChildText(parent: XmlElement, tag: string): string | null {
   if (!isNodeList(childNodes)) return null;
   // A comment or a CDATA section splits the text into several nodes.
   return childNodes.reduce((text, node) => `${text}${node[TEXT_KEY] ?? ''}`, '').trim() || null;
+}
+
+/** Returns the texts of a `trkpt`, whose content the parser leaves as it is in the file. */
+export function getTrackPointTexts({ childNodes }: XmlElement): PointTexts {
+  const content = `${childNodes[0]?.[TEXT_KEY] ?? ''}`.replace(IGNORED_MARKUP_PATTERN, '');
+  return {
+    elevation: ELEVATION_PATTERN.exec(content)?.[1]?.trim() || null,
+    time: TIME_PATTERN.exec(content)?.[1]?.trim() || null,
+    name: null,
+  };
+}
+
+export function getPointTexts(point: XmlElement): PointTexts {
+  return {
+    elevation: getChildText(point, 'ele'),
+    time: getChildText(point, 'time'),
+    name: getChildText(point, 'name'),
+  };
 }
 
 /** Returns null when the attribute is absent or blank. */
@@ -67,7 +93,8 @@ function parseDocument(text: string): XmlElement {
     parseTagValue: false,
     htmlEntities: true,
     jPath: false,
-    stopNodes: ['..extensions'],
+    // Building a tree inside every track point would take half of the parsing time.
+    stopNodes: ['..trkpt', '..extensions'],
     updateTag: createPointCounter(),
   });
   try {

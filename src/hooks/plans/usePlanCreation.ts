@@ -7,7 +7,7 @@ import { importGpx } from '../../lib/plans/importGpx';
 import { showErrorToast } from '../../lib/toast/showToast';
 import { useRuntime } from '../useRuntime';
 
-type ImportFailure = { code: GpxErrorCode; fileName: string };
+type ImportFailure = { code: GpxErrorCode; fileName: string; coordinate: string | null };
 
 /** "New plan" and "Import GPX". Each opens the plan that it creates. */
 export function usePlanCreation() {
@@ -31,7 +31,8 @@ export function usePlanCreation() {
         router.push(`/plan/${plan.id}`);
       } catch (error) {
         if (!(error instanceof GpxError)) throw error;
-        setImportFailure({ code: error.code, fileName: document.name });
+        const coordinate = error.coordinate && `${error.coordinate.lat}, ${error.coordinate.lon}`;
+        setImportFailure({ code: error.code, fileName: document.name, coordinate });
       }
     },
     onError: showErrorToast,
