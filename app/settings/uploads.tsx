@@ -1,23 +1,19 @@
 import { useMutation } from '@tanstack/react-query';
 import { CloudCheckIcon } from 'phosphor-react-native/src/icons/CloudCheck';
-import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { useTranslation } from 'react-i18next';
 
 import { SignInButton } from '../../src/components/auth/SignInButton';
 import { AppText } from '../../src/components/common/AppText';
 import { Button } from '../../src/components/common/Button';
 import { EmptyState } from '../../src/components/common/EmptyState';
-import { ListGroup } from '../../src/components/common/ListGroup';
-import { ListRow } from '../../src/components/common/ListRow';
 import { OfflineChip } from '../../src/components/common/OfflineChip';
 import { Screen } from '../../src/components/common/Screen';
 import { SectionLabel } from '../../src/components/common/SectionLabel';
-import { RetryUploadButton } from '../../src/components/settings/RetryUploadButton';
+import { FailedUploadList } from '../../src/components/settings/FailedUploadList';
 import { WaitingUploadList } from '../../src/components/settings/WaitingUploadList';
 import { useRuntime } from '../../src/hooks/useRuntime';
 import { useSession } from '../../src/hooks/useSession';
 import { useUploads } from '../../src/hooks/useUploads';
-import { formatErrorCode } from '../../src/i18n/formatError';
 import { showErrorToast } from '../../src/lib/toast/showToast';
 
 export default function UploadsScreen() {
@@ -51,18 +47,7 @@ export default function UploadsScreen() {
       {failedUploads.length > 0 && (
         <>
           <SectionLabel>{t('settings.uploads.failedSection')}</SectionLabel>
-          <ListGroup>
-            {failedUploads.map((upload) => (
-              <ListRow
-                key={upload.id}
-                icon={WarningIcon}
-                tone="warning"
-                title={t(`settings.uploads.kinds.${upload.kind}`)}
-                subtitle={formatErrorCode(upload.errorCode)}
-                trailing={<RetryUploadButton upload={upload} />}
-              />
-            ))}
-          </ListGroup>
+          <FailedUploadList uploads={failedUploads} />
         </>
       )}
       {waitingUploads.length > 0 && (

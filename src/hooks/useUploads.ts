@@ -9,5 +9,7 @@ export function useUploads(): Upload[] {
 }
 
 export function useUpload(kind: UploadKind, subjectId: string): Upload | undefined {
-  return useUploads().find((upload) => upload.kind === kind && upload.subjectId === subjectId);
+  return useStore(useRuntime().uploads.store, ({ uploads }) =>
+    uploads.find((upload) => upload.kind === kind && upload.subjectId === subjectId),
+  );
 }

@@ -246,6 +246,24 @@ describe('settings', () => {
     expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
   });
 
+  it('retries the uploads that failed for one reason together', async () => {
+    const runtime = await startRuntime({ user });
+    runtime.services.api.respond('delete /notes/{id}', createApiError(400, 'validation_failed'));
+    for (const subjectId of ['a', 'b', 'c']) {
+      await runtime.database.runTransaction((transaction) =>
+        runtime.uploads.enqueue(transaction, { kind: 'noteDeletion', subjectId, userId: user.id }),
+      );
+    }
+    await runtime.uploads.flushAll();
+    runtime.services.api.respond('delete /notes/{id}');
+    await renderRoutes(runtime, ROUTES, '/settings/uploads');
+    expect(screen.getByText('Note deletion · 3')).toBeOnTheScreen();
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+  });
+
   it('names what is still unsent before a sign-out', async () => {
     const runtime = await startRuntime({ user });
     await runtime.account.saveDisplayName(user.id, 'Name');

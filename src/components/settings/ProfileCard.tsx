@@ -21,7 +21,7 @@ export function ProfileCard() {
 
   if (!user) {
     return (
-      <Card style={styles.signedOut}>
+      <Card>
         <AppText variant="heading">{t('settings.profile.signInTitle')}</AppText>
         <AppText variant="caption" tone="secondary">
           {t('settings.profile.signInMessage')}
@@ -73,7 +73,6 @@ export function ProfileCard() {
 }
 
 const styles = StyleSheet.create({
-  signedOut: { gap: spacing.md },
   signedIn: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   avatar: {
     width: sizes.climbTarget,

@@ -6,15 +6,19 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { showErrorToast } from '../../lib/toast/showToast';
 import { Button } from '../common/Button';
 
-export function RetryUploadButton({ upload }: { upload: UploadKey }) {
+export function RetryUploadButton({ uploads }: { uploads: UploadKey[] }) {
   const { t } = useTranslation();
-  const retry = useMutation({ mutationFn: useRuntime().uploads.retry, onError: showErrorToast });
+  const uploadQueue = useRuntime().uploads;
+  const retry = useMutation({
+    mutationFn: () => Promise.all(uploads.map(uploadQueue.retry)),
+    onError: showErrorToast,
+  });
   return (
     <Button
       variant="link"
       isCompact
       label={t('settings.uploads.retry')}
-      onPress={() => retry.mutate(upload)}
+      onPress={() => retry.mutate()}
     />
   );
 }

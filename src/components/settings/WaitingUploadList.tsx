@@ -1,6 +1,7 @@
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { useTranslation } from 'react-i18next';
 
+import { groupUploads } from '../../domain/upload/groupUploads';
 import type { Upload } from '../../domain/upload/upload';
 import { useRuntime } from '../../hooks/useRuntime';
 import { formatInteger } from '../../i18n/formatQuantity';
@@ -12,22 +13,21 @@ import { ListRow } from '../common/ListRow';
 export function WaitingUploadList({ uploads }: { uploads: Upload[] }) {
   const { t } = useTranslation();
   const now = useRuntime().services.clock.now();
-  const oldestOfEachKind = uploads.filter(
-    (upload) => upload === uploads.find(({ kind }) => kind === upload.kind),
-  );
 
   return (
     <ListGroup>
-      {oldestOfEachKind.map(({ kind, createdAt }) => (
-        <ListRow
-          key={kind}
-          icon={ClockIcon}
-          tone="warning"
-          title={t(`settings.uploads.kinds.${kind}`)}
-          subtitle={t('settings.uploads.since', { time: formatTimeFromNow(createdAt, now) })}
-          value={formatInteger(uploads.filter((upload) => upload.kind === kind).length)}
-        />
-      ))}
+      {groupUploads(uploads).map(
+        ({ oldestUpload: { id, kind, createdAt }, uploads: groupedUploads }) => (
+          <ListRow
+            key={id}
+            icon={ClockIcon}
+            tone="warning"
+            title={t(`settings.uploads.kinds.${kind}`)}
+            subtitle={t('settings.uploads.since', { time: formatTimeFromNow(createdAt, now) })}
+            value={formatInteger(groupedUploads.length)}
+          />
+        ),
+      )}
     </ListGroup>
   );
 }

@@ -23,7 +23,7 @@ export function ShareLinkCard({ shareUrl }: { shareUrl: string }) {
   const isCopied = copy.isSuccess && copy.variables === shareUrl;
 
   return (
-    <Card style={styles.card}>
+    <Card>
       <View style={styles.link}>
         <AppText variant="caption" tone="secondary" numberOfLines={1} ellipsizeMode="middle">
           {shareUrl.replace(/^https?:\/\//, '')}
@@ -50,6 +50,5 @@ export function ShareLinkCard({ shareUrl }: { shareUrl: string }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
   link: { padding: spacing.md, borderRadius: radii.md, backgroundColor: colors.background },
 });

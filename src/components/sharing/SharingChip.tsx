@@ -3,6 +3,7 @@ import { BroadcastIcon } from 'phosphor-react-native/src/icons/Broadcast';
 import { useTranslation } from 'react-i18next';
 
 import { useSharingSummary } from '../../hooks/sharing/useSharingSummary';
+import { joinDetails } from '../../i18n/formatQuantity';
 import { formatClockTime } from '../../i18n/formatTime';
 import { Chip } from '../common/Chip';
 
@@ -13,15 +14,15 @@ export function SharingChip() {
   const { isClimbShared, sentAt, waitingCount, failedUpload } = useSharingSummary();
   if (!isClimbShared) return null;
 
-  const details = [
+  const details = joinDetails(
     sentAt !== null && t('sharing.chip.sent', { time: formatClockTime(sentAt) }),
     waitingCount > 0 && t('sharing.chip.waiting', { count: waitingCount }),
-  ].filter(Boolean);
+  );
   return (
     <Chip
       icon={BroadcastIcon}
       tone={waitingCount > 0 ? 'warning' : 'primary'}
-      label={failedUpload ? t('sharing.chip.failed') : details.join(' · ') || t('sharing.chip.on')}
+      label={failedUpload ? t('sharing.chip.failed') : details || t('sharing.chip.on')}
       onPress={() => router.push('/settings/sharing')}
     />
   );

@@ -78,7 +78,7 @@ export function SharingStatusList() {
           tone="warning"
           title={t('sharing.status.failed')}
           subtitle={formatErrorCode(failedUpload.errorCode)}
-          trailing={<RetryUploadButton upload={failedUpload} />}
+          trailing={<RetryUploadButton uploads={[failedUpload]} />}
         />
       )}
     </ListGroup>

@@ -23,7 +23,7 @@ export function SharingSwitchCard({ user }: { user: User }) {
   });
 
   return (
-    <Card style={styles.card}>
+    <Card>
       <View style={styles.row}>
         <View style={styles.text}>
           <AppText variant="bodyStrong">{t('sharing.switchLabel')}</AppText>
@@ -52,7 +52,6 @@ export function SharingSwitchCard({ user }: { user: User }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
 });

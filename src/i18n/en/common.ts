@@ -20,7 +20,6 @@ export const common = {
   stats: {
     distance: 'Distance',
     ascent: 'Ascent',
-    descent: 'Descent',
     courseTime: 'Course time',
     time: 'Time',
     highest: 'Highest',

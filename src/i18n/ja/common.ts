@@ -22,7 +22,6 @@ export const common: typeof english = {
   stats: {
     distance: '距離',
     ascent: '登り',
-    descent: '下り',
     courseTime: 'コースタイム',
     time: '行動時間',
     highest: '最高地点',
