@@ -5,6 +5,7 @@ import { Text } from 'react-native';
 
 import NotFoundScreen from '../../app/+not-found';
 import { ActionSheet } from '../../src/components/common/ActionSheet';
+import { ConfirmSheet } from '../../src/components/common/ConfirmSheet';
 import { QueryState } from '../../src/components/common/QueryState';
 import { Screen } from '../../src/components/common/Screen';
 import { Sheet } from '../../src/components/common/Sheet';
@@ -165,6 +166,16 @@ it('shows a toast once, above an open sheet, and keeps it when the sheet closes'
   expect(screen.getAllByText('Not saved')).toHaveLength(1);
   pressButton('Close');
   expect(screen.getByText('Not saved')).toBeVisible();
+});
+
+it("covers a sheet's buttons while a double tap can still reach them", async () => {
+  await renderComponent(await startRuntime(), <ConfirmSheet isOpen confirmLabel="Finish" />);
+
+  act(() => jest.advanceTimersByTime(300));
+  expect(screen.getByTestId('double-tap-guard')).toBeOnTheScreen();
+
+  act(() => jest.advanceTimersByTime(200));
+  expect(screen.queryByTestId('double-tap-guard')).toBeNull();
 });
 
 it('explains a failed startup instead of showing the app', async () => {

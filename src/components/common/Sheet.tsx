@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { SheetToastHost } from './ToastHost';
 
@@ -81,7 +82,12 @@ export function Sheet({
           ) : (
             <View style={[styles.fill, styles.content]}>{children}</View>
           )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? (
+            <View style={styles.footer}>
+              {footer}
+              <DoubleTapGuard />
+            </View>
+          ) : null}
         </View>
       </KeyboardAvoidingView>
       <SheetToastHost />

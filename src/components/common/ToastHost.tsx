@@ -53,7 +53,9 @@ function ToastView({ sheetId }: { sheetId?: string }) {
   return (
     <View style={[styles.host, { top: insets.top + spacing.sm }]}>
       <View role="status" style={styles.toast}>
-        <ToastIcon size={iconSizes.md} color={color} weight="fill" />
+        <View>
+          <ToastIcon size={iconSizes.md} color={color} weight="fill" />
+        </View>
         <AppText variant="control" style={styles.message}>
           {toast.message}
         </AppText>
