@@ -61,6 +61,16 @@ const layerConfigs = Object.entries(FORBIDDEN_DIRECTORIES_BY_LAYER).map(([layer,
   },
 }));
 
+const MISSING_HERMES_PROPERTIES = [
+  { property: 'toSorted' },
+  { property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  ...['ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+];
+
 export default defineConfig([
   globalIgnores([
     'server/',
@@ -94,6 +104,19 @@ export default defineConfig([
     },
   },
   ...layerConfigs,
+  {
+    files: ['app/**', 'src/**', 'modules/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_HERMES_PROPERTIES.map((property) => ({
+          ...property,
+          message: 'Hermes lacks it, although Node, Chromium and the types have it.',
+        })),
+      ],
+    },
+  },
   {
     files: ['app/**', 'src/components/**'],
     ignores: TEST_FILES,
