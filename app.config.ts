@@ -78,6 +78,7 @@ export default function createAppConfig(): ExpoConfig {
       allowBackup: false,
       adaptiveIcon: {
         foregroundImage: './assets/adaptive-icon.png',
+        monochromeImage: './assets/adaptive-icon.png',
         backgroundColor: BACKGROUND_COLOR,
       },
       // expo-task-manager persists its jobs, which requires this permission.
