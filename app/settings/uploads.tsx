@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { CloudCheckIcon } from 'phosphor-react-native/src/icons/CloudCheck';
 import { useTranslation } from 'react-i18next';
 
+import { NETWORK_ERROR_CODE } from '../../src/api/apiError';
 import { SignInButton } from '../../src/components/auth/SignInButton';
 import { AppText } from '../../src/components/common/AppText';
 import { Button } from '../../src/components/common/Button';
@@ -14,13 +15,23 @@ import { WaitingUploadList } from '../../src/components/settings/WaitingUploadLi
 import { useRuntime } from '../../src/hooks/useRuntime';
 import { useSession } from '../../src/hooks/useSession';
 import { useUploads } from '../../src/hooks/useUploads';
-import { showErrorToast } from '../../src/lib/toast/showToast';
+import { showErrorToast, showToast } from '../../src/lib/toast/showToast';
 
 export default function UploadsScreen() {
   const { t } = useTranslation();
   const isSignedIn = useSession().status === 'signedIn';
   const uploads = useUploads();
-  const flush = useMutation({ mutationFn: useRuntime().uploads.flushAll, onError: showErrorToast });
+  const { flushAll, store } = useRuntime().uploads;
+  const flush = useMutation({
+    mutationFn: flushAll,
+    onSuccess() {
+      const isUnreachable = store
+        .getState()
+        .uploads.some(({ errorCode }) => errorCode === NETWORK_ERROR_CODE);
+      if (isUnreachable) showToast(t('common.errors.network'), 'error');
+    },
+    onError: showErrorToast,
+  });
   const failedUploads = uploads.filter((upload) => upload.state === 'failed');
   const waitingUploads = uploads.filter((upload) => upload.state === 'pending');
 

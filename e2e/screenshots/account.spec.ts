@@ -65,10 +65,40 @@ test('sharing and waiting uploads', async ({ page, phone, t, capture }) => {
   await page.getByRole('button', { name: t('sharing.reset.action') }).click();
   await capture('sharing-reset');
 
+  await phone.launch('/climb');
+  await page.getByRole('button', { name: t('sharing.action.on'), exact: true }).click();
+  await capture('sharing-status');
+
   await phone.launch('/settings/uploads');
   await capture('settings-uploads');
+  await page.getByRole('button', { name: t('settings.uploads.sendNow') }).click();
+  await expect(page.getByText(t('common.errors.network'))).toBeVisible();
+  await capture('settings-uploads-unreachable');
   await phone.launch('/settings');
   await page.getByRole('button', { name: t('settings.signOut.action') }).click();
   await expect(page.getByText(t('settings.signOut.unsent'))).toBeVisible();
   await capture('settings-sign-out');
+});
+
+test('refused uploads and an expired session', async ({ page, phone, t, capture }) => {
+  await phone.launch('/settings/uploads');
+  await phone.signInAsNewUser();
+  await page.evaluate(async () => {
+    const { database, session, uploads } = window.runtime;
+    for (const subjectId of ['invalid-1', 'invalid-2']) {
+      const upload = { kind: 'noteDeletion', subjectId, userId: session.getOwnerId() };
+      await database.runTransaction((transaction) => uploads.enqueue(transaction, upload));
+    }
+    await uploads.flushAll();
+  });
+  await expect(page.getByText(t('settings.uploads.failedSection'))).toBeVisible();
+  await capture('settings-uploads-failed');
+
+  await page.evaluate(async () => {
+    const { api } = await window.runtime.session.requireAuthorization();
+    await api.request('post', '/auth/sign-out', {});
+  });
+  await phone.launch('/settings');
+  await expect(page.getByText(t('auth.expired.message'))).toBeVisible();
+  await capture('settings-session-expired');
 });

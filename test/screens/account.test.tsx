@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { Text } from 'react-native';
+import { DeviceEventEmitter, Text } from 'react-native';
 
 import SignInScreen from '../../app/(auth)/sign-in';
 import SettingsScreen from '../../app/(tabs)/settings';
@@ -55,6 +55,15 @@ async function submitCode(runtime, response = { user, sessionToken: 'token' }) {
 }
 
 describe('sign-in', () => {
+  it('hides its picture to keep the form above the keyboard', async () => {
+    await renderRoutes(await startRuntime(), ROUTES, '/sign-in');
+    expect(screen.getByText('Shirube')).toBeOnTheScreen();
+
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 336 } }));
+
+    expect(screen.queryByText('Shirube')).toBeNull();
+  });
+
   async function openSignIn() {
     const runtime = await startRuntime();
     const router = await renderRoutes(runtime, ROUTES, '/settings');
@@ -262,6 +271,16 @@ describe('settings', () => {
     await pressButton('Retry');
 
     expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+  });
+
+  it('says so when "Send now" cannot reach the server', async () => {
+    const runtime = await startRuntime({ user });
+    await runtime.account.saveDisplayName(user.id, 'Name');
+    await renderRoutes(runtime, ROUTES, '/settings/uploads');
+
+    await pressButton('Send now');
+
+    expect(await screen.findByText(/Couldn't reach the server/)).toBeOnTheScreen();
   });
 
   it('names what is still unsent before a sign-out', async () => {

@@ -3,10 +3,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../constants/theme';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { AppText } from '../common/AppText';
 import { RidgeArtwork } from '../common/RidgeArtwork';
 
-/** Below this window height the picture shrinks, so that the form stays above the keyboard. */
+/** Below this window height the picture shrinks, so that the form fits. */
 const TALL_WINDOW_HEIGHT = 760;
 
 export function SignInHeader() {
@@ -15,12 +16,15 @@ export function SignInHeader() {
   const { height } = useWindowDimensions();
   const isTall = height >= TALL_WINDOW_HEIGHT;
 
+  // Under the picture, the code and its error would lie behind the keyboard.
+  if (useIsKeyboardVisible()) return <View style={{ height: insets.top }} />;
+
   return (
     <View
       style={[
         styles.header,
         {
-          height: height * (isTall ? 0.4 : 0.3),
+          height: height * (isTall ? 0.38 : 0.3),
           paddingTop: insets.top + (isTall ? spacing.xl : spacing.xs),
         },
       ]}

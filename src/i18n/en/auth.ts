@@ -29,7 +29,7 @@ export const auth = {
     submit: 'Continue',
   },
   errors: {
-    code_invalid: "That code isn't right. Check the newest e-mail and try again.",
+    code_invalid: "That code isn't right. Check the newest e-mail.",
     code_expired: 'That code has expired. Send a new one.',
     code_attempts_exceeded: 'Too many wrong tries. Send a new code.',
     apple_credential_invalid: "Apple couldn't confirm the sign-in. Try again, or use your e-mail.",

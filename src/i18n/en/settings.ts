@@ -90,7 +90,7 @@ export const settings = {
     },
     sharing: {
       title: 'Your share link',
-      body: 'Only while sharing is on, anyone with the link sees your name, position, route, equipment and party size, until 24 hours after the climb. It never shows members or contacts.',
+      body: 'Only if you turn sharing on, anyone with the link sees your name, position, route, equipment and party size, until 24 hours after the climb. It never shows members or contacts.',
     },
     notice: {
       title: 'Climbing notifications',
