@@ -130,7 +130,8 @@ export async function requeueMapArea(executor: SqlExecutor, areaId: string): Pro
 /** A cancelled retry returns to `failed` and keeps its tiles; a first attempt is deleted. */
 export async function cancelMapArea(executor: SqlExecutor, areaId: string): Promise<void> {
   await executor.run(
-    `UPDATE map_areas SET status = iif(failure IS NULL, 'deleting', 'failed')
+    `UPDATE map_areas SET status = iif(failure IS NULL, 'deleting', 'failed'),
+       failure = 'incomplete'
      WHERE id = ? AND status = 'downloading'`,
     [areaId],
   );

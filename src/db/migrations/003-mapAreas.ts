@@ -4,7 +4,7 @@ export const CREATE_MAP_AREAS = `
   CREATE TABLE map_areas (
     id TEXT PRIMARY KEY,
     kind TEXT NOT NULL CHECK (kind IN ('readyMade', 'custom', 'route')),
-    source_id TEXT,
+    source_id TEXT NOT NULL,
     name TEXT,
     english_name TEXT,
     bbox_json TEXT NOT NULL,

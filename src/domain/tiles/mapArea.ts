@@ -30,8 +30,8 @@ export interface ReadyMadeArea {
 export interface MapArea extends ZoomRange {
   id: string;
   kind: 'readyMade' | 'custom' | 'route';
-  /** The id of the ready-made area or of the plan; null for a custom box. */
-  sourceId: string | null;
+  /** The id of the ready-made area or of the plan, or a custom box's bounds and zoom range. */
+  sourceId: string;
   /** A custom box or a route takes the name of its highest place, once its places are saved. */
   name: string | null;
   englishName: string | null;

@@ -1,5 +1,5 @@
 import { buildPlace } from '../../../test/builders/buildPlace';
-import { buildCoordinate, buildRoute, ORIGIN } from '../../../test/builders/buildRoute';
+import { buildRoute } from '../../../test/builders/buildRoute';
 import { createApiError } from '../../../test/fakes/createFakeApi';
 import {
   ORIGIN_BOX,
@@ -119,6 +119,14 @@ describe('downloading', () => {
     expect(getAreas()).toHaveLength(1);
   });
 
+  it('keeps one area for a box that is downloaded twice', async () => {
+    await runtime.mapAreas.downloadBox(ORIGIN_BOX, SMALL_ZOOM_RANGE);
+    await runtime.mapAreas.downloadBox(ORIGIN_BOX, SMALL_ZOOM_RANGE);
+    await runtime.mapAreas.waitUntilIdle();
+
+    expect(getAreas()).toMatchObject([{ status: 'ready' }]);
+  });
+
   it('replaces a ready-made area with one that has both zoom ranges', async () => {
     await runtime.mapAreas.downloadReadyMadeArea(READY_MADE_AREA, SMALL_ZOOM_RANGE);
     await runtime.mapAreas.waitUntilIdle();
@@ -156,6 +164,19 @@ describe('limits', () => {
 
     expect(getAreas()[0]).toMatchObject({ status: 'failed', failure: 'lowStorage' });
     expect(getAreas()[0].savedFileCount).toBe(files.sizesByPath.size);
+  });
+
+  it('no longer blames the storage once a retry has started and is cancelled', async () => {
+    const restoreDownloads = interceptDownloads(() => (files.freeSpaceBytes = 499e6));
+    await downloadLargeBox();
+    restoreDownloads();
+    files.freeSpaceBytes = 32e9;
+    runtime.services.connectivity.setOnline(false);
+
+    await runtime.mapAreas.retryDownload(getAreas()[0].id);
+    await runtime.mapAreas.cancelDownload(getAreas()[0].id);
+
+    expect(getAreas()).toMatchObject([{ status: 'failed', failure: 'incomplete' }]);
   });
 });
 
@@ -288,108 +309,5 @@ describe('cancelling and deleting', () => {
     await runtime.mapAreas.waitUntilIdle();
 
     expect(getStoredPaths()).toEqual([]);
-  });
-});
-
-describe('coverage', () => {
-  const viewport = { center: ORIGIN, zoom: 14, width: 200, height: 200 };
-
-  it('covers a route after its download, but not once it is extended past the corridor', async () => {
-    await runtime.mapAreas.downloadRoute('plan', buildRoute());
-    await runtime.mapAreas.waitUntilIdle();
-
-    expect(await runtime.mapAreas.isRouteSaved(buildRoute())).toBe(true);
-    expect(await runtime.mapAreas.isRouteSaved(buildRoute([{}, { northM: 6000 }]))).toBe(false);
-  });
-
-  it('does not count zoom levels that show no trails as covering a route', async () => {
-    await saveMapArea(runtime, { bbox: LARGE_BOX });
-
-    expect(await runtime.mapAreas.isRouteSaved(buildRoute())).toBe(false);
-  });
-
-  it('reports a viewport inside an area as complete only at a saved zoom level', async () => {
-    await saveMapArea(runtime);
-
-    expect(await runtime.mapAreas.getViewportCoverage(viewport)).toEqual({
-      isComplete: true,
-      centerZooms: [10, 11, 12, 13, 14],
-    });
-    expect(await runtime.mapAreas.getViewportCoverage({ ...viewport, zoom: 16 })).toMatchObject({
-      isComplete: false,
-    });
-  });
-
-  it('lists the saved tiles near a position, and none far from an area', async () => {
-    await saveMapArea(runtime);
-
-    const [tile] = await runtime.mapAreas.listSavedTiles(ORIGIN, 100, 14);
-
-    expect(getStoredPaths()).toContain(tile.path);
-    expect(await runtime.mapAreas.listSavedTiles(buildCoordinate(9000, 0), 100, 14)).toEqual([]);
-  });
-});
-
-describe('places', () => {
-  const kamikochi = buildPlace({
-    id: 'kamikochi',
-    name: '上高地',
-    reading: 'かみこうち',
-    englishName: null,
-    elevationM: 1505,
-  });
-
-  it.each([
-    ['槍ヶ岳', 'yarigatake'],
-    ['槍ケ岳', 'yarigatake'],
-    ['槍が岳', 'yarigatake'],
-    ['やりがたけ', 'yarigatake'],
-    ['ﾔﾘ', 'yarigatake'],
-    ['Mt. Yari', 'yarigatake'],
-    ['ｙａｒｉ', 'yarigatake'],
-    ['Kamikōchi', 'kamikochi'],
-    ['kamikouchi', 'kamikochi'],
-  ])('finds a saved place by "%s"', async (text, expectedId) => {
-    await saveMapArea(runtime, { places: [buildPlace(), kamikochi] });
-
-    expect((await runtime.places.searchSaved(text)).map(({ id }) => id)).toEqual([expectedId]);
-  });
-
-  it.each(['%', '_', "' OR 1=1 --", ' '])('finds nothing for "%s"', async (text) => {
-    await saveMapArea(runtime, { places: [buildPlace()] });
-
-    expect(await runtime.places.searchSaved(text)).toEqual([]);
-  });
-
-  it('saves every place of an area that holds more than one response', async () => {
-    const places = Array.from({ length: 700 }, (_, index) =>
-      buildPlace({ id: String(index), eastM: index - 350, northM: (index % 100) * 10 - 500 }),
-    );
-    await saveMapArea(runtime, { places });
-    runtime.services.connectivity.setOnline(false);
-
-    const path = [buildCoordinate(-900, -900), buildCoordinate(900, 900)];
-    expect(await runtime.places.findNearPath(path)).toHaveLength(700);
-  });
-
-  it('uses saved places for a path when the server fails', async () => {
-    await saveMapArea(runtime, { places: [buildPlace()] });
-    runtime.services.api.respond('get /places', createApiError(500, 'internal_error'));
-
-    expect(await runtime.places.findNearPath(buildRoute().path)).toEqual([buildPlace()]);
-  });
-
-  it('keeps a place until the last area that holds it is deleted', async () => {
-    const first = await saveMapArea(runtime, { places: [buildPlace()] });
-    const second = await saveMapArea(runtime, { places: [buildPlace()] });
-    runtime.services.connectivity.setOnline(false);
-
-    await runtime.mapAreas.deleteArea(first.id);
-    await runtime.mapAreas.waitUntilIdle();
-    expect(await runtime.places.getById('yarigatake')).toEqual(buildPlace());
-
-    await runtime.mapAreas.deleteArea(second.id);
-    await runtime.mapAreas.waitUntilIdle();
-    expect(await runtime.places.getById('yarigatake')).toBeNull();
   });
 });

@@ -69,8 +69,7 @@ export function createMapAreas(dependencies: Core & { places: PlaceCatalog }) {
     await assertFreeSpace();
     await database.runTransaction(async (transaction) => {
       const isQueued = (await listMapAreas(transaction)).some(
-        ({ sourceId, status }) =>
-          sourceId && sourceId === area.sourceId && status === 'downloading',
+        ({ sourceId, status }) => sourceId === area.sourceId && status === 'downloading',
       );
       if (isQueued) return;
       await insertMapArea(transaction, { ...area, id: randomUUID(), tileCount }, spans);
@@ -93,8 +92,9 @@ export function createMapAreas(dependencies: Core & { places: PlaceCatalog }) {
   }
 
   function downloadBox(bbox: BoundingBox, zoomRange: ZoomRange): Promise<void> {
+    const sourceId = [...bbox, zoomRange.minZoom, zoomRange.maxZoom].join();
     return enqueueArea(
-      { kind: 'custom', sourceId: null, ...UNNAMED, bbox, ...zoomRange },
+      { kind: 'custom', sourceId, ...UNNAMED, bbox, ...zoomRange },
       listBoxSpans(bbox, zoomRange),
     );
   }
