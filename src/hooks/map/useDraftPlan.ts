@@ -6,7 +6,6 @@ import type { Plan } from '../../domain/plan/plan';
 import type { Route } from '../../domain/route/route';
 import { insertPoint, type NewPoint } from '../../domain/routeEditing/editPoints';
 import { showRouteEditError } from '../routeEditor/showRouteEditError';
-import { useOpenClimb } from '../climb/useOpenClimb';
 import { useRuntime } from '../useRuntime';
 
 const EMPTY_ROUTE: Route = { routePoints: [], path: [] };
@@ -27,14 +26,14 @@ export interface DraftAddition {
  * is filed, imported, past or being climbed is left alone, and a new draft is created instead.
  */
 export function useDraftPlan() {
-  const { plans, services, uploads } = useRuntime();
-  const climbedPlanId = useOpenClimb()?.planId;
+  const { climb, plans, services, uploads } = useRuntime();
   const [addition, setAddition] = useState<DraftAddition | null>(null);
   const lastEditedPlanId = useRef<string | null>(null);
 
   function isEditableDraft(plan: Plan): boolean {
     const { id, source, plannedDescentAt } = plan;
     const isDraft = getNoticeStatus(plan, uploads.store.getState().uploads) === 'draft';
+    const climbedPlanId = climb.store.getState().climb?.planId;
     const isUpcoming = plannedDescentAt > services.clock.now() && id !== climbedPlanId;
     return isDraft && source === 'manual' && isUpcoming;
   }

@@ -11,7 +11,7 @@ import { useActivePlan } from '../plans/useActivePlan';
 import { useDraftPlan } from './useDraftPlan';
 import type { MapFocus } from './useMapCamera';
 import { useMapAreas } from './useMapAreas';
-import { useSavedOverlays } from './useSavedOverlays';
+import { useMapTabRoutes } from './useMapTabRoutes';
 
 export const SEARCH_RESULT_ZOOM = 14;
 
@@ -32,6 +32,7 @@ export function useMapTab() {
   const [focus, setFocus] = useState<MapFocus>();
   const [selectedPlace, setSelectedPlace] = useState<PlacePoint | null>(null);
   const hasPanel = selectedPlace !== null || draft.addition !== null;
+  const routeProps = useMapTabRoutes(viewport, activePlan, draft.addition !== null);
   const dismissAddition = draft.dismiss;
 
   const showActivePlan = useEffectEvent(() => {
@@ -90,8 +91,7 @@ export function useMapTab() {
     selectedPlace,
     hasPanel,
     mapProps: {
-      ...useSavedOverlays(viewport, activePlan?.id),
-      route: activePlan?.route,
+      ...routeProps,
       focus,
       fallbackBounds: areas.at(-1)?.bbox,
       selectedPlace,

@@ -19,10 +19,10 @@ function listRoutes(queries: UseQueryResult<Plan | null>[]): Route[] {
   return queries.flatMap(({ data }) => (data ? [data.route] : []));
 }
 
-/** Returns the outlines of saved areas, and the downloaded routes in view except the active one. */
+/** Returns the outlines of saved areas, and the downloaded routes in view. */
 export function useSavedOverlays(
   viewport: Viewport | null,
-  activePlanId: string | undefined,
+  excludedPlanIds: (string | null | undefined)[],
 ): { outlines: BoundingBox[]; otherRoutes: Route[] } {
   const { plans } = useRuntime();
   const areas = useMapAreas();
@@ -34,7 +34,7 @@ export function useSavedOverlays(
 
   const planIds = savedAreas.flatMap(({ kind, sourceId, bbox }) => {
     const isInView = viewport && doBoxesOverlap(bbox, getViewportBounds(viewport));
-    return kind === 'route' && sourceId && sourceId !== activePlanId && isInView ? [sourceId] : [];
+    return kind === 'route' && isInView && !excludedPlanIds.includes(sourceId) ? [sourceId] : [];
   });
   const otherRoutes = useQueries({
     queries: [...new Set(planIds)].slice(-MAX_DRAWN_ROUTE_COUNT).map((planId) => ({
