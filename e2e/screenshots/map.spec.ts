@@ -14,6 +14,9 @@ test.describe('with demo plans', () => {
 
     await page.getByRole('button', { name: t('map.search.placeholder') }).click();
     await capture('map-search-empty');
+    await page.getByRole('searchbox').fill('matterhorn');
+    await expect(page.getByText(t('map.search.noResults'))).toBeVisible();
+    await capture('map-search-no-results');
     await page.getByRole('searchbox').fill('hotaka');
     const result = page.getByRole('dialog').getByRole('button', { name: /前穂高岳/ });
     await expect(result).toBeVisible();

@@ -44,4 +44,7 @@ test('route editor', async ({ page, phone, t, capture }) => {
     .first()
     .click();
   await capture('route-editor-point');
+  await page.getByRole('button', { name: t('routeEditor.point.insertAfter') }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await capture('route-editor-insert');
 });

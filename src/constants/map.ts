@@ -4,10 +4,12 @@ import { colors, fonts } from './theme';
 export const mapColors = {
   /** Shows where there is no tile. */
   ground: '#E4E6DC',
+  text: colors.background,
   ink: colors.background,
-  secondaryInk: '#39423D',
-  halo: colors.white,
   plate: 'rgba(255, 255, 255, 0.85)',
+  secondaryText: '#39423D',
+  halo: colors.white,
+  legendBackground: 'rgba(255, 255, 255, 0.85)',
   pin: colors.card,
   bubbleText: '#B81A5C',
   walkedRoute: '#B98A9D',

@@ -47,18 +47,18 @@ export function BoxAreaPicker(props: BoxAreaPickerProps) {
   const sizeBytes = tileCount * useMeanTileSizeBytes();
   const isTooLarge = tileCount > MAX_AREA_TILE_COUNT;
 
-  function getProblem(): string | null {
+  function getWarning(): string | null {
     if (isTooLarge) return t('downloads.picker.tooLarge');
     if (bbox && tileCount === 0) return t('downloads.refusals.outsideJapan');
-    const fits = freeBytes - sizeBytes >= MIN_FREE_SPACE_BYTES;
-    return fits ? null : t('downloads.picker.notEnoughSpace');
+    const hasEnoughSpace = freeBytes - sizeBytes >= MIN_FREE_SPACE_BYTES;
+    return hasEnoughSpace ? null : t('downloads.picker.notEnoughSpace');
   }
 
   function startDownload(): void {
     if (bbox) runAction(() => mapAreas.downloadBox(bbox, zoomRange).then(props.onStarted));
   }
 
-  const problem = getProblem();
+  const warning = getWarning();
   return (
     <>
       <TrailMap showsPlaces focus={focus} onViewportChange={setViewport} style={styles.map}>
@@ -72,8 +72,8 @@ export function BoxAreaPicker(props: BoxAreaPickerProps) {
             t('downloads.estimatedSize', { size: formatBytes(sizeBytes) }),
           )}
         </AppText>
-        <AppText variant="caption" tone={problem ? 'warning' : 'secondary'} align="center">
-          {problem ?? t('downloads.picker.boxAdvice')}
+        <AppText variant="caption" tone={warning ? 'warning' : 'secondary'} align="center">
+          {warning ?? t('downloads.picker.boxAdvice')}
         </AppText>
       </View>
       <Button

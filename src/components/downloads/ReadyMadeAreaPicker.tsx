@@ -13,11 +13,13 @@ import type { ZoomRange } from '../../domain/tiles/zoomRange';
 import { useAreaChoices, type AreaChoice } from '../../hooks/map/useAreaChoices';
 import { useDownloadAction } from '../../hooks/map/useDownloadAction';
 import { useMeanTileSizeBytes, useStorageUsage } from '../../hooks/map/useMapAreas';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRuntime } from '../../hooks/useRuntime';
 import { formatBytes } from '../../i18n/formatQuantity';
 import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
 import { ListGroup } from '../common/ListGroup';
+import { OfflineChip } from '../common/OfflineChip';
 import { QueryState } from '../common/QueryState';
 import { TrailMap } from '../map/TrailMap';
 import { AreaChoiceRow } from './AreaChoiceRow';
@@ -25,7 +27,7 @@ import { SelectionBox } from './SelectionBox';
 import { UnfinishedDownloads } from './UnfinishedDownloads';
 import { ZoomLevelPicker } from './ZoomLevelPicker';
 
-const PREVIEW_SHARE_OF_HEIGHT = 0.23;
+const PREVIEW_HEIGHT_FRACTION = 0.23;
 
 interface ReadyMadeAreaPickerProps {
   /** Areas are listed by their distance from here. */
@@ -37,7 +39,7 @@ interface ReadyMadeAreaPickerProps {
 function AreaPreview({ choice: { bbox, savedArea } }: { choice: AreaChoice }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const height = Math.round(useWindowDimensions().height * PREVIEW_SHARE_OF_HEIGHT);
+  const height = Math.round(useWindowDimensions().height * PREVIEW_HEIGHT_FRACTION);
   const [viewport, setViewport] = useState<Viewport | null>(null);
 
   return (
@@ -65,6 +67,7 @@ export function ReadyMadeAreaPicker(props: ReadyMadeAreaPickerProps) {
   const { origin, zoomRange } = props;
   const { t } = useTranslation();
   const { mapAreas } = useRuntime();
+  const isOnline = useIsOnline();
   const runAction = useDownloadAction();
   const { query, choices } = useAreaChoices(origin);
   const meanTileSizeBytes = useMeanTileSizeBytes();
@@ -84,6 +87,7 @@ export function ReadyMadeAreaPicker(props: ReadyMadeAreaPickerProps) {
     <>
       {selectedChoice && <AreaPreview choice={selectedChoice} />}
       <ScrollView ref={scrollRef} style={styles.list} contentContainerStyle={styles.content}>
+        <OfflineChip detail={t('downloads.picker.needsSignal')} />
         <ZoomLevelPicker range={zoomRange} onChange={props.onZoomRangeChange} />
         <UnfinishedDownloads />
         {listedChoices.length > 0 && (
@@ -101,9 +105,11 @@ export function ReadyMadeAreaPicker(props: ReadyMadeAreaPickerProps) {
             ))}
           </ListGroup>
         )}
-        <QueryState query={query} skeletonHeights={[64, 64, 64]}>
-          {() => null}
-        </QueryState>
+        {isOnline && (
+          <QueryState query={query} skeletonHeights={[64, 64, 64]}>
+            {() => null}
+          </QueryState>
+        )}
       </ScrollView>
       {storage && (
         <AppText variant="caption" tone="secondary" align="center">

@@ -17,7 +17,7 @@ export function MapLegend({ camera, isInteractive }: { camera: Camera; isInterac
   const { distanceM, widthPt } = getScaleBar(camera, MAX_SCALE_BAR_WIDTH_PT);
   const { text, url } = useTileSource().credit;
   const credit = (
-    <View style={styles.plate}>
+    <View style={styles.item}>
       <Text allowFontScaling={false} style={styles.text}>
         {text}
       </Text>
@@ -26,7 +26,7 @@ export function MapLegend({ camera, isInteractive }: { camera: Camera; isInterac
 
   return (
     <View style={styles.legend}>
-      <View style={[styles.plate, styles.scale]}>
+      <View style={[styles.item, styles.scale]}>
         <View style={[styles.bar, { width: widthPt }]} />
         <Text allowFontScaling={false} style={styles.text}>
           {formatDistance(distanceM).replace('.0 ', ' ')}
@@ -49,13 +49,13 @@ export function MapLegend({ camera, isInteractive }: { camera: Camera; isInterac
 
 const styles = StyleSheet.create({
   legend: { alignItems: 'flex-start', gap: 2, pointerEvents: 'box-none' },
-  plate: {
+  item: {
     paddingHorizontal: spacing.xs + 2,
     borderRadius: radii.sm,
-    backgroundColor: mapColors.plate,
+    backgroundColor: mapColors.legendBackground,
     pointerEvents: 'none',
   },
   scale: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  bar: { height: 5, borderWidth: 1.5, borderTopWidth: 0, borderColor: mapColors.ink },
-  text: { ...mapTypography.credit, color: mapColors.ink },
+  bar: { height: 5, borderWidth: 1.5, borderTopWidth: 0, borderColor: mapColors.text },
+  text: { ...mapTypography.credit, color: mapColors.text },
 });

@@ -29,11 +29,13 @@ export function MapOverlay({ insets: { top, bottom }, offlineGap, ...props }: Ma
       <View testID="map-chip" style={styles.chip} onLayout={layoutHandlers.chip}>
         {offlineGap && <Chip icon={MapTrifoldIcon} label={t(`map.offline.${offlineGap}`)} />}
       </View>
-      <View testID="map-legend" style={styles.legend} onLayout={layoutHandlers.legend}>
-        <MapLegend camera={props.camera} isInteractive={props.isInteractive} />
-      </View>
-      <View style={styles.controls} onLayout={layoutHandlers.controls}>
-        {props.children}
+      <View style={styles.footer}>
+        <View testID="map-legend" style={styles.legend} onLayout={layoutHandlers.legend}>
+          <MapLegend camera={props.camera} isInteractive={props.isInteractive} />
+        </View>
+        <View style={styles.controls} onLayout={layoutHandlers.controls}>
+          {props.children}
+        </View>
       </View>
     </View>
   );
@@ -43,22 +45,21 @@ const styles = StyleSheet.create({
   overlay: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   chip: {
     alignSelf: 'flex-start',
-    marginHorizontal: OVERLAY_MARGINS.chip.x,
-    marginTop: OVERLAY_MARGINS.chip.y,
+    marginHorizontal: OVERLAY_MARGINS.chip,
+    marginTop: OVERLAY_MARGINS.top,
     pointerEvents: 'none',
   },
-  legend: {
+  footer: {
     position: 'absolute',
-    left: OVERLAY_MARGINS.legend.x,
-    bottom: OVERLAY_MARGINS.legend.y,
-    pointerEvents: 'box-none',
-  },
-  controls: {
-    position: 'absolute',
-    right: OVERLAY_MARGINS.controls.x,
-    bottom: OVERLAY_MARGINS.controls.y,
+    left: OVERLAY_MARGINS.left,
+    right: OVERLAY_MARGINS.right,
+    bottom: OVERLAY_MARGINS.bottom,
+    flexDirection: 'row',
     alignItems: 'flex-end',
-    gap: spacing.sm,
+    justifyContent: 'space-between',
+    gap: spacing.xs,
     pointerEvents: 'box-none',
   },
+  legend: { flexShrink: 1, pointerEvents: 'box-none' },
+  controls: { alignItems: 'flex-end', gap: spacing.sm, pointerEvents: 'box-none' },
 });

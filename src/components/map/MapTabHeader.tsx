@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../constants/theme';
 import type { Plan } from '../../domain/plan/plan';
+import { ellipsizeText } from '../../domain/text/ellipsizeText';
 import { useLocationAccess } from '../../hooks/map/useLocationAccess';
 import { useAreaProgress, useMapAreas } from '../../hooks/map/useMapAreas';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -66,12 +67,10 @@ function DownloadChip({ onPress }: { onPress(): void }) {
 function PlanChip({ plan: { id, title } }: { plan: Plan }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const shortTitle =
-    title.length > MAX_CHIP_TITLE_LENGTH ? `${title.slice(0, MAX_CHIP_TITLE_LENGTH)}…` : title;
   return (
     <Chip
       icon={PathIcon}
-      label={shortTitle || t('map.draft.newPlan')}
+      label={ellipsizeText(title, MAX_CHIP_TITLE_LENGTH) || t('map.draft.newPlan')}
       onPress={() => router.push(`/plan/${id}`)}
     />
   );

@@ -38,8 +38,8 @@ function HaloLabel({ annotation, side }: { annotation: MapAnnotation; side: Labe
     below: centered,
   } as const;
   const lines = [
-    { text: title, font: mapTypography.name, fill: mapColors.ink },
-    { text: detail, font: mapTypography.detail, fill: mapColors.secondaryInk },
+    { text: title, font: mapTypography.name, fill: mapColors.text },
+    { text: detail, font: mapTypography.detail, fill: mapColors.secondaryText },
   ];
 
   return (

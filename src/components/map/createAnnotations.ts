@@ -7,6 +7,7 @@ import { estimateTextWidthPt } from '../../domain/map/labelLayout';
 import type { Annotation } from '../../domain/map/mapAnnotations';
 import type { PlaceKind, PlacePoint } from '../../domain/place/placePoint';
 import type { Route, RoutePoint } from '../../domain/route/route';
+import { ellipsizeText } from '../../domain/text/ellipsizeText';
 import { formatPlaceName, formatRoutePointName } from '../../i18n/formatName';
 import { formatElevation } from '../../i18n/formatQuantity';
 import { formatHoursMinutes } from '../../i18n/formatTime';
@@ -39,7 +40,7 @@ type PinFields = Pick<
 >;
 
 function createPin(fields: PinFields, name: string, detail: string | null): MapAnnotation {
-  const title = name.length > MAX_LABEL_LENGTH ? `${name.slice(0, MAX_LABEL_LENGTH - 1)}…` : name;
+  const title = ellipsizeText(name, MAX_LABEL_LENGTH);
   const textWidthPt = Math.max(
     estimateTextWidthPt(title, mapTypography.name.fontSize),
     estimateTextWidthPt(detail ?? '', mapTypography.detail.fontSize),

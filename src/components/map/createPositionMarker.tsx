@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: mapColors.halo,
   },
-  ageText: { ...mapTypography.bubble, color: mapColors.secondaryInk },
+  ageText: { ...mapTypography.bubble, color: mapColors.secondaryText },
 });

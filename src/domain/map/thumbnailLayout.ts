@@ -14,7 +14,7 @@ import {
   type Size,
 } from './viewport';
 
-const PATH_SHARE_OF_SIZE = 0.76;
+const PATH_SIZE_FRACTION = 0.76;
 const MAX_THUMBNAIL_ZOOM = 14;
 /** A smaller scale would need too many tiles, so it shows the line alone. */
 const MIN_TILED_ZOOM = MIN_TILE_ZOOM - 2;
@@ -31,8 +31,8 @@ export function layOutThumbnail(
 ): { points: ScreenPoint[]; tiles: ThumbnailTile[] } | null {
   if (path.length === 0) return null;
   const { center, zoom: fittedZoom } = fitCamera(getBoundingBox(path), {
-    width: size.width * PATH_SHARE_OF_SIZE,
-    height: size.height * PATH_SHARE_OF_SIZE,
+    width: size.width * PATH_SIZE_FRACTION,
+    height: size.height * PATH_SIZE_FRACTION,
   });
   const zoom = Math.min(fittedZoom, MAX_THUMBNAIL_ZOOM);
   const viewport = { center, zoom, ...size };

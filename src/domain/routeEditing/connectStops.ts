@@ -1,8 +1,15 @@
+import type { Coordinate } from '../geo/coordinate';
 import { getElement } from '../geo/getElement';
 import { reversePath, setUntracedFromPrev } from '../route/path';
 import type { Route } from '../route/route';
 import { getRouteLegs, type RouteLeg } from '../route/routeLegs';
 import { isSamePosition, replaceApproach, type RouteStop } from './routeStops';
+
+/** Returns the direction in which `leg` joins `from` to `to`, or null when it joins other points. */
+export function getLegDirection(leg: RouteLeg, from: Coordinate, to: Coordinate) {
+  if (isSamePosition(leg.to, from) && isSamePosition(leg.from, to)) return 'reverse';
+  return isSamePosition(leg.from, from) && isSamePosition(leg.to, to) ? 'forward' : null;
+}
 
 /** Returns `stop` with the path and any overwritten time of `leg`, walked in either direction. */
 export function copyLeg(
@@ -27,9 +34,8 @@ export function connectStops(route: Route, from: RouteStop, to: RouteStop): Rout
     return replaceApproach(to, [setUntracedFromPrev(end, false)], null);
   }
   for (const leg of getRouteLegs(route)) {
-    const isReversed = isSamePosition(leg.to, from.point) && isSamePosition(leg.from, to.point);
-    const isForward = isSamePosition(leg.from, from.point) && isSamePosition(leg.to, to.point);
-    if (isForward || isReversed) return copyLeg(route, leg, to, isReversed);
+    const direction = getLegDirection(leg, from.point, to.point);
+    if (direction) return copyLeg(route, leg, to, direction === 'reverse');
   }
   return replaceApproach(to, [setUntracedFromPrev(end, true)], null);
 }

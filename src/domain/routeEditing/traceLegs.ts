@@ -4,8 +4,8 @@ import { getElement } from '../geo/getElement';
 import { setUntracedFromPrev, subdivideSegment } from '../route/path';
 import type { PathPoint, Route } from '../route/route';
 import { getRouteLegs } from '../route/routeLegs';
-import { copyLeg } from './connectStops';
-import { isSamePosition, joinStops, splitIntoStops } from './routeStops';
+import { copyLeg, getLegDirection } from './connectStops';
+import { joinStops, splitIntoStops } from './routeStops';
 
 /** A traced segment gets points this far apart, whose elevations are then looked up. */
 const ELEVATION_SPACING_M = 50;
@@ -90,10 +90,9 @@ function shareTracedLeg(route: Route, seq: number): Route {
   const stops = splitIntoStops(route).map((stop) => {
     const leg = legs[stop.point.seq - 1];
     if (!leg?.hasUntracedSegment) return stop;
-    const isReversed = isSamePosition(leg.from, source.to) && isSamePosition(leg.to, source.from);
-    const isForward = isSamePosition(leg.from, source.from) && isSamePosition(leg.to, source.to);
-    if (!isForward && !isReversed) return stop;
-    return { ...stop, approach: copyLeg(route, source, stop, isReversed).approach };
+    const direction = getLegDirection(source, leg.from, leg.to);
+    if (!direction) return stop;
+    return { ...stop, approach: copyLeg(route, source, stop, direction === 'reverse').approach };
   });
   return joinStops(stops);
 }

@@ -14,7 +14,7 @@ import { MIN_TILE_ZOOM } from '../../domain/tiles/tile';
 import { MIN_TRAIL_ZOOM } from '../../domain/tiles/mapArea';
 import type { CameraRequest } from '../../services/mapView';
 
-/** Leaves room for the labels of points at the edge, as a share of the shorter side. */
+/** Leaves room for the labels of points at the edge, as a fraction of the shorter side. */
 const FIT_PADDING_FRACTION = 0.14;
 /** The camera stays still, and a pinch is not interrupted, until the dot has moved this far. */
 const FOLLOW_TOLERANCE_PT = 12;

@@ -5,17 +5,19 @@ import { spacing } from '../../constants/theme';
 import type { Rectangle } from '../../domain/map/labelLayout';
 import type { Insets, Size } from '../../domain/map/viewport';
 
-/** The distances from the top left, bottom left and bottom right corners of the map's insets. */
+/** From the map's insets to the footer on three sides, and to the chip above and beside it. */
 export const OVERLAY_MARGINS = {
-  chip: { x: spacing.md, y: spacing.sm },
-  legend: { x: spacing.sm, y: spacing.sm },
-  controls: { x: spacing.md, y: spacing.sm },
+  top: spacing.sm,
+  right: spacing.md,
+  bottom: spacing.sm,
+  left: spacing.sm,
+  chip: spacing.md,
 };
 
 const EMPTY_SIZE: Size = { width: 0, height: 0 };
 
 export type OverlayLayoutHandlers = Record<
-  keyof typeof OVERLAY_MARGINS,
+  'chip' | 'legend' | 'controls',
   (event: LayoutChangeEvent) => void
 >;
 
@@ -26,16 +28,12 @@ export function useOverlayObstacles(mapSize: Size, insets: Insets) {
   const [controlsSize, setControlsSize] = useState(EMPTY_SIZE);
 
   const obstacles = useMemo((): Rectangle[] => {
-    const { chip, legend, controls } = OVERLAY_MARGINS;
-    const bottom = mapSize.height - insets.bottom;
+    const right = mapSize.width - OVERLAY_MARGINS.right;
+    const bottom = mapSize.height - insets.bottom - OVERLAY_MARGINS.bottom;
     return [
-      { ...chipSize, x: chip.x, y: insets.top + chip.y },
-      { ...legendSize, x: legend.x, y: bottom - legend.y - legendSize.height },
-      {
-        ...controlsSize,
-        x: mapSize.width - controls.x - controlsSize.width,
-        y: bottom - controls.y - controlsSize.height,
-      },
+      { ...chipSize, x: OVERLAY_MARGINS.chip, y: insets.top + OVERLAY_MARGINS.top },
+      { ...legendSize, x: OVERLAY_MARGINS.left, y: bottom - legendSize.height },
+      { ...controlsSize, x: right - controlsSize.width, y: bottom - controlsSize.height },
     ];
   }, [mapSize, insets, chipSize, legendSize, controlsSize]);
 

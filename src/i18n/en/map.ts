@@ -51,7 +51,7 @@ export const map = {
     title: 'Find a place',
     placeholder: 'Summits, huts, trailheads',
     promptTitle: 'Search by name',
-    prompt: 'Type kanji, kana or romaji: 槍ヶ岳, やりがたけ or yari.',
+    prompt: 'Type kanji, kana or romaji:\n槍ヶ岳, やりがたけ or yari',
     savedOnly: 'saved areas only',
     noResults: 'No place found',
     noResultsAdvice: 'Try a shorter name, or another spelling.',

@@ -39,6 +39,7 @@ export const downloads: typeof english = {
     download: '{{name}}をダウンロード',
     openMap: '地図で開く',
     saved: '{{name}}は保存済み',
+    needsSignal: '保存には電波が必要です',
     boxAdvice: '地図と枠の角を動かして調整します。',
     tileCount_one: '{{tiles}}タイル',
     tileCount_other: '{{tiles}}タイル',

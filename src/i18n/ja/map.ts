@@ -53,7 +53,7 @@ export const map: typeof english = {
     title: '場所を探す',
     placeholder: '山頂・山小屋・登山口',
     promptTitle: '名前で検索',
-    prompt: '漢字・かな・ローマ字で探せます。例: 槍ヶ岳、やりがたけ、yari',
+    prompt: '漢字・かな・ローマ字で探せます。\n例: 槍ヶ岳、やりがたけ、yari',
     savedOnly: '保存済みエリアのみ',
     noResults: '見つかりませんでした',
     noResultsAdvice: '名前を短くするか、別の表記でお試しください。',
