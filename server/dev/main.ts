@@ -24,10 +24,9 @@ import { createAuthDevRoutes } from './routes/createAuthDevRoutes';
 import { createClockDevRoutes } from './routes/createClockDevRoutes';
 import { createDemoPlansDevRoute } from './routes/createDemoPlansDevRoute';
 import { createNoticeDevRoutes } from './routes/createNoticeDevRoutes';
+import { seedDemoUser } from './seed/seedDemoUser';
 import { seedPlaces } from './seed/seedPlaces';
-import { seedPlans } from './seed/seedPlans';
 import { seedRecords } from './seed/seedRecords';
-import { seedUsers } from './seed/seedUsers';
 import { loadSimulatedClock } from './simulatedClock';
 
 const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
@@ -74,7 +73,7 @@ await runCommand(async () => {
     fakes,
   };
   await context.dataSource.runMigrations();
-  for (const seed of [seedPlaces, seedUsers, seedPlans, seedRecords]) await seed(context);
+  for (const seed of [seedPlaces, seedDemoUser, seedRecords]) await seed(context);
 
   const devRoutes = [
     createDemoPlansDevRoute(),

@@ -9,17 +9,13 @@ import { createFakeWeatherProvider } from './createFakeWeatherProvider';
 export type FakeProviders = ReturnType<typeof createFakeProviders>;
 
 export function createFakeProviders(dependencies: ProviderDependencies) {
-  function createFake<Fake>(factory: (dependencies: ProviderDependencies) => Fake): Fake {
-    return factory(dependencies);
-  }
-
   return {
-    tiles: createFake(createDemoTileProvider),
+    tiles: createDemoTileProvider(dependencies),
     elevation: demoElevationProvider,
-    mail: createFake(createFakeMailProvider),
-    apple: createFake(createFakeAppleProvider),
-    notice: createFake(createFakeNoticeProvider),
-    weather: createFake(createFakeWeatherProvider),
-    receipts: createFake(createFakeReceiptVerifier),
+    mail: createFakeMailProvider(),
+    apple: createFakeAppleProvider(),
+    notice: createFakeNoticeProvider(),
+    weather: createFakeWeatherProvider(dependencies),
+    receipts: createFakeReceiptVerifier(),
   };
 }

@@ -7,7 +7,7 @@ import { findOrCreateEmailUser, updateDisplayName } from '../../src/modules/acco
 import { emailSchema, signInResultSchema } from '../../src/modules/auth/authSchemas';
 import { createSession } from '../../src/modules/auth/sessionService';
 import type { DevContext } from '../devContext';
-import { DEMO_USER, seedUsers } from '../seed/seedUsers';
+import { DEMO_USER, seedDemoUser } from '../seed/seedDemoUser';
 
 const sessionRequestSchema = z
   .object({ email: emailSchema, ...profileUpdateSchema.shape })
@@ -25,7 +25,7 @@ export function createAuthDevRoutes(context: DevContext): Route[] {
       response: signInResultSchema,
       async handle({ body }) {
         // The demo user may have been deleted through the app since the server started.
-        if (!body.email) await seedUsers(context);
+        if (!body.email) await seedDemoUser(context);
         const user = await findOrCreateEmailUser(context, body.email ?? DEMO_USER.email);
         if (body.displayName) await updateDisplayName(context, user.id, body.displayName);
         return createSession(context, user.id);
