@@ -39,8 +39,6 @@ interface ClimberOptions {
   displayName?: string;
 }
 
-export type ApiClimber = Awaited<ReturnType<typeof createApiClimber>>;
-
 function createDemoRoute({ path, stops }: DemoPlan): Route {
   const route = createRoute({ points: path, places: stops.map(({ place }) => place) });
   if (!route) throw new Error('The demo plan has no route');

@@ -40,7 +40,6 @@ export async function startDevServer(port: number) {
       ...process.env,
       PORT: String(port),
       DATABASE_URL: getDatabaseUrl(databaseName),
-      // A reset keeps the rendered tiles in this directory for the next run.
       DATA_DIRECTORY: `.data/e2e-${port}`,
       DEV_RESET: '1',
     },

@@ -1,13 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 
+import { HOUR_MS, MINUTE_MS } from '../../src/domain/time/instant';
 import { buildPlan } from '../../test/builders/buildPlan';
-
-const HOUR_MS = 3_600_000;
 
 /** Stores a plan that is ready to file, starting now and 11 hours long. Returns its id. */
 export async function createPlan(page: Page, fields = {}): Promise<string> {
   const now = await page.evaluate(() => window.simulator.getTime());
-  const startAt = Math.floor(now / 60_000) * 60_000;
+  const startAt = Math.floor(now / MINUTE_MS) * MINUTE_MS;
   const plan = buildPlan({ startAt, plannedDescentAt: startAt + 11 * HOUR_MS, ...fields });
   return page.evaluate(async (values) => (await window.runtime.plans.createPlan(values)).id, plan);
 }

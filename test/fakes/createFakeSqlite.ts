@@ -1,5 +1,7 @@
 import initSqlJs from 'sql.js';
 
+import { selectRows } from './selectRows';
+
 let sqlJsPromise;
 
 /** A real in-memory SQLite database, whose content outlives the process that opened it. */
@@ -8,16 +10,7 @@ export async function createFakeSqlite() {
   const database = new (await sqlJsPromise).Database();
   let processId = 0;
 
-  function getAll(sql, parameters = []) {
-    const statement = database.prepare(sql, parameters);
-    try {
-      const rows = [];
-      while (statement.step()) rows.push(statement.getAsObject());
-      return rows;
-    } finally {
-      statement.free();
-    }
-  }
+  const getAll = (sql, parameters) => selectRows(database, sql, parameters);
 
   async function openDatabase() {
     const openingProcessId = processId;

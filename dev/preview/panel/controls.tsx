@@ -13,11 +13,10 @@ interface ActionButtonProps {
   label: string;
   onClick(): unknown;
   isPrimary?: boolean;
-  isDisabled?: boolean;
 }
 
 /** Stays disabled until `onClick` settles, and shows its error. */
-export function ActionButton({ label, onClick, isPrimary, isDisabled }: ActionButtonProps) {
+export function ActionButton({ label, onClick, isPrimary }: ActionButtonProps) {
   const [isRunning, setIsRunning] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
@@ -36,7 +35,7 @@ export function ActionButton({ label, onClick, isPrimary, isDisabled }: ActionBu
     <>
       <button
         className={isPrimary ? 'action primary' : 'action'}
-        disabled={isDisabled || isRunning}
+        disabled={isRunning}
         onClick={handleClick}
       >
         {label}
