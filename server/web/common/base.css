@@ -33,6 +33,7 @@ body {
     sans-serif;
   overflow-wrap: anywhere;
   line-break: strict;
+  text-wrap: pretty;
   -webkit-text-size-adjust: 100%;
 }
 
@@ -49,6 +50,9 @@ h2 {
 
 :is(h1, h2):lang(ja) {
   line-height: 1.4;
+}
+
+:is(h1, h2, p:not(.multiline), li):lang(ja) {
   word-break: auto-phrase;
 }
 
@@ -224,6 +228,7 @@ button {
   .statistics:has(div:last-child:nth-child(3)) div {
     width: min-content;
     overflow-wrap: normal;
+    word-break: keep-all;
   }
 
   .statistics dd {

@@ -115,6 +115,8 @@
 .rescue-details dd {
   font-weight: 600;
   text-align: right;
+  /* A Japanese place name that is read to the police stays on one line. */
+  word-break: keep-all;
 }
 
 .disclosure {
