@@ -39,6 +39,12 @@ it('sends the session token as a bearer header', async () => {
   expect(authorization).toBe('Bearer secret');
 });
 
+it('resolves to undefined for a response without a body', async () => {
+  const api = await startApi((request, response) => response.writeHead(204).end());
+
+  expect(await api.request('delete', '/things', {})).toBeUndefined();
+});
+
 it("rejects with the status and code of the server's error", async () => {
   const api = await startApi((request, response) =>
     response.writeHead(404).end(JSON.stringify({ code: 'not_found', message: 'No such id' })),

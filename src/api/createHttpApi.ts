@@ -36,7 +36,8 @@ export function createHttpApi(baseUrl: string): Api {
         responseType: 'json',
         transitional: { silentJSONParsing: false },
       });
-      return response.data;
+      // axios gives an empty string for a response without a body.
+      return response.status === 204 ? undefined : response.data;
     } catch (error) {
       throw convertToApiError(error);
     }
