@@ -20,7 +20,7 @@ import type { SharingDependencies } from './sharingDependencies';
 
 /** Sends the newest shared fix with the whole backlog, so that one request is enough. */
 export function createLivePositionHandler(
-  { services, database, queryClient }: SharingDependencies,
+  { services, database, queryClient, climb: recorder }: SharingDependencies,
   settings: SharingSettings,
 ): UploadHandler {
   /** Returns null when nothing may be sent. */
@@ -78,13 +78,17 @@ export function createLivePositionHandler(
       );
       if (!source) return undefined;
 
-      const { shareEnabled } = await api.request('put', '/live', {
+      const { isStored, shareEnabled } = await api.request('put', '/live', {
         body: buildLivePosition(source, batteryPercent),
         timeoutMs: LIVE_REQUEST_TIMEOUT_MS,
       });
       return async (transaction) => {
         await storeAcknowledgement(transaction, source.share, source.newestFix.at);
         if (!shareEnabled) await settings.adoptServerSwitch(transaction, userId, false);
+        else if (!isStored && source.climb.state !== 'finished') {
+          // The response to the climb's upload says whether another phone has finished it.
+          await recorder.enqueueUpload(transaction, source.climb);
+        }
       };
     },
   };

@@ -1,3 +1,5 @@
+import { waitFor } from '@testing-library/react-native';
+
 import { buildFix } from '../../../test/builders/buildFix';
 import { buildUser, OTHER_USER_ID } from '../../../test/builders/buildUser';
 import { createApiError } from '../../../test/fakes/createFakeApi';
@@ -126,6 +128,17 @@ describe('when a position is sent', () => {
       true,
     ]);
   });
+});
+
+it('finishes the climb when a position is refused because another phone finished it', async () => {
+  const runtime = await startSharedClimb();
+  await runtime.uploads.flushAll();
+  runtime.services.api.respond('put /live', { isStored: false, shareEnabled: true });
+  runtime.services.api.respond('put /climbs/{id}', { endedAt: getIsoNow(runtime) });
+
+  await standStill(runtime, 5);
+
+  await waitFor(() => expect(runtime.climb.store.getState().climb).toBeNull());
 });
 
 describe('without signal', () => {
