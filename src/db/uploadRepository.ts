@@ -103,10 +103,11 @@ export async function findOldestDueUpload(
 
 /** Keeps the row when its subject was enqueued again while `upload` was in flight. */
 export async function completeUpload(executor: SqlExecutor, upload: Upload): Promise<void> {
-  await executor.run('DELETE FROM uploads WHERE id = ? AND revision = ?', [
+  const deletedRowCount = await executor.run('DELETE FROM uploads WHERE id = ? AND revision = ?', [
     upload.id,
     upload.revision,
   ]);
+  if (deletedRowCount > 0) return;
   await executor.run('UPDATE uploads SET attempt_count = 0, error_code = NULL WHERE id = ?', [
     upload.id,
   ]);
