@@ -22,3 +22,16 @@ test('a visitor finds a record on the web, views a photo and downloads its track
   const gpx = await readFile(await (await download).path(), 'utf8');
   expect(gpx).toContain('<name>蝶ヶ岳</name>');
 });
+
+test('the map of a record names the summit on which a photo was taken', async ({
+  page,
+  server,
+}) => {
+  await page.goto(`${server.url}/trips?q=前穂`);
+
+  await page.getByRole('link', { name: /^Mae-Hotakadake/ }).click();
+
+  await expect(page.getByRole('region', { name: 'Map of the track' })).toContainText(
+    'Mae-Hotakadake',
+  );
+});

@@ -51,10 +51,10 @@ function sampleLine(points: L.Point[]): L.Point[] {
 export function createPinLayer(map: L.Map, language: Language) {
   const layer = L.layerGroup().addTo(map);
 
-  function getOverlayRectangles(): Rectangle[] {
+  function getOverlayRectangles(selector: string): Rectangle[] {
     const container = map.getContainer();
     const origin = container.getBoundingClientRect();
-    return [...container.querySelectorAll('.leaflet-control, .photo-pin')].map((overlay) => {
+    return [...container.querySelectorAll(selector)].map((overlay) => {
       const { x, y, width, height } = overlay.getBoundingClientRect();
       return { x: x - origin.x, y: y - origin.y, width, height };
     });
@@ -63,10 +63,10 @@ export function createPinLayer(map: L.Map, language: Language) {
   return function drawPins({ pins, lines, position }: MapScene, places: MapPin[]): void {
     const project = (coordinate: L.LatLngExpression) => map.latLngToContainerPoint(coordinate);
     const viewport = { x: 0, y: 0, width: map.getSize().x, height: map.getSize().y };
-    const overlays = getOverlayRectangles();
+    const controls = getOverlayRectangles('.leaflet-control');
     const isInView = ({ lat, lon }: MapPin) => {
       const square = getSquare(project([lat, lon]), PIN_RADIUS_PX);
-      return contains(viewport, square) && !overlays.some((area) => intersects(area, square));
+      return contains(viewport, square) && !controls.some((area) => intersects(area, square));
     };
     layer.clearLayers();
     const markers = [...pins, ...places]
@@ -84,7 +84,8 @@ export function createPinLayer(map: L.Map, language: Language) {
       : [];
     const layouts = layOutPins(measuredPins, {
       viewport,
-      obstacles: [...overlays, ...positionSquares],
+      // A photo moves a label but never hides a pin: most photos are taken at a summit or a hut.
+      obstacles: [...controls, ...getOverlayRectangles('.photo-pin'), ...positionSquares],
       linePoints: lines.flatMap((line) => sampleLine(line.coordinates.map(project))),
     });
 

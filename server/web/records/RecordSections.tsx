@@ -26,13 +26,18 @@ export function MediaSection(props: SectionProps) {
   if (media.length === 0) return null;
   return (
     <section class="media" aria-label={text.media}>
-      {media.map(({ id, kind, url, thumbnailUrl, caption, takenAt }) => {
-        const time = formatRecordTime(takenAt, props);
+      {media.map(({ id, kind, url, thumbnailUrl, caption, takenAt, lat }) => {
+        // Media without a position may not have been taken on this climb, at this time.
+        const time = lat === null ? null : formatRecordTime(takenAt, props);
         return (
           <figure class={kind === 'video' ? 'is-video' : undefined}>
             {kind === 'photo' ? (
               <a id={`photo-${id}`} href={url}>
-                <img src={thumbnailUrl ?? url} alt={text.formatPhotoLabel(time)} loading="lazy" />
+                <img
+                  src={thumbnailUrl ?? url}
+                  alt={time ? text.formatPhotoLabel(time) : text.photo}
+                  loading="lazy"
+                />
               </a>
             ) : (
               <video
@@ -44,7 +49,7 @@ export function MediaSection(props: SectionProps) {
               />
             )}
             <figcaption class="caption">
-              <time>{time}</time> {caption}
+              {time && <time>{time}</time>} {caption}
             </figcaption>
           </figure>
         );

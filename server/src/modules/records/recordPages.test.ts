@@ -5,7 +5,7 @@ import { buildVideo } from '../../../test/builders/buildVideo';
 import { createNote, createRecord, putRecord } from '../../../test/createRecord';
 import { createSignedInUser } from '../../../test/createSignedInUser';
 import { setUpTestServer } from '../../../test/setUpTestServer';
-import { sendThumbnail, uploadMedia } from '../../../test/uploadMedia';
+import { buildMediaUpload, sendChunk, sendThumbnail, uploadMedia } from '../../../test/uploadMedia';
 
 const MARKUP = '"><script>alert(1)</script>';
 
@@ -39,6 +39,16 @@ it("shows a video's thumbnail as its poster", async () => {
   const { text } = await server.http.get(`/trips/${id}`);
 
   expect(text).toContain(`<video src="/media/${videoId}" poster="/media/${videoId}/thumbnail"`);
+});
+
+it('gives no time to a photo that has no position', async () => {
+  const climbId = await createRecord(user);
+  const { lat, lon, ...upload } = buildMediaUpload({ climbId });
+  await sendChunk(user, upload).expect(200);
+
+  const { text } = await server.http.get(`/trips/${climbId}?lang=en`);
+
+  expect(text).toMatch(/alt="Photo".*<figcaption class="caption"> *<\/figcaption>/);
 });
 
 it('lists the records that match a search', async () => {
