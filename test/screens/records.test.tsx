@@ -215,6 +215,19 @@ describe('the editor', () => {
     expect(await getView()).toMatchObject({ status: 'public', body: 'Clear until noon.' });
   });
 
+  it('saves, and then asks for sign-in, when the session has expired', async () => {
+    const { runtime, id, getPathname, getView } = await openEditor();
+    runtime.services.api.respond('get /records/mine', createApiError(401, 'unauthorized'));
+    await act(() => expect(runtime.records.syncRecords()).rejects.toThrow('unauthorized'));
+
+    await press('Publish');
+
+    expect(getPathname()).toBe('/sign-in');
+    expect((await getView()).state).toBe('published');
+    act(() => router.back());
+    expect(getPathname()).toBe(`/record/${id}`);
+  });
+
   it('leaves without a question when nothing was changed', async () => {
     const { getPathname } = await openEditor();
 
@@ -283,6 +296,26 @@ describe('the record screen', () => {
     await renderRoutes(runtime, ROUTES, `/record/${RECORD_ID}`);
     return runtime;
   }
+
+  it('counts each leg between the passing times as they are shown', async () => {
+    const passage = {
+      name: '山',
+      englishName: 'Peak',
+      kind: null,
+      lat: 36.25,
+      lon: 137.637,
+      elevationM: null,
+    };
+    const passages = ['21:00:00', '21:09:50'].map((time) => ({
+      ...passage,
+      at: `2027-09-11T${time}Z`,
+    }));
+
+    await openPublicRecord(buildPublicRecord({ passages }));
+
+    expect(await screen.findByText('06:09')).toBeVisible();
+    expect(screen.getByText('9 min')).toBeVisible();
+  });
 
   it('opens a photo with its caption', async () => {
     await openPublicRecord();

@@ -16,6 +16,11 @@ interface Stop {
   elevationM: number | null;
 }
 
+/** Legs are counted between the clock times as shown, so that the figures add up. */
+function truncateToMinutes(at: Instant): number {
+  return Math.floor(at / MINUTE_MS);
+}
+
 export function PassingTimes({ record }: { record: RecordView }) {
   const { t } = useTranslation();
   const { startedAt, endedAt } = record;
@@ -29,8 +34,9 @@ export function PassingTimes({ record }: { record: RecordView }) {
   if (!hasStopNear(startedAt)) {
     stops.unshift({ at: startedAt, name: t('record.detail.start'), elevationM: null });
   }
-  if (!hasFinishStop)
+  if (!hasFinishStop) {
     stops.push({ at: endedAt, name: t('record.detail.finish'), elevationM: null });
+  }
 
   const items = stops.map(({ at, name, elevationM }, index) => {
     const nextStop = stops[index + 1];
@@ -40,7 +46,7 @@ export function PassingTimes({ record }: { record: RecordView }) {
       elevationM,
       time: formatClockTime(at),
       timeNote: isNewDay ? formatShortDate(at) : null,
-      detail: nextStop && formatDuration((nextStop.at - at) / MINUTE_MS),
+      detail: nextStop && formatDuration(truncateToMinutes(nextStop.at) - truncateToMinutes(at)),
     };
   });
   return <RouteTimeline items={items} />;

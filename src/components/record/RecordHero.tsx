@@ -44,7 +44,7 @@ export function RecordHero({ record }: { record: RecordView }) {
           {joinDetails(
             record.authorName,
             formatFullDate(record.startedAt),
-            days === 1 ? t('record.dayTrip') : t('record.tripDays', { days }),
+            days === 1 ? t('record.dayTrip') : t('record.tripDays', { days, nights: days - 1 }),
             record.status && t(`record.status.${record.status}`),
           )}
         </AppText>

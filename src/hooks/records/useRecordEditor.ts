@@ -10,6 +10,8 @@ import { showErrorToast, showToast } from '../../lib/toast/showToast';
 import { useRequireSignIn } from '../auth/useRequireSignIn';
 import { useRuntime } from '../useRuntime';
 
+type PublishOutcome = 'published' | 'saved' | 'queued' | 'needsSignIn';
+
 function getFormValues(record: TripRecord): RecordFormValues {
   const { title, body, visibility, coverMediaId, captions, startedAt, endedAt } = record;
   return { title, body, visibility, coverMediaId, captions, range: { startedAt, endedAt } };
@@ -17,10 +19,10 @@ function getFormValues(record: TripRecord): RecordFormValues {
 
 export function useRecordEditor(record: TripRecord) {
   const { t } = useTranslation();
-  const { records, services } = useRuntime();
+  const { records, services, session } = useRuntime();
   const router = useRouter();
   const requireSignIn = useRequireSignIn();
-  const [isFinished, setIsFinished] = useState(false);
+  const [outcome, setOutcome] = useState<PublishOutcome | null>(null);
   const form = useForm({
     resolver: zodResolver(recordFormSchema),
     defaultValues: getFormValues(record),
@@ -34,8 +36,10 @@ export function useRecordEditor(record: TripRecord) {
 
   // In an effect, so that the unsaved-changes guard is off before the screen is removed.
   useEffect(() => {
-    if (isFinished) router.dismissTo(`/record/${record.id}`);
-  }, [isFinished, router, record.id]);
+    if (outcome === null) return;
+    router.dismissTo(`/record/${record.id}`);
+    if (outcome === 'needsSignIn') router.push('/sign-in');
+  }, [outcome, router, record.id]);
 
   /** Resolves to false, with the errors beside their fields, when the input is invalid. */
   async function saveRecord(state = record.state): Promise<boolean> {
@@ -56,11 +60,17 @@ export function useRecordEditor(record: TripRecord) {
     );
   }
 
+  function getPublishOutcome(): PublishOutcome {
+    if (!services.connectivity.isOnline()) return 'queued';
+    if (session.store.getState().status === 'expired') return 'needsSignIn';
+    return record.state === 'draft' ? 'published' : 'saved';
+  }
+
   async function publishAndLeave(): Promise<void> {
     if (!(await saveRecord('published'))) return;
-    const outcome = record.state === 'draft' ? 'published' : 'saved';
-    showToast(t(`record.editor.${services.connectivity.isOnline() ? outcome : 'queued'}`));
-    setIsFinished(true);
+    const publishOutcome = getPublishOutcome();
+    showToast(t(`record.editor.${publishOutcome}`));
+    setOutcome(publishOutcome);
   }
 
   async function publishWithAccount(): Promise<void> {
@@ -70,7 +80,7 @@ export function useRecordEditor(record: TripRecord) {
 
   return {
     form,
-    hasChanges: form.formState.isDirty && !isFinished,
+    hasChanges: form.formState.isDirty && outcome === null,
     saveRecord,
     saveDraft,
     publish: () => void publishWithAccount().catch(showErrorToast),

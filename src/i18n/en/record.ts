@@ -131,6 +131,7 @@ export const record = {
     draftSaved: 'Draft saved',
     saved: 'Record saved',
     published: 'Record published',
+    needsSignIn: 'Saved on this phone. Sign in to send it.',
     queued: 'Saved. It will be sent when you have a signal.',
   },
   trim: {

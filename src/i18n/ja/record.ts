@@ -5,7 +5,7 @@ export const record: typeof english = {
   defaultTitle: '{{date}}の山行',
   summitSeparator: '・',
   dayTrip: '日帰り',
-  tripDays: '{{days}}日間',
+  tripDays: '{{nights}}泊{{days}}日',
   kind: { photo: '写真', video: '動画', note: 'メモ' },
   list: {
     scope: '表示する記録',
@@ -22,7 +22,7 @@ export const record: typeof english = {
     emptyPublicTitle: '公開された記録はまだありません',
     emptyPublicMessage: '記録を公開すると、ほかの登山者がルートを参考にできます。',
     noResultsTitle: '「{{query}}」の記録はありません',
-    noResultsMessage: '近くの山や山小屋、登山口の名前でお試しください。',
+    noResultsMessage: '近くの山や小屋の名前でお試しください。',
   },
   capture: {
     title: '写真・動画を追加',
@@ -73,7 +73,7 @@ export const record: typeof english = {
   detail: {
     loadFailed: '記録を読み込めませんでした',
     missingTitle: 'この記録は表示できません',
-    missingMessage: '削除されたか、非公開になった可能性があります。',
+    missingMessage: '削除されたか、非公開になっています。',
     browse: '記録の一覧へ',
     media: '写真・動画',
     passingTimes: '通過時刻',
@@ -131,6 +131,7 @@ export const record: typeof english = {
     draftSaved: '下書きを保存しました',
     saved: '記録を保存しました',
     published: '記録を投稿しました',
+    needsSignIn: '端末に保存しました。ログインすると送信されます。',
     queued: '保存しました。電波が届くと送信されます。',
   },
   trim: {
