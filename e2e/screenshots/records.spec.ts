@@ -91,11 +91,15 @@ test.describe(() => {
     await capture('record-editor-visibility');
     await scrollTo(page.getByText(t('record.editor.cutBadge')));
     await capture('record-editor-attachments');
+    await getButton(t('record.editor.edit', { item: '' }).trim()).click();
+    await capture('record-editor-note');
+    await getButton(t('common.close')).click();
     await getButton(t('common.back')).click();
     await capture('record-editor-unsaved');
     await getButton(t('common.save')).click();
 
     await page.getByRole('tab', { name: t('common.tabs.records') }).click();
+    await getButton(t('record.upload.retry')).waitFor();
     await capture('records-upload-waiting');
     await page.route('**/media', (route) =>
       route.fulfill({ status: 400, json: { code: 'validation_failed', message: 'Refused' } }),
@@ -118,6 +122,9 @@ test.describe(() => {
     await capture('record-own');
     await scrollTo(page.getByText(t('record.detail.passingTimes')));
     await capture('record-own-passing-times');
+    await getButton(new RegExp(`^${t('record.kind.video')} `)).click();
+    await capture('record-viewer-video');
+    await getButton(t('common.close')).click();
     await getButton(t('common.more')).click();
     await capture('record-menu');
     await getButton(t('record.detail.delete')).click();

@@ -1,4 +1,3 @@
-import type { TrackPoint } from '../domain/climb/trackPoint';
 import type { TripRecord } from '../domain/record/tripRecord';
 import type { SqlExecutor } from '../services/sqlConnection';
 
@@ -23,12 +22,18 @@ type RecordListRow = Pick<
   | 'highestM'
 > & { coverFilePath: string | null; remoteCoverPath: string | null };
 
-export async function saveRecordRow(executor: SqlExecutor, record: TripRecord): Promise<void> {
+/** Writes any number of records with one statement. A stored record keeps its owner. */
+export async function saveRecordRows(executor: SqlExecutor, records: TripRecord[]): Promise<void> {
   await executor.run(
     `INSERT INTO records (id, user_id, title, body, visibility, state, published_at, updated_at,
        cover_media_id, captions_json, started_at, ended_at, distance_m, ascent_m, highest_m,
        altitude_offset_m, passages_json)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+     SELECT value ->> 'id', value ->> 'userId', value ->> 'title', value ->> 'body',
+       value ->> 'visibility', value ->> 'state', value ->> 'publishedAt', value ->> 'updatedAt',
+       value ->> 'coverMediaId', value -> 'captions', value ->> 'startedAt', value ->> 'endedAt',
+       value ->> 'distanceM', value ->> 'ascentM', value ->> 'highestM',
+       value ->> 'altitudeOffsetM', value -> 'passages'
+     FROM json_each(?) WHERE true
      ON CONFLICT (id) DO UPDATE SET
        title = excluded.title, body = excluded.body, visibility = excluded.visibility,
        state = excluded.state, published_at = excluded.published_at,
@@ -37,37 +42,19 @@ export async function saveRecordRow(executor: SqlExecutor, record: TripRecord): 
        ended_at = excluded.ended_at, distance_m = excluded.distance_m,
        ascent_m = excluded.ascent_m, highest_m = excluded.highest_m,
        altitude_offset_m = excluded.altitude_offset_m, passages_json = excluded.passages_json`,
-    [
-      record.id,
-      record.userId,
-      record.title,
-      record.body,
-      record.visibility,
-      record.state,
-      record.publishedAt,
-      record.updatedAt,
-      record.coverMediaId,
-      JSON.stringify(record.captions),
-      record.startedAt,
-      record.endedAt,
-      record.distanceM,
-      record.ascentM,
-      record.highestM,
-      record.altitudeOffsetM,
-      JSON.stringify(record.passages),
-    ],
+    [JSON.stringify(records)],
   );
 }
 
-export async function saveRemoteCoverPath(
+export async function saveRemoteCoverPaths(
   executor: SqlExecutor,
-  recordId: string,
-  coverPath: string | null,
+  coverPathsByRecordId: Record<string, string | null>,
 ): Promise<void> {
-  await executor.run('UPDATE records SET remote_cover_path = ? WHERE id = ?', [
-    coverPath,
-    recordId,
-  ]);
+  await executor.run(
+    `UPDATE records SET remote_cover_path = cover.value
+     FROM json_each(?) AS cover WHERE records.id = cover.key`,
+    [JSON.stringify(coverPathsByRecordId)],
+  );
 }
 
 export async function findRecord(
@@ -106,29 +93,6 @@ export function listRecordRows(
      WHERE user_id IS ? ORDER BY started_at DESC`,
     [userId],
   );
-}
-
-export async function saveRecordTrack(
-  executor: SqlExecutor,
-  recordId: string,
-  track: TrackPoint[],
-): Promise<void> {
-  await executor.run(
-    'INSERT OR REPLACE INTO record_tracks (record_id, points_json) VALUES (?, ?)',
-    [recordId, JSON.stringify(track)],
-  );
-}
-
-/** Returns null for a restored record whose track has not been fetched. */
-export async function findRecordTrack(
-  executor: SqlExecutor,
-  recordId: string,
-): Promise<TrackPoint[] | null> {
-  const [row] = await executor.getAll<{ pointsJson: string }>(
-    'SELECT points_json AS pointsJson FROM record_tracks WHERE record_id = ?',
-    [recordId],
-  );
-  return row ? JSON.parse(row.pointsJson) : null;
 }
 
 /** Also deletes the record's track, notes and media rows. */

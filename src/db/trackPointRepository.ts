@@ -49,6 +49,20 @@ export async function findLastTrackPoint(
   return trackPoint ?? null;
 }
 
+/** Returns the last point logged at or before `at`, or else the first; null without any. */
+export async function findTrackPointAt(
+  executor: SqlExecutor,
+  climbId: string,
+  at: Instant,
+): Promise<TrackPoint | null> {
+  const [trackPoint] = await executor.getAll<TrackPoint>(
+    `SELECT ${TRACK_POINT_COLUMNS} FROM track_points WHERE climb_id = ? AND t <= ?
+     ORDER BY t DESC LIMIT 1`,
+    [climbId, at],
+  );
+  return trackPoint ?? (await listTrackPoints(executor, climbId, { maxPointCount: 1 }))[0] ?? null;
+}
+
 export function listUnsentTrackPoints(
   executor: SqlExecutor,
   climbId: string,

@@ -1,5 +1,10 @@
 export const RECORD_ID = '44444444-4444-4444-8444-444444444444';
 
+export const REMOTE_TRACK = [
+  { t: '2027-09-11T21:00:00.000Z', lat: 36.25, lon: 137.637, altM: 1500, accuracyM: 8 },
+  { t: '2027-09-11T23:00:00.000Z', lat: 36.26, lon: 137.637, altM: 1800, accuracyM: 8 },
+];
+
 export function buildPickedMedia(overrides = {}) {
   return {
     kind: 'photo',
@@ -31,10 +36,7 @@ export function buildRemoteRecord(overrides = {}) {
     captions: { photo: 'First light' },
     altitudeOffsetM: 0,
     passages: [],
-    track: [
-      { t: '2027-09-11T21:00:00.000Z', lat: 36.25, lon: 137.637, altM: 1500, accuracyM: 8 },
-      { t: '2027-09-11T23:00:00.000Z', lat: 36.26, lon: 137.637, altM: 1800, accuracyM: 8 },
-    ],
+    trackPointCount: REMOTE_TRACK.length,
     media: [
       {
         id: 'photo',
@@ -64,5 +66,5 @@ export function buildRemoteRecord(overrides = {}) {
 export function buildPublicRecord(overrides = {}) {
   const record = buildRemoteRecord();
   const media = record.media.map((item) => ({ ...item, caption: record.captions[item.id] }));
-  return { ...record, media, authorName: 'Other Climber', ...overrides };
+  return { ...record, media, track: REMOTE_TRACK, authorName: 'Other Climber', ...overrides };
 }

@@ -1923,7 +1923,7 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** Get one of the user's records with its whole track, media and notes */
+        /** Get one of the user's records with all its media and notes */
         get: {
             parameters: {
                 query?: never;
@@ -3116,7 +3116,7 @@ export interface components {
             passages: components["schemas"]["Passage"][];
             id: string;
             coverThumbnailUrl: string | null;
-            track: components["schemas"]["TrackPoint"][];
+            trackPointCount: number;
             media: components["schemas"]["MediaItem"][];
             notes: components["schemas"]["Note"][];
         };

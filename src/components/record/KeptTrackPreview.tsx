@@ -1,38 +1,22 @@
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
 import { mapColors, mapTypography } from '../../constants/map';
 import { colors, radii, spacing } from '../../constants/theme';
-import type { TrackPoint } from '../../domain/climb/trackPoint';
-import { getKeptPath, getStatisticsForRange } from '../../domain/record/recordTrack';
-import type { TimeRange, TripRecord } from '../../domain/record/tripRecord';
 import { useTileSource } from '../../hooks/map/useTileSource';
+import type { KeptTrack } from '../../hooks/records/useKeptTrack';
 import { RouteThumbnail } from '../map/RouteThumbnail';
 import { RecordStatistics } from './RecordStatistics';
 
 const HEIGHT_SHARE_OF_WINDOW = 0.2;
 
-interface KeptTrackPreviewProps {
-  record: TripRecord;
-  track: TrackPoint[];
-  range: TimeRange;
-}
-
-/** The map and the statistics that the record would have with `range`. */
-export const KeptTrackPreview = memo(function KeptTrackPreview(props: KeptTrackPreviewProps) {
-  const { record, track, range } = props;
+/** The map and the statistics that the record would have with its current cut. */
+export const KeptTrackPreview = memo(function KeptTrackPreview({ path, statistics }: KeptTrack) {
   const { credit } = useTileSource();
   const { width, height } = useWindowDimensions();
-  const { path, statistics } = useMemo(
-    () => ({
-      path: getKeptPath(track, { ...record, ...range }),
-      statistics: getStatisticsForRange(track, record, range),
-    }),
-    [record, track, range],
-  );
   return (
     <>
-      {track.length > 1 && (
+      {path !== null && (
         <View>
           <RouteThumbnail
             path={path}
@@ -48,7 +32,7 @@ export const KeptTrackPreview = memo(function KeptTrackPreview(props: KeptTrackP
           </Text>
         </View>
       )}
-      <RecordStatistics record={{ ...range, ...statistics }} />
+      <RecordStatistics record={statistics} />
     </>
   );
 });

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
 import type { RecordView } from '../../domain/record/recordView';
 import { createRoutePoint } from '../../domain/route/routePoint';
-import type { MapMarker } from '../../services/mapView';
 import { IconButton } from '../common/IconButton';
 import { Sheet } from '../common/Sheet';
 import { TrailMap } from '../map/TrailMap';
@@ -31,8 +30,8 @@ function ExpandedMap({ record, onClose }: { record: RecordView; onClose(): void 
   );
 }
 
-/** The track with its pins. It stays still while the page scrolls, and expands to be explored. */
-export function RecordMap({ record, markers }: { record: RecordView; markers: MapMarker[] }) {
+/** The track, which stays still while the page scrolls. Expanded, it also has the photo pins. */
+export function RecordMap({ record }: { record: RecordView }) {
   const { t } = useTranslation();
   // A route without a path labels the points passed, and leaves out the other places nearby.
   const passedPoints = useMemo(() => {
@@ -49,8 +48,6 @@ export function RecordMap({ record, markers }: { record: RecordView; markers: Ma
         // The map treats a track as append-only, so a newly cut one needs a new map.
         key={`${record.startedAt}-${record.endedAt}`}
         track={record.path}
-        markers={markers}
-        insets={PIN_CLEARANCE}
         route={passedPoints}
         isInteractive={false}
         style={styles.map}

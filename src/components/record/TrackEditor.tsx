@@ -8,6 +8,7 @@ import { extendRange } from '../../domain/record/recordTrack';
 import type { Attachments } from '../../domain/record/recordView';
 import type { TripRecord } from '../../domain/record/tripRecord';
 import { MINUTE_MS } from '../../domain/time/instant';
+import { useKeptTrack } from '../../hooks/records/useKeptTrack';
 import type { RecordForm } from '../../hooks/records/useRecordEditor';
 import { joinDetails } from '../../i18n/formatQuantity';
 import { formatDuration } from '../../i18n/formatTime';
@@ -27,6 +28,7 @@ export function TrackEditor({ form, record, track, attachments }: TrackEditorPro
   const { t } = useTranslation();
   const { field } = useController({ control: form.control, name: 'range' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const preview = <KeptTrackPreview {...useKeptTrack(record, track, field.value)} />;
   const wholeRange = useMemo(
     () =>
       extendRange(record, [
@@ -47,7 +49,7 @@ export function TrackEditor({ form, record, track, attachments }: TrackEditorPro
 
   return (
     <>
-      <KeptTrackPreview record={record} track={track} range={field.value} />
+      {preview}
       {wholeRange.endedAt - wholeRange.startedAt > MINUTE_MS && (
         <ListGroup>
           <ListRow
@@ -61,7 +63,7 @@ export function TrackEditor({ form, record, track, attachments }: TrackEditorPro
       )}
       <TrimSheet
         isOpen={isSheetOpen}
-        record={record}
+        preview={preview}
         track={track}
         wholeRange={wholeRange}
         range={field.value}

@@ -1,14 +1,13 @@
-import { useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TrackPoint } from '../../domain/climb/trackPoint';
 import { findWalkingRange } from '../../domain/record/findWalkingRange';
-import { moveRangeEnd, type TimeRange, type TripRecord } from '../../domain/record/tripRecord';
+import { moveRangeEnd, type TimeRange } from '../../domain/record/tripRecord';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { Sheet } from '../common/Sheet';
-import { KeptTrackPreview } from './KeptTrackPreview';
 import { TimeSlider } from './TimeSlider';
 
 const RANGE_ENDS = [
@@ -18,7 +17,7 @@ const RANGE_ENDS = [
 
 interface TrimSheetProps {
   isOpen: boolean;
-  record: TripRecord;
+  preview: ReactNode;
   track: TrackPoint[];
   wholeRange: TimeRange;
   range: TimeRange;
@@ -27,9 +26,8 @@ interface TrimSheetProps {
 }
 
 export function TrimSheet(props: TrimSheetProps) {
-  const { record, track, wholeRange, range, onChange, onClose } = props;
+  const { preview, track, wholeRange, range, onChange, onClose } = props;
   const { t } = useTranslation();
-  const previewRange = useDeferredValue(range);
   return (
     <Sheet
       isOpen={props.isOpen}
@@ -40,7 +38,7 @@ export function TrimSheet(props: TrimSheetProps) {
       <AppText variant="caption" tone="secondary">
         {t('record.trim.message')}
       </AppText>
-      <KeptTrackPreview record={record} track={track} range={previewRange} />
+      {preview}
       {RANGE_ENDS.map(({ end, labelKey }) => (
         <TimeSlider
           key={end}

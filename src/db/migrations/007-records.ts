@@ -53,6 +53,7 @@ export const CREATE_RECORDS = `
 
   CREATE TABLE record_tracks (
     record_id TEXT PRIMARY KEY REFERENCES records (id) ON DELETE CASCADE,
+    point_count INTEGER NOT NULL,
     points_json TEXT NOT NULL
   );
 `;

@@ -1,6 +1,6 @@
 import { findClimb } from '../../db/climbRepository';
-import { findRecord, findRecordTrack } from '../../db/recordRepository';
-import { listTrackPoints } from '../../db/trackPointRepository';
+import { findRecord } from '../../db/recordRepository';
+import { findTrackPointAt } from '../../db/trackPointRepository';
 import type { OptionalCoordinate } from '../../domain/record/attachment';
 import { extendRange, findPositionAt } from '../../domain/record/recordTrack';
 import { isWithinRange } from '../../domain/record/tripRecord';
@@ -21,7 +21,7 @@ const NO_POSITION = { lat: null, lon: null };
  * log, which stops while paused, so that a photo added at home does not give the home away.
  */
 export async function locateAttachment(
-  { services, position }: RecordDependencies,
+  { services, position, trackCache }: RecordDependencies,
   executor: SqlExecutor,
   climbId: string,
   takenAt: Instant | null,
@@ -29,7 +29,7 @@ export async function locateAttachment(
   const record = await findRecord(executor, climbId);
   if (record) {
     const { userId, startedAt, endedAt } = record;
-    const track = (await findRecordTrack(executor, climbId)) ?? [];
+    const track = (await trackCache.findTrack(executor, climbId)) ?? [];
     const wholeRange = extendRange(
       record,
       track.map((point) => point.t),
@@ -46,7 +46,7 @@ export async function locateAttachment(
   const at = takenAt !== null && isWithinRange(climbRange, takenAt) ? takenAt : climbRange.endedAt;
   const { fix } = position.store.getState();
   const foregroundFix = climb.state === 'active' && fix && fix.at >= climb.startedAt ? fix : null;
-  const loggedPosition = findPositionAt(await listTrackPoints(executor, climbId), at);
+  const loggedPosition = await findTrackPointAt(executor, climbId, at);
   const { lat, lon } = loggedPosition ?? foregroundFix ?? NO_POSITION;
   return { userId: climb.userId, at, lat, lon };
 }

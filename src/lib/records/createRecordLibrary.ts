@@ -6,10 +6,12 @@ import { createNoteLibrary } from './createNoteLibrary';
 import { createRecordReader } from './createRecordReader';
 import { createRecordSync } from './createRecordSync';
 import { createRecordWriter } from './createRecordWriter';
+import { createTrackCache } from './createTrackCache';
 import type { RecordDependencies } from './recordDependencies';
 
 /** Trip records, with the photos, videos and notes of their climbs. Every write works offline. */
-export function createRecordLibrary(dependencies: RecordDependencies) {
+export function createRecordLibrary(runtime: Omit<RecordDependencies, 'trackCache'>) {
+  const dependencies = { ...runtime, trackCache: createTrackCache() };
   const { services, places, plans } = dependencies;
   const sync = createRecordSync(dependencies);
 

@@ -1,7 +1,7 @@
 import { getErrorCode, isNetworkError } from '../../api/apiError';
 import { listClimbMedia } from '../../db/mediaRepository';
 import { listClimbNotes } from '../../db/noteRepository';
-import { findRecord, findRecordTrack, listRecordRows } from '../../db/recordRepository';
+import { findRecord, listRecordRows } from '../../db/recordRepository';
 import type { MediaItem } from '../../domain/record/attachment';
 import { getKeptPath } from '../../domain/record/recordTrack';
 import {
@@ -26,7 +26,7 @@ const MISSING_RECORD_CODES = ['not_found', 'validation_failed'];
 
 /** Reads the account's records from the phone, and other climbers' from the server. */
 export function createRecordReader(dependencies: RecordDependencies, sync: RecordSync) {
-  const { services, database, session } = dependencies;
+  const { services, database, session, trackCache } = dependencies;
   const { api, files, clock } = services;
   const syncTimesById = new Map<string, Instant>();
 
@@ -79,7 +79,7 @@ export function createRecordReader(dependencies: RecordDependencies, sync: Recor
   async function findStoredRecord(recordId: string) {
     const record = await findRecord(database, recordId);
     if (record?.userId !== session.getOwnerId()) return null;
-    return { record, track: await findRecordTrack(database, recordId) };
+    return { record, track: await trackCache.findTrack(database, recordId) };
   }
 
   /** Waits for the server only the first time that a restored record is opened. */

@@ -1,4 +1,4 @@
-import { buildRemoteRecord, RECORD_ID } from '../../../test/builders/buildRecord';
+import { buildRemoteRecord, RECORD_ID, REMOTE_TRACK } from '../../../test/builders/buildRecord';
 import { createApiError } from '../../../test/fakes/createFakeApi';
 import { startRecordRuntime } from '../../../test/recordClimb';
 import { startClimb } from '../../../test/startClimb';
@@ -14,6 +14,7 @@ describe('restoring', () => {
         : { items: [], nextCursor: 'next' },
     );
     api.respond('get /records/mine/{id}', buildRemoteRecord());
+    api.respond('get /climbs/{id}/track-points', { points: REMOTE_TRACK });
     await runtime.records.syncRecords();
     return { runtime, records: runtime.records, api };
   }
@@ -36,6 +37,20 @@ describe('restoring', () => {
       media: [{ caption: 'First light', uri: 'https://shirube.test/media/photo?signature=1' }],
       notes: [{ text: 'Water at the hut' }],
     });
+  });
+
+  it.each([
+    ['does not download a stored track again', REMOTE_TRACK.length, 1],
+    ['downloads a track again when the server has more of it', REMOTE_TRACK.length + 1, 2],
+  ])('%s', async (_, trackPointCount, expectedRequestCount) => {
+    const { records, api } = await restoreRecord();
+    await records.getRecordView(RECORD_ID);
+    api.respond('get /records/mine', { items: [], nextCursor: null });
+    api.respond('get /records/mine/{id}', buildRemoteRecord({ trackPointCount }));
+
+    await records.syncRecords();
+
+    expect(api.getRequests('get /climbs/{id}/track-points')).toHaveLength(expectedRequestCount);
   });
 
   it('keeps an edit that was made and sent while the list was being fetched', async () => {
@@ -78,7 +93,7 @@ describe('restoring', () => {
 describe('a climb whose recording phone sent no record', () => {
   const backup = buildRemoteRecord();
   const summit = {
-    ...backup.track[1],
+    ...REMOTE_TRACK[1],
     id: 'summit',
     name: '山頂',
     englishName: 'Summit',
@@ -89,7 +104,7 @@ describe('a climb whose recording phone sent no record', () => {
   function scriptUnrecordedClimb({ services: { api } }, id) {
     const climb = { id, startedAt: backup.startedAt, endedAt: '2027-09-12T09:00:00.000Z' };
     api.respond('get /climbs/unrecorded', { climbs: [climb] });
-    api.respond('get /climbs/{id}/track-points', { points: backup.track });
+    api.respond('get /climbs/{id}/track-points', { points: REMOTE_TRACK });
     api.respond('get /places', { places: [summit], isTruncated: false });
     api.respond('put /records/{id}', ({ body }) =>
       api.respond('get /records/mine/{id}', { ...backup, ...body }),
@@ -105,7 +120,7 @@ describe('a climb whose recording phone sent no record', () => {
     expect(await runtime.records.getRecordView(RECORD_ID)).toMatchObject({
       title: 'Summit',
       status: 'draft',
-      endedAt: Date.parse(backup.track[1].t),
+      endedAt: Date.parse(REMOTE_TRACK[1].t),
       highestM: 1810,
       path: [{ lat: 36.25 }, { lat: 36.26 }],
       media: [{ id: 'photo' }],

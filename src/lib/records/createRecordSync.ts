@@ -1,25 +1,20 @@
 import type { Api, ApiSchema } from '../../api/api';
-import { getErrorCode } from '../../api/apiError';
 import { deleteClimb } from '../../db/climbRepository';
 import type { Transaction } from '../../db/database';
 import { deleteMediaRow, listClimbMedia, saveMedia } from '../../db/mediaRepository';
 import { deleteNoteRow, listClimbNotes, saveNote } from '../../db/noteRepository';
-import {
-  findRecordTrack,
-  listRecordRows,
-  saveRecordRow,
-  saveRecordTrack,
-  saveRemoteCoverPath,
-} from '../../db/recordRepository';
+import { listRecordRows, saveRecordRows, saveRemoteCoverPaths } from '../../db/recordRepository';
+import { findRecordTrackPointCount, saveRecordTrack } from '../../db/recordTrackRepository';
 import { listUploads } from '../../db/uploadRepository';
 import type { Upload } from '../../domain/upload/upload';
 import { deleteMediaFiles } from '../media/deleteMediaFiles';
 import { runInBackground } from '../runtime/runInBackground';
 import { draftRemoteClimbs } from './draftRemoteClimbs';
 import { purgeRecord } from './purgeRecord';
-import { parseOwnRecord, parseTrack } from './recordConversions';
+import { parseOwnRecord } from './recordConversions';
 import type { RecordDependencies } from './recordDependencies';
 import { invalidateRecords } from './recordQueryKeys';
+import { fetchRecord, fetchRecordList, type RemoteRecord } from './recordRequests';
 
 interface Merge {
   transaction: Transaction;
@@ -28,28 +23,7 @@ interface Merge {
   isChanged(subjectId: string): boolean;
 }
 
-type RemoteRecord = ApiSchema<'OwnRecordDetail'>;
-
-async function fetchRecordList(api: Api): Promise<ApiSchema<'OwnRecord'>[]> {
-  let page = await api.request('get', '/records/mine', {});
-  const records = [...page.items];
-  while (page.nextCursor !== null) {
-    page = await api.request('get', '/records/mine', { query: { cursor: page.nextCursor } });
-    records.push(...page.items);
-  }
-  return records;
-}
-
-/** A record that is merely absent, as after the server restores a backup, is kept on the phone. */
-async function fetchRecord(api: Api, id: string): Promise<RemoteRecord | 'deleted' | 'absent'> {
-  try {
-    return await api.request('get', '/records/mine/{id}', { path: { id } });
-  } catch (error) {
-    if (getErrorCode(error) === 'record_deleted') return 'deleted';
-    if (getErrorCode(error) === 'not_found') return 'absent';
-    throw error;
-  }
-}
+type RecordDetail = RemoteRecord['detail'];
 
 /** Brings records back from the server. A change that this phone has not sent always wins. */
 export function createRecordSync(dependencies: RecordDependencies) {
@@ -84,7 +58,7 @@ export function createRecordSync(dependencies: RecordDependencies) {
     }
   }
 
-  async function mergeMedia(remote: RemoteRecord, { transaction, userId, isChanged }: Merge) {
+  async function mergeMedia(remote: RecordDetail, { transaction, userId, isChanged }: Merge) {
     for (const { url, thumbnailUrl, ...item } of remote.media.filter(({ id }) => !isChanged(id))) {
       await saveMedia(transaction, {
         ...item,
@@ -108,7 +82,7 @@ export function createRecordSync(dependencies: RecordDependencies) {
     );
   }
 
-  async function mergeNotes(remote: RemoteRecord, { transaction, userId, isChanged }: Merge) {
+  async function mergeNotes(remote: RecordDetail, { transaction, userId, isChanged }: Merge) {
     for (const { id } of await listClimbNotes(transaction, remote.id)) {
       if (!isChanged(id)) await deleteNoteRow(transaction, id);
     }
@@ -122,29 +96,36 @@ export function createRecordSync(dependencies: RecordDependencies) {
     }
   }
 
-  async function mergeRecord(remote: ApiSchema<'OwnRecord'>, { transaction, userId }: Merge) {
-    await saveRecordRow(transaction, parseOwnRecord(remote, userId));
-    await saveRemoteCoverPath(transaction, remote.id, remote.coverThumbnailUrl);
+  async function mergeRecords(remoteRecords: ApiSchema<'OwnRecord'>[], merge: Merge) {
+    const records = remoteRecords.filter(({ id }) => !merge.isChanged(id));
+    await saveRecordRows(
+      merge.transaction,
+      records.map((record) => parseOwnRecord(record, merge.userId)),
+    );
+    await saveRemoteCoverPaths(
+      merge.transaction,
+      Object.fromEntries(records.map(({ id, coverThumbnailUrl }) => [id, coverThumbnailUrl])),
+    );
   }
 
   /** Fetches one record with its track, media and notes. */
   function syncRecord(recordId: string): Promise<void> {
     return fetchAndMerge(
-      (api) => fetchRecord(api, recordId),
+      async (api) =>
+        fetchRecord(api, recordId, await findRecordTrackPointCount(database, recordId)),
       async (remote, merge) => {
         const { transaction } = merge;
+        // A record that is merely absent, as after the server restores a backup, stays on the phone.
         if (remote === 'absent') return;
         if (remote === 'deleted') {
           await purgeRecord(dependencies, transaction, recordId);
           return deleteClimb(transaction, recordId);
         }
         if (merge.isChanged(recordId)) return;
-        await mergeRecord(remote, merge);
-        await mergeMedia(remote, merge);
-        await mergeNotes(remote, merge);
-        const storedTrack = await findRecordTrack(transaction, recordId);
-        if (storedTrack && storedTrack.length >= remote.track.length) return;
-        await saveRecordTrack(transaction, recordId, parseTrack(remote.track));
+        await mergeRecords([remote.detail], merge);
+        await mergeMedia(remote.detail, merge);
+        await mergeNotes(remote.detail, merge);
+        if (remote.track) await saveRecordTrack(transaction, recordId, remote.track);
       },
     );
   }
@@ -152,9 +133,7 @@ export function createRecordSync(dependencies: RecordDependencies) {
   /** Fetches the list. A record's track, media and notes follow when it is opened. */
   async function syncRecords(): Promise<void> {
     const absentIds = await fetchAndMerge(fetchRecordList, async (remoteRecords, merge) => {
-      for (const remote of remoteRecords) {
-        if (!merge.isChanged(remote.id)) await mergeRecord(remote, merge);
-      }
+      await mergeRecords(remoteRecords, merge);
       const remoteIds = new Set(remoteRecords.map(({ id }) => id));
       const storedIds = (await listRecordRows(merge.transaction, merge.userId)).map(({ id }) => id);
       return storedIds.filter((id) => !remoteIds.has(id) && !merge.isChanged(id));

@@ -1,12 +1,8 @@
 import { deleteClimb } from '../../db/climbRepository';
 import type { Transaction } from '../../db/database';
 import { listClimbNotes } from '../../db/noteRepository';
-import {
-  findRecord,
-  findRecordTrack,
-  saveRecordRow,
-  saveRecordTrack,
-} from '../../db/recordRepository';
+import { findRecord, saveRecordRows } from '../../db/recordRepository';
+import { saveRecordTrack } from '../../db/recordTrackRepository';
 import { listTrackPoints } from '../../db/trackPointRepository';
 import { listUploads } from '../../db/uploadRepository';
 import { getStatisticsForRange } from '../../domain/record/recordTrack';
@@ -23,7 +19,7 @@ const REMOVAL_KINDS: UploadKind[] = ['mediaDeletion', 'noteDeletion'];
 
 /** Creates, changes and deletes records on the phone, and uploads each change. */
 export function createRecordWriter(dependencies: RecordDependencies) {
-  const { services, database, session, uploads, climb } = dependencies;
+  const { services, database, session, uploads, climb, trackCache } = dependencies;
 
   async function refreshPublicRecords(transaction: Transaction): Promise<void> {
     invalidateRecords(dependencies, transaction, recordQueryKeys.public);
@@ -74,7 +70,7 @@ export function createRecordWriter(dependencies: RecordDependencies) {
   }
 
   async function writeRecord(transaction: Transaction, record: TripRecord): Promise<void> {
-    await saveRecordRow(transaction, record);
+    await saveRecordRows(transaction, [record]);
     await uploads.enqueue(transaction, {
       kind: 'record',
       subjectId: record.id,
@@ -103,7 +99,7 @@ export function createRecordWriter(dependencies: RecordDependencies) {
     const { range, captions, ...fields } = edit;
     return database.runTransaction(async (transaction) => {
       const record = await requireOwnRecord(transaction, recordId);
-      const track = (await findRecordTrack(transaction, recordId)) ?? [];
+      const track = (await trackCache.findTrack(transaction, recordId)) ?? [];
       const updatedAt = getEditTime(record);
       await writeRecord(transaction, {
         ...record,

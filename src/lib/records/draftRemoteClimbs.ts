@@ -3,8 +3,9 @@ import { findRecord } from '../../db/recordRepository';
 import { hasUpload } from '../../db/uploadRepository';
 import type { SqlExecutor } from '../../services/sqlConnection';
 import { buildDraft } from './buildDraft';
-import { buildRecordUpload, parseTrack } from './recordConversions';
+import { buildRecordUpload } from './recordConversions';
 import type { RecordDependencies } from './recordDependencies';
+import { fetchTrack } from './recordRequests';
 
 /** Earlier than every other version, so the recording phone's fuller draft replaces this one. */
 const REMOTE_DRAFT_UPDATED_AT = 0;
@@ -31,8 +32,7 @@ export async function draftRemoteClimbs({
   const draftIds: string[] = [];
   for (const { id, startedAt, endedAt } of climbs) {
     if (await isKnownLocally(database, id)) continue;
-    const { points } = await api.request('get', '/climbs/{id}/track-points', { path: { id } });
-    const track = parseTrack(points);
+    const track = await fetchTrack(api, id);
     const draft = buildDraft({
       id,
       userId,

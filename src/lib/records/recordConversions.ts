@@ -1,5 +1,4 @@
 import type { ApiSchema } from '../../api/api';
-import type { TrackPoint } from '../../domain/climb/trackPoint';
 import type { RecordSummary, RecordView } from '../../domain/record/recordView';
 import type { RecordPassage, TripRecord } from '../../domain/record/tripRecord';
 import { formatIsoInstant } from '../../domain/time/instant';
@@ -26,10 +25,6 @@ export function buildRecordUpload({
 
 function parsePassage(passage: ApiSchema<'Passage'>): RecordPassage {
   return { ...passage, at: Date.parse(passage.at) };
-}
-
-export function parseTrack(points: ApiSchema<'TrackPoint'>[]): TrackPoint[] {
-  return points.map((point) => ({ ...point, t: Date.parse(point.t) }));
 }
 
 export function parseOwnRecord(

@@ -5,6 +5,7 @@ import type { PlanLibrary } from '../plans/createPlanLibrary';
 import type { PositionTracker } from '../position/createPositionTracker';
 import type { Core } from '../runtime/core';
 import type { UploadQueue } from '../uploads/createUploadQueue';
+import type { TrackCache } from './createTrackCache';
 
 export type RecordDependencies = Core & {
   session: Session;
@@ -13,4 +14,5 @@ export type RecordDependencies = Core & {
   places: PlaceCatalog;
   plans: PlanLibrary;
   climb: ClimbRecorder;
+  trackCache: TrackCache;
 };

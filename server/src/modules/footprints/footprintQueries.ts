@@ -64,8 +64,9 @@ export async function countUsersByCell(
 
 function decodeCells(bytes: Buffer): Set<number> {
   const cellIndexes = new Set<number>();
-  for (let offset = 0; offset < bytes.length; offset += 2)
+  for (let offset = 0; offset < bytes.length; offset += 2) {
     cellIndexes.add(bytes.readUInt16BE(offset));
+  }
   return cellIndexes;
 }
 

@@ -10,7 +10,7 @@ import { deleteMediaItems, listCompleteMedia } from '../media/mediaService';
 import { describeOwnMedia } from '../media/mediaUrls';
 import { Note } from '../notes/note.entity';
 import { TrackPoint } from '../trackPoints/trackPoint.entity';
-import { listTrackPoints } from '../trackPoints/trackPointQueries';
+import { countTrackPoints } from '../trackPoints/trackPointQueries';
 import { findCover } from './findCover';
 import { lockClimbContent } from './lockClimbContent';
 import { RecordDeletion } from './recordDeletion.entity';
@@ -116,7 +116,7 @@ export async function getOwnRecord(
   const media = await listCompleteMedia(manager, [key.id]);
   return {
     ...describeOwnRecord(record, media, clock.now()),
-    track: await listTrackPoints(manager, key.id),
+    trackPointCount: await countTrackPoints(manager, key.id),
     media: media.map((item) => describeOwnMedia(item, clock.now())),
     notes: await manager.find(Note, { where: { climbId: key.id }, order: { at: 'ASC' } }),
   };

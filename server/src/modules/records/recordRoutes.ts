@@ -41,7 +41,7 @@ export function createRecordRoutes(context: Context): Route[] {
     defineJsonRoute({
       method: 'get',
       path: '/records/mine/{id}',
-      summary: "Get one of the user's records with its whole track, media and notes",
+      summary: "Get one of the user's records with all its media and notes",
       auth: 'required',
       request: { params: idParamsSchema },
       response: ownRecordDetailSchema,

@@ -11,7 +11,6 @@ import {
 import { mediaItemSchema } from '../media/mediaSchemas';
 import { noteSchema } from '../notes/noteSchemas';
 import { placeKindSchema } from '../places/placeSchemas';
-import { trackPointSchema } from '../trackPoints/trackPointSchemas';
 
 const MAX_PASSAGE_COUNT = 2000;
 
@@ -71,7 +70,7 @@ export type OwnRecord = z.output<typeof ownRecordSchema>;
 export const ownRecordDetailSchema = z
   .object({
     ...ownRecordSchema.shape,
-    track: z.array(trackPointSchema),
+    trackPointCount: z.number(),
     media: z.array(mediaItemSchema),
     notes: z.array(noteSchema),
   })
