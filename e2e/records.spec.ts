@@ -98,6 +98,6 @@ test('a climb finished from another phone becomes a draft there', async ({
   await newPage.getByRole('button', { name: 'Finish climb' }).click();
 
   await newPage.getByRole('tab', { name: 'Records' }).click();
-  await newPage.getByRole('button', { name: /Draft.* 0\.3 km/ }).click();
+  await newPage.getByRole('button', { name: /Draft · Today · 2\d\d m/ }).click();
   await expect(newPage.getByText('Windy on top')).toBeVisible();
 });
