@@ -5,8 +5,6 @@ export const mapColors = {
   /** Shows where there is no tile. */
   ground: '#E4E6DC',
   text: colors.background,
-  ink: colors.background,
-  plate: 'rgba(255, 255, 255, 0.85)',
   secondaryText: '#39423D',
   halo: colors.white,
   legendBackground: 'rgba(255, 255, 255, 0.85)',

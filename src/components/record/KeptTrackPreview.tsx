@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     bottom: spacing.sm,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.sm,
-    color: mapColors.ink,
-    backgroundColor: mapColors.plate,
+    color: mapColors.text,
+    backgroundColor: mapColors.legendBackground,
   },
 });
