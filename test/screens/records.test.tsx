@@ -236,14 +236,39 @@ describe('the editor', () => {
     expect(getPathname()).toBe('/records');
   });
 
-  it('asks before unsaved input is lost', async () => {
-    await openEditor();
-    await typeText('Title', 'Renamed');
+  it('leaves without a question after a captioned photo was removed', async () => {
+    const { getPathname } = await openEditor();
+    await typeText('Caption, Photo 2 of 2', 'On top');
+    await press('Save');
+    await press('Remove Photo 2 of 2');
+    await press('Remove');
 
     await press('Back');
 
-    expect(screen.getByText('Save your changes?')).toBeVisible();
+    expect(getPathname()).toBe('/records');
   });
+
+  it('leaves without a question when a caption was typed and erased', async () => {
+    const { getPathname } = await openEditor();
+    await typeText('Caption, Photo 1 of 2', 'O');
+    await typeText('Caption, Photo 1 of 2', '');
+
+    await press('Back');
+
+    expect(getPathname()).toBe('/records');
+  });
+
+  it.each(['Title', 'Caption, Photo 1 of 2'])(
+    'asks before input in "%s" is lost',
+    async (label) => {
+      await openEditor();
+      await typeText(label, 'Renamed');
+
+      await press('Back');
+
+      expect(screen.getByText('Save your changes?')).toBeVisible();
+    },
+  );
 
   it('marks the photos of a part that is cut, and leaves them out of the record', async () => {
     const { getView } = await openEditor();

@@ -72,7 +72,7 @@ export function AttachmentEditor({ form, recordId, attachments }: AttachmentEdit
       {removalTarget && (
         <RemoveAttachmentSheet
           attachment={removalTarget}
-          onRemoved={() => form.unregister(`captions.${removalTarget.id}`)}
+          onRemoved={() => form.resetField(`captions.${removalTarget.id}`, { defaultValue: '' })}
           onClose={() => setRemovalTarget(null)}
         />
       )}

@@ -9,6 +9,7 @@ import { recordFormSchema, type RecordFormValues } from '../../lib/records/recor
 import { showErrorToast, showToast } from '../../lib/toast/showToast';
 import { useRequireSignIn } from '../auth/useRequireSignIn';
 import { useRuntime } from '../useRuntime';
+import { useHasUnsavedEdit } from './useHasUnsavedEdit';
 
 type PublishOutcome = 'published' | 'saved' | 'queued' | 'needsSignIn';
 
@@ -27,6 +28,7 @@ export function useRecordEditor(record: TripRecord) {
     resolver: zodResolver(recordFormSchema),
     defaultValues: getFormValues(record),
   });
+  const hasUnsavedEdit = useHasUnsavedEdit(form);
 
   // Another phone can make the record private while it is open here, and a save must not undo that.
   useEffect(() => {
@@ -80,7 +82,7 @@ export function useRecordEditor(record: TripRecord) {
 
   return {
     form,
-    hasChanges: form.formState.isDirty && outcome === null,
+    hasChanges: hasUnsavedEdit && outcome === null,
     saveRecord,
     saveDraft,
     publish: () => void publishWithAccount().catch(showErrorToast),
