@@ -1,0 +1,162 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { buildUser } from '../builders/buildUser';
+import { createApiError } from '../fakes/createFakeApi';
+import { publishRecord, recordClimb, startRecordRuntime } from '../recordClimb';
+import { press, RECORD_ROUTES, typeText } from '../recordScreens';
+import { flushUpdates, renderRoutes } from '../renderRoutes';
+
+async function openEditor(options) {
+  const runtime = await startRecordRuntime(options);
+  const id = await recordClimb(runtime);
+  const { getPathname } = await renderRoutes(runtime, RECORD_ROUTES, '/records');
+  act(() => router.push(`/record/edit/${id}`));
+  await screen.findByLabelText('Caption, Photo 1 of 2');
+  return { runtime, id, getPathname, getView: () => runtime.records.getRecordView(id) };
+}
+
+it('publishes privately by default, with the captions and the cover', async () => {
+  const { id, getPathname, getView } = await openEditor();
+  await typeText('Caption, Photo 2 of 2', 'On top');
+  await press('Use as cover');
+
+  await press('Publish');
+
+  const view = await getView();
+  expect(view).toMatchObject({ status: 'private', coverUri: view.media[1].uri });
+  expect(view.media.map(({ caption }) => caption)).toEqual(['', 'On top']);
+  expect(getPathname()).toBe(`/record/${id}`);
+});
+
+it('follows a change to private that arrives while it is open', async () => {
+  const runtime = await startRecordRuntime();
+  const id = await recordClimb(runtime);
+  await publishRecord(runtime, id);
+  await renderRoutes(runtime, RECORD_ROUTES, `/record/edit/${id}`);
+  await screen.findByRole('radio', { name: 'Public', checked: true });
+
+  await act(() => runtime.records.makePrivate(id));
+
+  expect(await screen.findByRole('radio', { name: 'Private', checked: true })).toBeVisible();
+});
+
+it('needs a title', async () => {
+  const { getView } = await openEditor();
+  await typeText('Title', '  ');
+
+  await press('Publish');
+
+  expect(screen.getByText('Enter a title')).toBeVisible();
+  expect((await getView()).status).toBe('draft');
+});
+
+it('keeps its input through sign-in, and then publishes', async () => {
+  const { runtime, getPathname, getView } = await openEditor({ user: null });
+  await typeText('How was it?', 'Clear until noon.');
+  await press('Public', 'radio');
+  await press('Publish');
+  expect(getPathname()).toBe('/sign-in');
+
+  await act(() => runtime.session.signIn(buildUser(), 'token'));
+  await flushUpdates();
+  act(() => router.back());
+  await flushUpdates();
+
+  expect(await getView()).toMatchObject({ status: 'public', body: 'Clear until noon.' });
+});
+
+it('saves, and then asks for sign-in, when the session has expired', async () => {
+  const { runtime, id, getPathname, getView } = await openEditor();
+  runtime.services.api.respond('get /records/mine', createApiError(401, 'unauthorized'));
+  await act(() => expect(runtime.records.syncRecords()).rejects.toThrow('unauthorized'));
+
+  await press('Publish');
+
+  expect(getPathname()).toBe('/sign-in');
+  expect((await getView()).state).toBe('published');
+  act(() => router.back());
+  expect(getPathname()).toBe(`/record/${id}`);
+});
+
+it('leaves without a question when nothing was changed', async () => {
+  const { getPathname } = await openEditor();
+
+  await press('Back');
+
+  expect(getPathname()).toBe('/records');
+});
+
+it('leaves without a question after a captioned photo was removed', async () => {
+  const { getPathname } = await openEditor();
+  await typeText('Caption, Photo 2 of 2', 'On top');
+  await press('Save');
+  await press('Remove Photo 2 of 2');
+  await press('Remove');
+
+  await press('Back');
+
+  expect(getPathname()).toBe('/records');
+});
+
+it('leaves without a question when a caption was typed and erased', async () => {
+  const { getPathname } = await openEditor();
+  await typeText('Caption, Photo 1 of 2', 'O');
+  await typeText('Caption, Photo 1 of 2', '');
+
+  await press('Back');
+
+  expect(getPathname()).toBe('/records');
+});
+
+it.each(['Title', 'Caption, Photo 1 of 2'])('asks before input in "%s" is lost', async (label) => {
+  await openEditor();
+  await typeText(label, 'Renamed');
+
+  await press('Back');
+
+  expect(screen.getByText('Save your changes?')).toBeVisible();
+});
+
+it('marks the photos of a part that is cut, and leaves them out of the record', async () => {
+  const { getView } = await openEditor();
+  await press(/Cut the track/);
+  fireEvent(screen.getByLabelText('Start'), 'valueChange', 30);
+  await press('Done');
+  expect(screen.getAllByText('Cut: only you see it')).toHaveLength(1);
+
+  await press('Save');
+
+  expect((await getView()).media).toHaveLength(1);
+});
+
+it('corrects the text of a note, and keeps its time and position', async () => {
+  const { getView } = await openEditor();
+  const [note] = (await getView()).notes;
+
+  await press(/^Edit Note/);
+  fireEvent.changeText(screen.getByDisplayValue('Windy on top'), 'Calm on top');
+  await press('Save note');
+
+  expect((await getView()).notes).toEqual([{ ...note, text: 'Calm on top' }]);
+});
+
+it('removes a note after confirmation', async () => {
+  const { getView } = await openEditor();
+
+  await press(/^Remove Note/);
+  await press('Remove');
+
+  expect((await getView()).notes).toEqual([]);
+});
+
+it('deletes an edited draft without asking to save it', async () => {
+  const { runtime, getPathname } = await openEditor();
+  await typeText('Title', 'Renamed');
+
+  await press('Delete record');
+  await press('Delete');
+
+  expect(getPathname()).toBe('/records');
+  expect(await runtime.records.listOwnRecords()).toEqual([]);
+});
