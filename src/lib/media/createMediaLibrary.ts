@@ -33,8 +33,7 @@ export function createMediaLibrary(dependencies: RecordDependencies) {
 
   uploads.registerHandler('media', createMediaUploadHandler(dependencies));
   uploads.registerHandler('mediaDeletion', {
-    send: ({ subjectId: id, api }) =>
-      api.request('delete', '/media/{id}', { path: { id } }).then(() => undefined),
+    send: ({ subjectId: id, api }) => api.request('delete', '/media/{id}', { path: { id } }),
   });
   session.addAccountCleanup(async (userId) =>
     deleteMediaFiles(services.files, await listAccountMedia(database, userId)),

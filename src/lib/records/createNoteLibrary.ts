@@ -23,8 +23,7 @@ export function createNoteLibrary(dependencies: RecordDependencies) {
     },
   });
   uploads.registerHandler('noteDeletion', {
-    send: ({ subjectId: id, api }) =>
-      api.request('delete', '/notes/{id}', { path: { id } }).then(() => undefined),
+    send: ({ subjectId: id, api }) => api.request('delete', '/notes/{id}', { path: { id } }),
   });
 
   function enqueueNote(transaction: Transaction, { id, userId, climbId }: Note) {
