@@ -4,6 +4,9 @@ import { expect, test } from './support/test';
 
 const MARKUP = '</div><img src=x onerror="document.title=1"><style>*{display:none}</style>&amp;';
 
+/** A4 as WebKit lays it out for printing: 1.25 CSS pixels a point, and no page margin. */
+const IOS_PAGE_STYLE = '@page { size: 744px 1052px; margin: 0; }';
+
 const buildMembers = (count, fields = {}) =>
   Array.from({ length: count }, (_, index) =>
     buildMember({ name: `登山者 ${index + 1}`, ...fields }),
@@ -36,6 +39,7 @@ const ONE_PAGE_PLANS = {
     route: buildTwoDayRoute(),
     noticeState: 'filed',
     noticeRef: 'N-1',
+    filedEditedAt: buildPlan().editedAt,
   },
   '100 members': { members: buildMembers(100) },
   'the longest texts, 20 members and 500 points': {
@@ -53,17 +57,23 @@ test('the printed notification is a complete form on one A4 page', async ({
   await phone.launch('/plans');
   const formPage = await context.newPage();
 
-  /** Prints a plan from the app, shows the result in `formPage`, and returns its page count. */
-  async function printPlan(name: string, fields): Promise<number> {
-    await page.evaluate((plan) => window.runtime.notices.printNotice(plan), buildPlan(fields));
-    await formPage.setContent(await page.locator('#print-frame').getAttribute('srcdoc'));
+  async function countPages(name: string): Promise<number> {
     const path = test.info().outputPath(`${name}.pdf`);
     const pdf = await formPage.pdf({ preferCSSPageSize: true, path });
     return pdf.toString('latin1').match(/\/Type \/Page\b/g).length;
   }
 
+  /** Prints a plan from the app, shows the result in `formPage`, and returns its page count. */
+  async function printPlan(name: string, fields): Promise<number> {
+    await page.evaluate((plan) => window.runtime.notices.printNotice(plan), buildPlan(fields));
+    await formPage.setContent(await page.locator('#print-frame').getAttribute('srcdoc'));
+    return countPages(name);
+  }
+
   for (const [description, fields] of Object.entries(ONE_PAGE_PLANS)) {
     expect.soft(await printPlan(description, fields), description).toBe(1);
+    await formPage.addStyleTag({ content: IOS_PAGE_STYLE });
+    expect.soft(await countPages(`${description} on iOS`), `${description} on iOS`).toBe(1);
   }
 
   await test.step('a plan beyond one page continues, with every member', async () => {

@@ -23,6 +23,10 @@ export function findNoticeUpload(uploads: Upload[], planId: string): Upload | un
   return uploads.find(({ kind, subjectId }) => kind === 'notice' && subjectId === planId);
 }
 
+export function isEditedSinceFiling(plan: NoticeSubject): boolean {
+  return plan.editedAt > (plan.filedEditedAt ?? 0);
+}
+
 export function getNoticeStatus(plan: NoticeSubject, uploads: Upload[]): NoticeStatus {
   if (plan.noticeState === 'descended') return 'descended';
   if (uploads.some(({ kind, subjectId }) => kind === 'descentReport' && subjectId === plan.id)) {
@@ -31,7 +35,7 @@ export function getNoticeStatus(plan: NoticeSubject, uploads: Upload[]): NoticeS
   const uploadState = findNoticeUpload(uploads, plan.id)?.state;
   if (plan.noticeState === 'filed') {
     if (uploadState === 'pending') return 'updateQueued';
-    return plan.editedAt > (plan.filedEditedAt ?? 0) ? 'outOfDate' : 'filed';
+    return isEditedSinceFiling(plan) ? 'outOfDate' : 'filed';
   }
   if (uploadState === 'pending') return 'filingQueued';
   if (plan.hasUnconfirmedFiling) return 'unconfirmed';

@@ -2,6 +2,7 @@ import { getElement } from '../../../domain/geo/getElement';
 import type { Plan } from '../../../domain/plan/plan';
 import type { RoutePoint } from '../../../domain/route/route';
 import { getRouteSchedule } from '../../../domain/route/routeSchedule';
+import type { Instant } from '../../../domain/time/instant';
 import { formatCoordinate, formatElevation } from '../../../i18n/formatQuantity';
 import { formatClockTime } from '../../../i18n/formatTime';
 import { formatFormDate } from './formatFormDate';
@@ -40,24 +41,33 @@ function selectPrintedPoints(points: RoutePoint[]): RoutePoint[] {
 }
 
 /** An unnamed point is given by its coordinates, which rescuers can use. */
-function describePoint(point: RoutePoint): string {
-  const name = point.name ?? formatCoordinate(point);
+function getPointName(point: RoutePoint): string {
+  return point.name ?? formatCoordinate(point);
+}
+
+function describeArrival(point: RoutePoint): string {
   const elevation = point.elevationM === null ? '' : `（${formatElevation(point.elevationM)}）`;
-  return `${name}${elevation}${point.isOvernightStop ? '【泊】' : ''}`;
+  return `${getPointName(point)}${elevation}${point.isOvernightStop ? '【泊】' : ''}`;
 }
 
 /** Returns a line for each day, such as "05:30 上高地 → 08:03 岳沢小屋【泊】". */
 export function describeItinerary({ route, startAt }: Plan) {
-  const { arrivalTimes } = getRouteSchedule(route, startAt);
+  const { arrivalTimes, stages } = getRouteSchedule(route, startAt);
   const points = selectPrintedPoints(route.routePoints);
   const days: ItineraryDay[] = [];
-  for (const point of points) {
-    const arrivalAt = getElement(arrivalTimes, point.seq);
-    const date = formatFormDate(arrivalAt, 'M月d日(E)');
-    const text = `${formatClockTime(arrivalAt)} ${describePoint(point)}`;
+
+  function addEntry(at: Instant, description: string): void {
+    const date = formatFormDate(at, 'M月d日(E)');
+    const text = `${formatClockTime(at)} ${description}`;
     const lastDay = days[days.length - 1];
     if (lastDay?.date === date) lastDay.text += ` → ${text}`;
     else days.push({ date, text });
+  }
+
+  for (const point of points) {
+    addEntry(getElement(arrivalTimes, point.seq), describeArrival(point));
+    const nextStage = stages.find(({ firstSeq }) => firstSeq === point.seq && firstSeq > 0);
+    if (nextStage) addEntry(nextStage.startAt, `${getPointName(point)} 発`);
   }
   return { days, printedPointCount: points.length };
 }

@@ -12,8 +12,11 @@ export type FormRow = FormCell[];
 export const LINE_HEIGHT = 1.35;
 export const CELL_PADDING_EM = { horizontal: 0.4, vertical: 0.1 };
 
-/** A4 without its margins and the heading. */
-export const TABLE_SIZE_PT = { width: 527, height: 700 };
+/**
+ * A4 without its margins and the heading. WebKit prints a CSS pixel as 0.8 pt and not 0.75 pt, so
+ * on iOS the page measures only 558 x 789 CSS points.
+ */
+export const TABLE_SIZE_PT = { width: 523, height: 685 };
 const BORDER_WIDTH_PT = 0.75;
 const FONT_SIZES_PT = [11, 10, 9, 8, 7, 6.5, 6];
 const SMALLEST_FONT_SIZE_PT = 5.5;

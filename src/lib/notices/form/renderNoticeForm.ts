@@ -1,5 +1,6 @@
 import escapeHtml from 'escape-html';
 
+import { isEditedSinceFiling } from '../../../domain/plan/noticeStatus';
 import type { Plan } from '../../../domain/plan/plan';
 import type { Instant } from '../../../domain/time/instant';
 import { buildFormRows } from './buildFormRows';
@@ -40,11 +41,15 @@ function renderRow(row: FormRow): string {
   return `<div class="row">${row.map(renderCell).join('')}</div>`;
 }
 
+function describeFiling(plan: Plan): string {
+  if (plan.noticeState !== 'filed') return '';
+  const note = isEditedSinceFiling(plan) ? '、提出後に変更あり' : '';
+  return `オンライン提出済み（受付番号 ${plan.noticeRef}${note}）`;
+}
+
 /** Returns the plan as a Japanese 登山届: an HTML document for one A4 page. */
 export function renderNoticeForm(plan: Plan, now: Instant): string {
   const rows = buildFormRows(plan);
-  const reference =
-    plan.noticeState === 'filed' ? `オンライン提出済み（受付番号 ${plan.noticeRef}）` : '';
   return `<!doctype html>
 <html lang="ja">
 <head><meta charset="utf-8"><title>登山届</title><style>${STYLE_SHEET}</style></head>
@@ -54,7 +59,7 @@ export function renderNoticeForm(plan: Plan, now: Instant): string {
   <p><span>＿＿＿＿＿＿ 警察署長 殿</span><span>${formatFormDate(now, 'yyyy年M月d日')} 作成</span></p>
 </header>
 <main style="font-size: ${selectFontSizePt(rows)}pt">${rows.map(renderRow).join('\n')}</main>
-<footer>下山したら、緊急連絡先に必ず連絡してください。${escapeHtml(reference)}</footer>
+<footer>下山したら、緊急連絡先に必ず連絡してください。${escapeHtml(describeFiling(plan))}</footer>
 </body>
 </html>`;
 }
