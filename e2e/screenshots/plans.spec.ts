@@ -1,6 +1,6 @@
 import { buildMember } from '../../test/builders/buildPlan';
 import { buildRoute } from '../../test/builders/buildRoute';
-import { createPlan, fileNewPlan } from '../support/plans';
+import { createPlan, fileNewPlan, linkNoticeAccount } from '../support/plans';
 import { expect, test } from './test';
 
 const HOUR_MS = 3_600_000;
@@ -140,6 +140,7 @@ test('notification states', async ({ page, phone, server, t, capture }) => {
   await setMode('refusing');
   await pressButton(page, t('notice.sendUpdate'));
   await expect(page.getByText(/入山規制/)).toBeVisible();
+  await page.getByText(t('notice.badges.outOfDate')).last().scrollIntoViewIfNeeded();
   await capture('notice-update-refused');
 
   await setMode('accepting');
@@ -158,6 +159,33 @@ test('notification states', async ({ page, phone, server, t, capture }) => {
   await phone.setAirplaneMode(false);
   await waitForBadge('descended');
   await capture('notice-descended');
+});
+
+test("another phone's unanswered filing", async ({ page, phone, addPhone, server, t, capture }) => {
+  const otherPhone = await addPhone();
+  await otherPhone.launch('/plans');
+  const { user } = await otherPhone.signInAsNewUser();
+  const setMode = (mode) =>
+    server.request('PUT', '/dev/notice/mode', { body: { email: user.email, mode } });
+  await linkNoticeAccount(otherPhone.page);
+  const planId = await createPlan(otherPhone.page, { title: '岳沢' });
+  await setMode('losingResponses');
+  await otherPhone.page.evaluate(async (id) => {
+    await window.runtime.notices.filePlan(id);
+    await window.runtime.uploads.flushAll();
+  }, planId);
+  await otherPhone.page.close();
+  await setMode('accepting');
+
+  await phone.launch('/plans');
+  await phone.signIn({ email: user.email });
+  await pressButton(page, /岳沢/);
+  await page.getByText(t('notice.statuses.unconfirmed')).waitFor();
+  await capture('notice-unconfirmed');
+  await pressButton(page, t('notice.descent.report'));
+  await pressButton(page, t('notice.descent.confirm'));
+  await page.getByText(t('notice.statuses.descended')).waitFor();
+  await capture('notice-descended-plan');
 });
 
 test('a climb on another phone', async ({ page, phone, addPhone, t, capture }) => {

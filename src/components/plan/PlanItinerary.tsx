@@ -70,4 +70,4 @@ export function PlanItinerary({ plan, startAt, onShowAll }: PlanItineraryProps) 
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 0, paddingBottom: spacing.xs } });
+const styles = StyleSheet.create({ card: { gap: 0, paddingBottom: spacing.md } });

@@ -99,6 +99,6 @@ export const notice = {
     unlinkConfirm: 'Unlink',
     unlinked: 'Account unlinked',
     signedOutTitle: 'Sign in to file online',
-    signedOutMessage: 'Your notification account is linked to your Shirube account.',
+    signedOutMessage: 'Then link your notification account. The link works on all your phones.',
   },
 };

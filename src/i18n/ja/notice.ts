@@ -100,6 +100,7 @@ export const notice: typeof english = {
     unlinkConfirm: '解除',
     unlinked: '連携を解除しました',
     signedOutTitle: 'オンライン提出にはログインが必要です',
-    signedOutMessage: '登山届アカウントは、Shirubeのアカウントに連携されます。',
+    signedOutMessage:
+      'ログイン後に登山届アカウントを連携してください。連携はどの端末でも使えます。',
   },
 };

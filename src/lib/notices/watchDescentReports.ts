@@ -9,8 +9,8 @@ import type { UploadQueue } from '../uploads/createUploadQueue';
 const NOTIFICATION_ID = 'descent-report-unsent';
 
 /**
- * Keeps a reminder scheduled while a descent report is queued. The finish ends background logging,
- * so a suspended app neither retries the report nor shows its banner until it is opened.
+ * Keeps a reminder scheduled while a descent report is queued. A suspended app shows no banner,
+ * and retries only when the system runs its background task, which can be never.
  */
 export function watchDescentReports({
   services: { notifications, clock },
