@@ -80,6 +80,18 @@ describe('Plans tab', () => {
     expect(screen.queryByText('Past')).not.toBeOnTheScreen();
   });
 
+  it('checks the saved tiles of an inserted plan only', async () => {
+    await runtime.plans.createPlan(buildPlan({ startAt: START_AT + HOUR_MS }));
+    await openList();
+    await screen.findByText('Summit day');
+    const isRouteSaved = jest.spyOn(runtime.mapAreas, 'isRouteSaved');
+
+    await act(() => runtime.plans.createPlan(buildPlan({ title: 'Earlier', route: buildRoute() })));
+    await screen.findByText('Earlier');
+
+    expect(isRouteSaved).toHaveBeenCalledTimes(1);
+  });
+
   it('keeps no new plan that is left untouched', async () => {
     await openList();
 

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { PersonSimpleHikeIcon } from 'phosphor-react-native/src/icons/PersonSimpleHike';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -28,7 +29,7 @@ interface PlanCardProps {
   isBeingClimbed: boolean;
 }
 
-export function PlanCard({ plan, now, isBeingClimbed }: PlanCardProps) {
+export const PlanCard = memo(function PlanCard({ plan, now, isBeingClimbed }: PlanCardProps) {
   const { t } = useTranslation();
   const router = useRouter();
   const { width } = useWindowDimensions();
@@ -67,7 +68,7 @@ export function PlanCard({ plan, now, isBeingClimbed }: PlanCardProps) {
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: spacing.md },

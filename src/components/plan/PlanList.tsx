@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,7 +17,8 @@ type PlanListItem = PlanSummary | 'upcoming' | 'past';
 
 export function PlanList({ plans }: { plans: PlanSummary[] }) {
   const { t } = useTranslation();
-  const now = useNow(MINUTE_MS);
+  // In whole minutes, so that an unchanged card does not render again.
+  const now = startOfMinute(useNow(MINUTE_MS)).getTime();
   const climbedPlanId = useOpenClimb()?.planId;
   const { upcoming, past } = groupPlans(plans, now);
   const items: PlanListItem[] = [];

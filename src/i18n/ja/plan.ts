@@ -110,7 +110,7 @@ export const plan: typeof english = {
   },
   equipment: {
     title: '装備とエスケープルート',
-    screenTitle: '装備とエスケープ',
+    screenTitle: '装備とエスケープルート',
     gear: '装備',
     gearPlaceholder: 'ヘルメット、ヘッドランプ、赤い雨具、食料2日分',
     gearHint: '食料と水の量、雨具やテントの色は捜索の手がかりになります。',
