@@ -15,7 +15,7 @@ export const settings: typeof english = {
   gpsTips: 'GPSログが途切れるとき',
   noticeAccount: '登山届アカウント',
   weatherAccount: '天気予報の会員連携',
-  linked: '連携済み',
+  linked: '連携中',
   notLinked: '未連携',
   purchases: '購入',
   purchasesHint: '広告の非表示、天気予報プラン',
@@ -69,7 +69,7 @@ export const settings: typeof english = {
   },
   deletion: {
     action: 'アカウントを削除',
-    title: 'アカウントを削除しますか？',
+    title: 'アカウントの削除',
     message:
       '計画・記録・写真・動画・位置情報がサーバーとこの端末から削除され、見守りリンクも使えなくなります。元には戻せません。',
     filingsTitle: '提出中の登山届は取り消されます',
