@@ -35,7 +35,9 @@ export function WalkSection() {
   }
 
   async function openStartCheck() {
-    router.push(`/climb/ready?planId=${await plans.getActivePlanId()}`);
+    const planId = await plans.getActivePlanId();
+    if (planId === null) throw new Error('No plan is active: open one first');
+    router.push({ pathname: '/climb/ready', params: { planId } });
   }
 
   async function walkAfter(changeCourse: () => Promise<void>) {
