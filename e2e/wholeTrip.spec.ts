@@ -83,8 +83,8 @@ test('a new user makes a whole trip, and another downloads its route', async ({
     await expect(page.getByRole('button', { name: /Trip .*Descended/ })).toBeVisible();
   });
 
+  const reader = await addPhone();
   await test.step('a second account downloads the route', async () => {
-    const reader = await addPhone();
     await reader.launch('/');
     await reader.signInAsNewUser();
     await openTab(reader.page, 'Records');
@@ -94,5 +94,12 @@ test('a new user makes a whole trip, and another downloads its route', async ({
     await pressButton(reader.page, 'Download route');
     await pressButton(reader.page, 'Open plan without the map');
     await expect(reader.page.getByLabel('Title')).toHaveValue(title);
+  });
+
+  await test.step('deleting that plan empties the upload queue', async () => {
+    await pressButton(reader.page, 'Delete plan');
+    await pressButton(reader.page, /^Delete$/);
+    await expect(reader.page.getByText('Plan deleted')).toBeVisible();
+    await waitUntilUploaded(reader.page);
   });
 });
