@@ -142,7 +142,7 @@ describe('tiles', () => {
 
     await openMapAtOrigin(17);
 
-    expect(getEnabledLayerIds()).toEqual(['base-saved', 'footprints-online']);
+    expect(getEnabledLayerIds()).toEqual(['base-saved', 'footprints-saved', 'footprints-online']);
     expect(getLineIds()).toEqual(['outline-0']);
   });
 

@@ -58,8 +58,9 @@ export function useTileLayers(viewport: Viewport, showsFootprints: boolean) {
     tileLayers: [
       createLayer('base', true, true),
       createLayer('base', false, isOnline && needsNetwork),
-      // Footprints change as records are published, so saved ones are for offline use only.
-      createLayer('footprints', true, showsFootprints && !isOnline),
+      // Footprints change as records are published, so online ones are always requested. The saved
+      // ones stay under them, because a weak signal can count as online and deliver nothing.
+      createLayer('footprints', true, showsFootprints),
       createLayer('footprints', false, showsFootprints && isOnline),
     ],
     savedTileRevision: tileRevision,
