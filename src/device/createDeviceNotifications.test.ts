@@ -42,6 +42,12 @@ it('shows an alert on the high-importance Android channel', async () => {
   );
 });
 
+it('makes an ongoing notification sticky', async () => {
+  await createNotifications('android').show({ ...ALERT, isOngoing: true });
+
+  expect(getLastRequest().content.sticky).toBe(true);
+});
+
 it.each([
   ['alert', { sound: true, interruptionLevel: 'timeSensitive' }],
   ['quiet', { sound: false, interruptionLevel: 'passive' }],

@@ -28,13 +28,14 @@ async function saveAndroidChannels(): Promise<void> {
   });
 }
 
-function toContent({ title, body, priority, href }: LocalNotification) {
+function toContent({ title, body, priority, href, isOngoing = false }: LocalNotification) {
   const isAlert = priority === 'alert';
   return {
     title,
     body,
     data: { href, priority },
     sound: isAlert,
+    sticky: isOngoing,
     interruptionLevel: isAlert ? 'timeSensitive' : 'passive',
   } satisfies Notifications.NotificationContentInput;
 }

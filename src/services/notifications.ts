@@ -9,6 +9,8 @@ export interface LocalNotification {
   body: string;
   /** `alert` sounds, vibrates and is time sensitive; `quiet` does none of these. */
   priority: 'alert' | 'quiet';
+  /** Android keeps it until it is replaced, cancelled or tapped, and mirrors it to no watch. */
+  isOngoing?: boolean;
   /** The app route that a tap opens. */
   href: string;
 }

@@ -1,17 +1,9 @@
-import { simplifyPath } from '../geo/simplifyPath';
+import { simplifyToPointCount } from '../climb/simplifyToPointCount';
 import type { PathPoint, Route } from '../route/route';
 import { encodeCoordinate, WATCH_PROTOCOL_VERSION, type WatchRoute } from './watchMessages';
 
-const MIN_TOLERANCE_M = 4;
 /** Keeps the JSON within the 100 kB of a data item. */
 const MAX_POINT_COUNT = 3000;
-
-function simplifyToFit(path: PathPoint[], toleranceM: number): PathPoint[] {
-  const simplifiedPath = simplifyPath(path, toleranceM);
-  return simplifiedPath.length <= MAX_POINT_COUNT
-    ? simplifiedPath
-    : simplifyToFit(path, 2 * toleranceM);
-}
 
 /** A simplified segment is untraced when any segment that it replaces is. */
 function findUntracedIndexes(path: PathPoint[], simplifiedPath: PathPoint[]): number[] {
@@ -30,7 +22,7 @@ export function encodeWatchRoute(
   mapCredit: string,
 ): WatchRoute {
   const { path = [], routePoints = [] } = route ?? {};
-  const simplifiedPath = simplifyToFit(path, MIN_TOLERANCE_M);
+  const simplifiedPath = simplifyToPointCount(path, MAX_POINT_COUNT);
   return {
     version: WATCH_PROTOCOL_VERSION,
     climbId,

@@ -17,13 +17,17 @@ import type { ClimbStore } from './climbStore';
 export function createClimbNotifier({ notifications, clock }: Services, store: ClimbStore) {
   /** Null after a cancellation. Absent after a launch, when the system's schedule is unknown. */
   const scheduledTimes = new Map<ReminderKind, Instant | null>();
+  let hasWatchApp = false;
+  let isRouteAlertCancelled = false;
 
   /** Shows only the last of the `kinds` that share an id: a late batch can hold a whole episode. */
   async function showAlerts(kinds: ClimbNotificationKind[], climb: Climb): Promise<void> {
     const kindsById = new Map(kinds.map((kind) => [CLIMB_NOTIFICATIONS[kind].id, kind]));
-    const alerts = [...kindsById.values()].map((kind) =>
-      buildClimbNotification(kind, climb, clock.now()),
-    );
+    const alerts = [...kindsById.values()].map((kind) => ({
+      ...buildClimbNotification(kind, climb, clock.now()),
+      // The watch app vibrates by itself, so a mirrored notification would be a second vibration.
+      isOngoing: kind === 'offRoute' && hasWatchApp,
+    }));
     if (alerts.some(({ priority }) => priority === 'alert')) {
       runInBackground('Haptic feedback', notificationAsync(NotificationFeedbackType.Warning));
     }
@@ -43,6 +47,15 @@ export function createClimbNotifier({ notifications, clock }: Services, store: C
     scheduledTimes.set(kind, at);
   }
 
+  /** A pause or a change of route ends an off-route episode without a "Back on route". */
+  async function cancelStaleRouteAlert({ navigation }: Climb): Promise<void> {
+    const isStale = navigation.offRoute.distanceFromRouteM === null;
+    if (isStale && !isRouteAlertCancelled) {
+      await notifications.cancel(CLIMB_NOTIFICATIONS.offRoute.id);
+    }
+    isRouteAlertCancelled = isStale;
+  }
+
   async function cancelClimbNotifications(): Promise<void> {
     scheduledTimes.clear();
     const ids = new Set(Object.values(CLIMB_NOTIFICATIONS).map(({ id }) => id));
@@ -54,8 +67,15 @@ export function createClimbNotifier({ notifications, clock }: Services, store: C
     const { climb } = store.getState();
     if (!climb) return cancelClimbNotifications();
     const times = getReminderTimes(climb, clock.now());
-    await Promise.all(REMINDER_KINDS.map((kind) => setReminder(kind, times[kind], climb)));
+    await Promise.all([
+      cancelStaleRouteAlert(climb),
+      ...REMINDER_KINDS.map((kind) => setReminder(kind, times[kind], climb)),
+    ]);
   });
 
-  return { showAlerts, syncReminders };
+  function setHasWatchApp(value: boolean): void {
+    hasWatchApp = value;
+  }
+
+  return { showAlerts, syncReminders, setHasWatchApp };
 }

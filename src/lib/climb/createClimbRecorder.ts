@@ -181,6 +181,7 @@ export function createClimbRecorder(dependencies: ClimbRecorderDependencies) {
     addObserver: writer.addObserver,
     enqueueUpload: (transaction: Transaction, climb: Climb) =>
       enqueueClimbUpload(uploads, transaction, climb),
+    setHasWatchApp: notifier.setHasWatchApp,
     retryLogging: syncLogging,
     startClimb,
     pause: () => runCommand({ type: 'pause' }),

@@ -78,7 +78,7 @@ describe('the messages', () => {
 
   it('describe a finished climb, without a position', async () => {
     const { runtime, wearable, climb } = await startClimbWithWatch();
-    await walkRoute(runtime, { durationMin: 200 });
+    await walkRoute(runtime, { durationMin: 200, intervalMs: 75_000 });
 
     await runtime.climb.finish();
     await runtime.watch.waitUntilSent();
@@ -115,6 +115,20 @@ it('stores an episode for a watch that is out of reach', async () => {
 
   expect(wearable.dataItems.get(WATCH_STATUS_PATH).offRoute.distanceM).toBe(150);
 });
+
+it.each([
+  ['connected', true],
+  ['none', false],
+])(
+  'with the connection %s, keeps the off-route notification off the watch: %s',
+  async (connection, isOngoing) => {
+    const { runtime } = await startClimbWithWatch({}, connection);
+
+    await leaveRoute(runtime);
+
+    expect(runtime.services.notifications.shown).toMatchObject([{ title: 'Off route', isOngoing }]);
+  },
+);
 
 it('sends the way back after turning back', async () => {
   const { runtime, wearable } = await startClimbWithWatch();

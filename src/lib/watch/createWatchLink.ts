@@ -21,7 +21,9 @@ function mirrorClimb(dependencies: WatchLinkDependencies, wearable: Wearable) {
     createMapSender(mapAreas, wearable),
   ].map((send) =>
     createCoalescedTask(async () => {
-      if ((await wearable.getConnection()) !== 'none' && snapshot) await send(snapshot);
+      const hasWatchApp = (await wearable.getConnection()) !== 'none';
+      recorder.setHasWatchApp(hasWatchApp);
+      if (hasWatchApp && snapshot) await send(snapshot);
     }),
   );
 
