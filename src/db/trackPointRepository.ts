@@ -38,6 +38,22 @@ export function listTrackPoints(
   );
 }
 
+/** Returns the first point of each `intervalMs`, oldest first, without the last `omittedCount`. */
+export function sampleTrackPoints(
+  executor: SqlExecutor,
+  climbId: string,
+  { intervalMs, omittedCount }: { intervalMs: number; omittedCount: number },
+): Promise<TrackPoint[]> {
+  // With min(), SQLite takes the other columns from the row that has the minimum.
+  return executor.getAll(
+    `SELECT min(t) AS t, lat, lon, alt_m AS altM, accuracy_m AS accuracyM FROM track_points
+     WHERE climb_id = ?1 AND t <= (
+       SELECT t FROM track_points WHERE climb_id = ?1 ORDER BY t DESC LIMIT 1 OFFSET ?2)
+     GROUP BY CAST(t / ?3 AS INTEGER) ORDER BY 1`,
+    [climbId, omittedCount, intervalMs],
+  );
+}
+
 export async function findLastTrackPoint(
   executor: SqlExecutor,
   climbId: string,

@@ -4,7 +4,7 @@ import { useEffect, useMemo } from 'react';
 import type { TrackPoint } from '../../domain/climb/trackPoint';
 import type { Coordinate } from '../../domain/geo/coordinate';
 import type { Fix } from '../../domain/navigation/fix';
-import { extendDrawnTrack } from '../../lib/climb/extendDrawnTrack';
+import { extendDrawnTrack, loadDrawnTrack } from '../../lib/climb/drawnTrack';
 import { useRuntime } from '../useRuntime';
 
 /** Returns the climb's track for the map. It reads only the new points when `lastFix` changes. */
@@ -12,8 +12,10 @@ export function useDrawnTrack(climbId: string, lastFix: Fix | null): Coordinate[
   const { database } = useRuntime();
   const { data: storedTrack, refetch } = useQuery({
     queryKey: ['drawnTrack', climbId],
-    queryFn: ({ client, queryKey }) =>
-      extendDrawnTrack(database, climbId, client.getQueryData<TrackPoint[]>(queryKey) ?? []),
+    queryFn({ client, queryKey }) {
+      const track = client.getQueryData<TrackPoint[]>(queryKey);
+      return track ? extendDrawnTrack(database, climbId, track) : loadDrawnTrack(database, climbId);
+    },
     staleTime: Infinity,
     structuralSharing: false,
   });

@@ -7,7 +7,7 @@ import { findClimb } from '../../db/climbRepository';
 import { getPathLengthM } from '../../domain/geo/pathDistance';
 import { formatIsoInstant, MINUTE_MS } from '../../domain/time/instant';
 import { buildClimbRoute } from './buildClimbRoute';
-import { extendDrawnTrack, MAX_DRAWN_POINT_COUNT } from './extendDrawnTrack';
+import { extendDrawnTrack, loadDrawnTrack, MAX_DRAWN_POINT_COUNT } from './drawnTrack';
 
 const TRACK_OPERATION = 'post /climbs/{id}/track-points';
 
@@ -126,7 +126,19 @@ describe('buildClimbRoute', () => {
   });
 });
 
-describe('extendDrawnTrack', () => {
+describe('the drawn track', () => {
+  it('loads the last 1,000 points in full, and earlier ones at most once a minute', async () => {
+    const runtime = await startRecordRuntime({ isOnline: false });
+    const { id, startedAt } = await startClimb(runtime, { plan: null });
+    await deliverZigzag(runtime, 1600);
+
+    const track = await loadDrawnTrack(runtime.database, id);
+
+    expect(track[0].t).toBe(startedAt);
+    expect(track.at(-1000).t).toBe(startedAt + 600 * 10_000);
+    expect(track.length).toBeLessThanOrEqual(1000 + 100 + 6);
+  });
+
   it('bounds the point count of a long track, and keeps both ends', async () => {
     const runtime = await startRecordRuntime({ isOnline: false });
     const { id, startedAt } = await startClimb(runtime, { plan: null });
