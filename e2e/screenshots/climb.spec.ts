@@ -20,6 +20,10 @@ test('without a plan', async ({ phone, page, capture, t }) => {
   await press(t('climb.summary.showDetails'));
   await capture('climb-no-route-expanded');
 
+  await press(t('climb.summary.hideDetails'));
+  await page.evaluate(() => window.runtime.climb.store.setState({ hasWriteFailed: true }));
+  await capture('climb-write-failed');
+
   await phone.launch('/climb/ready');
   await capture('climb-ready-already-climbing');
   await phone.setPhoneState({ locationPermission: 'denied' });
@@ -113,6 +117,15 @@ test.describe('with the demo plans', () => {
     await capture('climb-update-descent');
   });
 
+  test('a climb at night', async ({ phone, page, capture, t }) => {
+    await phone.launch('/climb');
+    await expect(page.getByText(t('climb.checks.map.missing'))).toBeVisible();
+    await phone.advanceTime(13.5 * HOUR_MS);
+    await startClimb(phone, t);
+    await phone.walk(20);
+    await capture('climb-night');
+  });
+
   test('an overnight stop, offline', async ({ phone, page, capture, t }) => {
     await phone.launch('/climb');
     await expect(page.getByText(t('climb.checks.map.missing'))).toBeVisible();
@@ -126,6 +139,8 @@ test.describe('with the demo plans', () => {
     });
     await capture('climb-ready-two-days');
     await startClimb(phone, t);
+    await phone.walk(30);
+    await capture('climb-daylight-to-spare');
     await phone.walkToPoint(stopSeq);
     await capture('climb-overnight');
     await phone.setAirplaneMode(true);

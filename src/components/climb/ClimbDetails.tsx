@@ -27,15 +27,18 @@ function describePace(paceFactor: number, t: TFunction): string {
 
 interface ClimbDetailsProps {
   status: ClimbStatus;
-  /** True when the collapsed sheet has no room for the daylight card. */
-  showsDaylight: boolean;
+  /** Adds the daylight card, and puts the arrival times before the elevation profile. */
+  isCompact: boolean;
 }
 
 /** The content of the expanded sheet. */
-export function ClimbDetails({ status, showsDaylight }: ClimbDetailsProps) {
+export function ClimbDetails({ status, isCompact }: ClimbDetailsProps) {
   const { t } = useTranslation();
   const [isDescentSheetOpen, setIsDescentSheetOpen] = useState(false);
   const { climb, guidance, now } = status;
+  const profile = guidance && (
+    <ElevationProfile points={getElevationProfile(guidance.route)} progressM={guidance.progressM} />
+  );
 
   return (
     <>
@@ -45,14 +48,12 @@ export function ClimbDetails({ status, showsDaylight }: ClimbDetailsProps) {
         </AppText>
         <View>{guidance && <Badge label={describePace(status.paceFactor, t)} />}</View>
       </View>
-      {showsDaylight && <DaylightCard status={status} />}
+      {isCompact && <DaylightCard status={status} />}
       {guidance ? (
         <>
-          <ElevationProfile
-            points={getElevationProfile(guidance.route)}
-            progressM={guidance.progressM}
-          />
+          {!isCompact && profile}
           <ClimbTimeline guidance={guidance} now={now} />
+          {isCompact && profile}
         </>
       ) : (
         <AppText tone="secondary">{t('climb.details.noRouteMessage')}</AppText>

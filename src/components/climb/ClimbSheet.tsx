@@ -1,5 +1,6 @@
 import BottomSheet, {
   BottomSheetScrollView,
+  BottomSheetView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useFocusEffect } from 'expo-router';
@@ -65,7 +66,6 @@ export function ClimbSheet(props: ClimbSheetProps) {
       accessibilityLabel={null}
       animateOnMount={false}
       enableDynamicSizing={false}
-      enableOverDrag={false}
       handleComponent={null}
       backgroundComponent={SheetBackground}
       onAnimate={(_, toIndex) => setIsExpanded(toIndex === 1)}
@@ -81,25 +81,28 @@ export function ClimbSheet(props: ClimbSheetProps) {
       {isExpanded ? (
         <>
           <BottomSheetScrollView contentContainerStyle={styles.content}>
-            <ClimbDetails status={status} showsDaylight={isCompact} />
+            <ClimbDetails status={status} isCompact={isCompact} />
           </BottomSheetScrollView>
           <RouteActions guidance={status.guidance} onRouteChanged={() => setIsExpanded(false)} />
         </>
       ) : (
-        <Touchable
-          accessible={false}
-          role="none"
-          tabIndex={-1}
-          onPress={() => setIsExpanded(true)}
-          onLayout={({ nativeEvent }) =>
-            onCollapsedHeightChange(HANDLE_HEIGHT + Math.ceil(nativeEvent.layout.height))
-          }
-          style={styles.content}
-        >
-          <ClimbHeadline status={status} />
-          {props.showsStats && <ClimbStats status={status} />}
-          {!isCompact && <DaylightCard status={status} />}
-        </Touchable>
+        // A drag that stops exactly on a snap point reports no change. This view lets it overshoot.
+        <BottomSheetView style={styles.summary}>
+          <Touchable
+            accessible={false}
+            role="none"
+            tabIndex={-1}
+            onPress={() => setIsExpanded(true)}
+            onLayout={({ nativeEvent }) =>
+              onCollapsedHeightChange(HANDLE_HEIGHT + Math.ceil(nativeEvent.layout.height))
+            }
+            style={styles.content}
+          >
+            <ClimbHeadline status={status} />
+            {props.showsStats && <ClimbStats status={status} />}
+            {!isCompact && <DaylightCard status={status} />}
+          </Touchable>
+        </BottomSheetView>
       )}
     </BottomSheet>
   );
@@ -120,5 +123,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingTop: spacing.xs,
   },
+  summary: { marginTop: HANDLE_HEIGHT },
   content: { gap: spacing.md, paddingHorizontal: spacing.page, paddingBottom: spacing.md },
 });

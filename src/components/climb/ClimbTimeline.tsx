@@ -31,7 +31,8 @@ export function ClimbTimeline({ guidance, now }: { guidance: Guidance; now: Inst
   function buildItem({ routePoint, status, at }: TimelineEntry): TimelineItem {
     const leg = getRouteLegs(route)[routePoint.seq];
     const isAheadToday = routePoint.seq >= nextIndex && routePoint.seq <= destination.seq;
-    const isAfterSunset = isAheadToday && (at ?? 0) > (daylight?.sunsetAt ?? Infinity);
+    const isAfterSunset =
+      isAheadToday && (daylight?.level === 'night' || (at ?? 0) > (daylight?.sunsetAt ?? Infinity));
     const isOtherDay = at !== null && getJapanDayDifference(now, at) !== 0;
     const dayNote = isOtherDay ? formatShortDate(at) : null;
     return {

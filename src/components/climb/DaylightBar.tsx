@@ -21,16 +21,19 @@ interface DaylightBarProps {
 /** The day's stage on a time axis: the time used, the range of the finish, and the night. */
 export function DaylightBar(props: DaylightBarProps) {
   const { daylight, startedAt, now, finishEta, lateFinishEta } = props;
+  const { sunriseAt, sunsetAt } = daylight;
   const spanMs =
-    (Math.max(lateFinishEta, daylight.sunsetAt) - startedAt) / (1 - END_MARGIN_FRACTION);
+    (Math.max(lateFinishEta, sunriseAt ?? sunsetAt) - startedAt) / (1 - END_MARGIN_FRACTION);
   const getPercent = (at: Instant) => (100 * Math.max(0, at - startedAt)) / spanMs;
   const getRange = (from: Instant, to: Instant) =>
     ({ left: `${getPercent(from)}%`, width: `${getPercent(to) - getPercent(from)}%` }) as const;
+  const nightRange =
+    sunriseAt === null ? getRange(sunsetAt, startedAt + spanMs) : getRange(startedAt, sunriseAt);
   const finishColor = daylight.level === 'ample' ? colors.textSecondary : colors.warning;
 
   return (
     <View aria-hidden style={styles.bar}>
-      <View style={[styles.night, { left: `${getPercent(daylight.sunsetAt)}%` }]} />
+      <View style={[styles.night, nightRange]} />
       <View style={[styles.elapsed, getRange(startedAt, now)]} />
       <View
         style={[
@@ -55,7 +58,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.border,
   },
-  night: { ...segment, right: 0, backgroundColor: climbColors.night },
+  night: { ...segment, backgroundColor: climbColors.night },
   elapsed: {
     ...segment,
     minWidth: BAR_HEIGHT,

@@ -27,7 +27,9 @@ export function DaylightCard({ status }: { status: ClimbStatus }) {
           {describeDaylight(daylight, now, t)}
         </AppText>
         <AppText variant="caption" tone="secondary">
-          {t('climb.daylight.sunset', { time: formatClockTime(daylight.sunsetAt) })}
+          {daylight.sunriseAt === null
+            ? t('climb.daylight.sunset', { time: formatClockTime(daylight.sunsetAt) })
+            : t('climb.daylight.sunrise', { time: formatClockTime(daylight.sunriseAt) })}
         </AppText>
       </View>
       <DaylightBar {...guidance} daylight={daylight} startedAt={stageStartedAt} now={now} />

@@ -56,10 +56,13 @@ it('keeps the warning on after dark', () => {
   expect(climb.getGuidance().daylight.level).toBe('afterSunset');
 });
 
-it('does not warn on a night start', () => {
-  const climb = startBeforeSunset(-180).walkRoute({ toM: 3000 });
+it.each([
+  ['before sunrise', 20, 'night'],
+  ['after sunrise', 480, 'ample'],
+])('raises no alert on a night start that finishes %s', (_, minAfterSunset, level) => {
+  const climb = startBeforeSunset(-minAfterSunset).walkRoute({ toM: 3000 });
 
-  expect(climb.getGuidance().daylight.level).toBe('ample');
+  expect(climb.getGuidance().daylight.level).toBe(level);
   expect(climb.alerts).toEqual([]);
 });
 

@@ -6,12 +6,17 @@ import { addMinutes, type StageForecast } from './stageForecast';
 
 const TURN_POINT_RESOLUTION_M = 1;
 
-/** `tight`: only the late estimate is after sunset. `afterSunset`: the finish ETA is, too. */
-export type DaylightLevel = 'ample' | 'tight' | 'afterSunset';
+/**
+ * `tight`: only the late estimate is after sunset. `afterSunset`: the finish ETA is, too. `night`:
+ * the stage starts after sunset and finishes before sunrise.
+ */
+export type DaylightLevel = 'ample' | 'tight' | 'afterSunset' | 'night';
 
 export interface Daylight {
   level: DaylightLevel;
   sunsetAt: Instant;
+  /** Null unless the level is `night`. */
+  sunriseAt: Instant | null;
   /** From the finish ETA to sunset; negative when the finish is after sunset. */
   spareMs: number;
   /** Null unless daylight is short and going back is shorter than going on. It can be past. */
@@ -61,6 +66,7 @@ export function getDaylight(
   return {
     level,
     sunsetAt,
+    sunriseAt: null,
     spareMs: sunsetAt - stage.finishEta,
     turnBackAt: needsTurnBackTime ? findTurnBackTime(route, stage, sunsetAt) : null,
   };

@@ -9,7 +9,7 @@ import {
 } from '../route/routeProfile';
 import { getMorningDeparture } from '../route/routeSchedule';
 import type { Instant } from '../time/instant';
-import { getNextSunset } from '../time/sun';
+import { findSunriseAfterNightFinish, getNextSunset } from '../time/sun';
 import { getActiveRoute } from './activeRoute';
 import { type Arrival, getArrival } from './arrival';
 import { getElapsedMs, type PauseReason } from './climbClock';
@@ -19,7 +19,7 @@ import { ON_ROUTE_DISTANCE_M } from './offRoute';
 import { getPaceFactor } from './pace';
 import { applyLongStop } from './pause';
 import { getPaceTotals, hasJoinedRoute } from './routeProgress';
-import { getStageForecast } from './stageForecast';
+import { getStageForecast, type StageForecast } from './stageForecast';
 import { getTimeline, type TimelineEntry } from './timeline';
 import { shouldOfferTurnBack } from './turnBack';
 
@@ -96,6 +96,22 @@ function getNextPoint(route: Route, timeline: TimelineEntry[], fromM: number): N
   };
 }
 
+/** A night start raises no alert, but must not show the next day's light as time to spare. */
+function getShownDaylight(
+  route: Route,
+  state: NavigationState,
+  stage: StageForecast,
+  sunsetAt: Instant,
+): Daylight {
+  const daylight = getDaylight(route, stage, sunsetAt, state.turnBack !== null);
+  const sunriseAt = findSunriseAfterNightFinish(
+    stage.destination,
+    state.clock.stageStartedAt,
+    stage.finishEta,
+  );
+  return sunriseAt === null ? daylight : { ...daylight, level: 'night', sunriseAt };
+}
+
 function getGuidance(
   route: Route,
   state: NavigationState,
@@ -122,7 +138,7 @@ function getGuidance(
     destination: stage.destination,
     finishEta: stage.finishEta,
     lateFinishEta: stage.lateFinishEta,
-    daylight: showsDaylight ? getDaylight(route, stage, sunsetAt, turnBack !== null) : null,
+    daylight: showsDaylight ? getShownDaylight(route, state, stage, sunsetAt) : null,
     offRoute: isOffRoute ? { episodeId: episodeStartedAt, distanceM: distanceFromRouteM } : null,
     overnightStay,
     arrival,

@@ -16,12 +16,32 @@ export function getSunTimes({ lat, lon }: Coordinate, instant: Instant): SunTime
   return { sunriseAt: sunrise?.getTime() ?? null, sunsetAt: sunset?.getTime() ?? null };
 }
 
-/** Returns the first sunset after `instant`, or null if the sun does not set within a day. */
-export function getNextSunset(coordinate: Coordinate, instant: Instant): Instant | null {
-  // Outside Japan, the sunset of the previous Japanese date can still be ahead.
+function getNextSunTime(
+  event: keyof SunTimes,
+  coordinate: Coordinate,
+  instant: Instant,
+): Instant | null {
+  // Outside Japan, the event of the previous Japanese date can still be ahead.
   for (const dayOffset of [-1, 0, 1]) {
-    const { sunsetAt } = getSunTimes(coordinate, instant + dayOffset * DAY_MS);
-    if (sunsetAt !== null && sunsetAt > instant) return sunsetAt;
+    const at = getSunTimes(coordinate, instant + dayOffset * DAY_MS)[event];
+    if (at !== null && at > instant) return at;
   }
   return null;
+}
+
+/** Returns the first sunset after `instant`, or null if the sun does not set within a day. */
+export function getNextSunset(coordinate: Coordinate, instant: Instant): Instant | null {
+  return getNextSunTime('sunsetAt', coordinate, instant);
+}
+
+/** Returns the sunrise that ends the night of `startAt`, if `finishAt` is before it. */
+export function findSunriseAfterNightFinish(
+  coordinate: Coordinate,
+  startAt: Instant,
+  finishAt: Instant,
+): Instant | null {
+  const sunriseAt = getNextSunTime('sunriseAt', coordinate, startAt);
+  if (sunriseAt === null || finishAt >= sunriseAt) return null;
+  const startsAtNight = sunriseAt < (getNextSunset(coordinate, startAt) ?? Infinity);
+  return startsAtNight ? sunriseAt : null;
 }

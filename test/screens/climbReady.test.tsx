@@ -1,0 +1,192 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import ClimbScreen from '../../app/(tabs)/climb';
+import ClimbReadyScreen from '../../app/climb/ready';
+import GpsTipsScreen from '../../app/settings/gps-tips';
+import { buildPlan } from '../builders/buildPlan';
+import { buildOutAndBackRoute } from '../builders/buildRoute';
+import { createFakeServices } from '../fakes/createFakeServices';
+import { flushUpdates, renderRoutes } from '../renderRoutes';
+import { startRuntime } from '../startRuntime';
+import { startSharingRuntime } from '../startSharing';
+
+const ROUTES = {
+  '(tabs)/climb': ClimbScreen,
+  '(tabs)/plans': () => null,
+  'climb/ready': ClimbReadyScreen,
+  'settings/gps-tips': GpsTipsScreen,
+  'plan/[id]': () => null,
+  'plan/route/[id]': () => null,
+};
+
+let runtime;
+let router;
+
+const parseTime = (time) => Date.parse(`2027-10-09T${time}:00+09:00`);
+const getClimb = () => runtime.climb.store.getState().climb;
+
+async function openScreen(url = '/climb') {
+  router = await renderRoutes(runtime, ROUTES, url);
+  await flushUpdates();
+}
+
+/** Presses the last match, which is the one in a sheet when the screen has the same button. */
+async function press(name) {
+  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+  await flushUpdates();
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it.each(['/climb', '/climb/ready'])(
+  'leads from an empty plan picker on %s to Plans',
+  async (url) => {
+    runtime = await startRuntime();
+    await openScreen(url);
+    await press(/Choose a plan/);
+
+    await press('Go to Plans');
+
+    expect(router.getPathname()).toBe('/plans');
+  },
+);
+
+describe('Ready to climb?', () => {
+  async function openReadyScreen({ arrangeServices = () => {}, ...planFields } = {}) {
+    const services = await createFakeServices();
+    arrangeServices(services);
+    runtime = await startRuntime({ services });
+    const plan = await runtime.plans.createPlan(buildPlan(planFields));
+    await openScreen(`/climb/ready?planId=${plan.id}`);
+    return plan;
+  }
+
+  function arrangeProblems({ battery, notifications, clock }) {
+    battery.getStatus.mockResolvedValue({
+      levelPercent: 20,
+      isPowerSavingOn: true,
+      isOptimizationOn: true,
+    });
+    notifications.permission = 'denied';
+    clock.set(parseTime('15:30'));
+  }
+
+  it('starts the plan with the late estimate as its descent time', async () => {
+    const plan = await openReadyScreen();
+
+    await press('Start climb');
+    await press('Start now');
+
+    // 175 standard minutes from 05:30, with rests, end at 10:10.
+    expect(getClimb()).toMatchObject({ planId: plan.id, plannedDescentAt: parseTime('10:30') });
+    expect(router.getPathname()).toBe('/climb');
+  });
+
+  it('refuses a descent time that has passed', async () => {
+    await openReadyScreen();
+    await press('Start climb');
+    await press(/^Descent time/);
+    fireEvent(screen.getByTestId('date-time-picker'), 'confirm', parseTime('05:00'));
+
+    await press('Start now');
+
+    expect(screen.getByText('Choose a time that is still ahead.')).toBeVisible();
+    expect(getClimb()).toBeNull();
+  });
+
+  it('records without a plan', async () => {
+    await openReadyScreen();
+
+    await press('Record without a plan');
+    await press('Start now');
+
+    expect(screen.getByText('No route')).toBeVisible();
+  });
+
+  it('explains why the start is unavailable until location is allowed', async () => {
+    await openReadyScreen({ arrangeServices: ({ location }) => (location.permission = 'denied') });
+    expect(screen.getByRole('button', { name: 'Start climb' })).toBeDisabled();
+    expect(screen.getByText(/needs your precise location/)).toBeVisible();
+
+    await press('Allow: Location not allowed');
+
+    expect(screen.getByRole('button', { name: 'Start climb' })).toBeEnabled();
+  });
+
+  it('starts despite every other problem', async () => {
+    await openReadyScreen({ arrangeServices: arrangeProblems });
+
+    await press('Start climb');
+    await press('Start now');
+
+    expect(getClimb().state).toBe('active');
+  });
+
+  it('fixes the notification permission and opens the power settings', async () => {
+    await openReadyScreen({ arrangeServices: arrangeProblems });
+
+    await press('Allow: Alerts not allowed');
+    await press('Fix: Power saving is on');
+    await press('Fix: Battery optimisation is on');
+
+    expect(screen.getByText('Alerts allowed')).toBeVisible();
+    expect(runtime.services.systemSettings.open.mock.calls.flat()).toEqual([
+      'powerSaving',
+      'batteryOptimization',
+    ]);
+  });
+
+  it('leads from a finish after sunset to the plan', async () => {
+    const plan = await openReadyScreen({ arrangeServices: arrangeProblems });
+
+    await press('Review: Standard finish 18:25');
+
+    expect(router.getPathname()).toBe(`/plan/${plan.id}`);
+  });
+
+  it('saves the missing map', async () => {
+    await openReadyScreen();
+    runtime.services.api.respond('get /places', { places: [], isTruncated: false });
+
+    await press('Download: Map not saved');
+
+    expect(await screen.findByText('Map saved for the whole route')).toBeVisible();
+  });
+
+  it('leads from a long untraced leg to the route editor', async () => {
+    const route = buildOutAndBackRoute();
+    route.path[1] = { ...route.path[1], isUntracedFromPrev: true };
+    const plan = await openReadyScreen({ route: { ...route } });
+
+    await press('Trace: 1 long leg is a straight line');
+
+    expect(router.getPathname()).toBe(`/plan/route/${plan.id}`);
+  });
+
+  it('turns sharing on', async () => {
+    runtime = await startSharingRuntime();
+    await openScreen();
+
+    await press('Turn on: Sharing is off');
+    await press(/sharing/i);
+
+    expect(screen.getByText('Sharing every 5 min')).toBeVisible();
+  });
+});
+
+describe('GPS tips', () => {
+  it('open the system screens that they name', async () => {
+    runtime = await startRuntime();
+    await openScreen('/settings/gps-tips');
+
+    await press('Open location settings');
+    await press("Open Shirube's settings");
+    await press('Open power saving settings');
+
+    expect(runtime.services.systemSettings.open.mock.calls.flat()).toEqual([
+      'location',
+      'app',
+      'powerSaving',
+    ]);
+  });
+});
