@@ -116,3 +116,12 @@ body {
   content: attr(data-time);
   flex: 1;
 }
+
+/*
+ * A phone keeps the layout of a covered screen, and the router's web view removes it. A list then
+ * measures every row as 0 px high, and mounts them all.
+ */
+div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
