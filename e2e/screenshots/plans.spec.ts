@@ -89,6 +89,12 @@ test('warnings and a long itinerary', async ({ page, phone, t, capture }) => {
   await capture('plan-warnings');
   await pressButton(page, t('plan.itinerary.showAll', { count: 60 }));
   await capture('plan-full-itinerary');
+
+  const startAt = (await phone.getTime()) + 15 * HOUR_MS;
+  const nightPlanId = await createPlan(page, { startAt, plannedDescentAt: startAt + 4 * HOUR_MS });
+  await phone.launch(`/plan/${nightPlanId}`);
+  await scrollTo(page.getByText(t('plan.warnings.beforeSunrise.title')));
+  await capture('plan-night');
 });
 
 test('notification account', async ({ page, phone, t, capture }) => {

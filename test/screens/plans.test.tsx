@@ -185,6 +185,12 @@ describe('plan screen', () => {
     expect(screen.getByText('Ends after sunset')).toBeVisible();
   });
 
+  it('warns of a climb that starts after sunset and ends before sunrise', async () => {
+    await openPlan({ startAt: START_AT + 14 * HOUR_MS, plannedDescentAt: START_AT + DAY_MS });
+
+    expect(screen.getByText('Starts and ends in the dark')).toBeVisible();
+  });
+
   it('says when the route ends after the descent time', async () => {
     await openPlan({ plannedDescentAt: START_AT + HOUR_MS });
 

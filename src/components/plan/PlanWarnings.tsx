@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { MoonIcon } from 'phosphor-react-native/src/icons/Moon';
 import { SunHorizonIcon } from 'phosphor-react-native/src/icons/SunHorizon';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +8,8 @@ import type { PlanDates } from '../../domain/plan/defaultDates';
 import { listPlanWarnings, type PlanWarning } from '../../domain/plan/planWarnings';
 import type { Route } from '../../domain/route/route';
 import type { Instant } from '../../domain/time/instant';
-import { formatClockTime, formatDateTime } from '../../i18n/formatTime';
 import { getJapanDayDifference } from '../../domain/time/japanTime';
+import { formatClockTime, formatDateTime } from '../../i18n/formatTime';
 import { Banner } from '../common/Banner';
 
 function describeWarning(
@@ -30,6 +31,16 @@ function describeWarning(
         message: t('plan.warnings.afterSunset.message', {
           finish: formatTime(warning.finishAt),
           sunset: formatClockTime(warning.sunsetAt),
+        }),
+      };
+    case 'beforeSunrise':
+      return {
+        tone: 'warning',
+        icon: MoonIcon,
+        title: t('plan.warnings.beforeSunrise.title'),
+        message: t('plan.warnings.beforeSunrise.message', {
+          finish: formatTime(warning.finishAt),
+          sunrise: formatClockTime(warning.sunriseAt),
         }),
       };
     case 'afterDescent':

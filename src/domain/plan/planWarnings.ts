@@ -1,12 +1,15 @@
+import { getElement } from '../geo/getElement';
 import type { Route } from '../route/route';
 import { hasMissingElevations } from '../route/routeElevations';
 import { getRouteLegs } from '../route/routeLegs';
 import { getRouteSchedule } from '../route/routeSchedule';
 import type { Instant } from '../time/instant';
+import { findSunriseAfterNightFinish } from '../time/sun';
 import type { PlanDates } from './defaultDates';
 
 export type PlanWarning =
   | { type: 'afterSunset'; finishAt: Instant; sunsetAt: Instant }
+  | { type: 'beforeSunrise'; finishAt: Instant; sunriseAt: Instant }
   | { type: 'afterDescent'; finishAt: Instant; plannedDescentAt: Instant }
   | { type: 'untracedLegs'; legCount: number }
   | { type: 'missingElevations' };
@@ -28,6 +31,16 @@ export function listPlanWarnings(
       finishAt: darkStage.finishAt,
       sunsetAt: darkStage.sunsetAt,
     });
+  }
+  // Only the first stage can start at night: the others start in the morning.
+  const firstStage = getElement(stages, 0);
+  const sunriseAt = findSunriseAfterNightFinish(
+    getElement(route.routePoints, firstStage.lastSeq),
+    startAt,
+    firstStage.finishAt,
+  );
+  if (sunriseAt !== null) {
+    warnings.push({ type: 'beforeSunrise', finishAt: firstStage.finishAt, sunriseAt });
   }
   if (finishAt > plannedDescentAt) {
     warnings.push({ type: 'afterDescent', finishAt, plannedDescentAt });

@@ -123,6 +123,11 @@ export const plan = {
       message:
         'You arrive at {{finish}} and the sun sets at {{sunset}}. Start earlier or add an overnight stop.',
     },
+    beforeSunrise: {
+      title: 'Starts and ends in the dark',
+      message:
+        "You arrive at {{finish}} and the sun doesn't rise until {{sunrise}}. Check the start time, or take a headlamp.",
+    },
     afterDescent: {
       title: 'Ends after your descent time',
       message: 'The route ends at {{finish}}, but you plan to be down by {{descent}}.',

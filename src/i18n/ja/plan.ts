@@ -123,6 +123,11 @@ export const plan: typeof english = {
       title: '到着が日没後になります',
       message: '到着は{{finish}}、日没は{{sunset}}です。出発を早めるか、宿泊地を加えてください。',
     },
+    beforeSunrise: {
+      title: '到着まで夜間の行動です',
+      message:
+        '到着は{{finish}}、日の出は{{sunrise}}です。入山時刻を見直すか、ヘッドランプを用意してください。',
+    },
     afterDescent: {
       title: '下山予定時刻に間に合いません',
       message: '行程の終了は{{finish}}ですが、下山予定は{{descent}}です。',
