@@ -62,13 +62,9 @@ export function matchProgressM(
 }
 
 /** Returns the distance along `path` of its closest approach on each pass by `coordinate`. */
-function findPassDistancesM(
-  path: PathPoint[],
-  coordinate: Coordinate,
-  radiusM = ON_ROUTE_DISTANCE_M,
-): number[] {
+function findPassDistancesM(path: PathPoint[], coordinate: Coordinate): number[] {
   const passes: PathProjection[][] = [];
-  for (const projection of findProjectionsWithin(path, coordinate, radiusM)) {
+  for (const projection of findProjectionsWithin(path, coordinate, ON_ROUTE_DISTANCE_M)) {
     const pass = passes[passes.length - 1];
     if (pass && pass[pass.length - 1]?.segmentIndex === projection.segmentIndex - 1) {
       pass.push(projection);
@@ -79,11 +75,12 @@ function findPassDistancesM(
   return passes.map((pass) => selectNearestProjection(pass).alongTrackDistanceM);
 }
 
-/** Returns the distance at which `path` last returns to the ground at `progressM`, if it does. */
+/** Returns the distance at which `path` last returns near the ground at `progressM`, if it does. */
 export function findLaterPassM(path: PathPoint[], progressM: number): number | null {
   const position = getPathPointAtDistance(path, progressM);
-  const lastPassM = findPassDistancesM(path, position, OFF_ROUTE_DISTANCE_M).at(-1) ?? 0;
-  return lastPassM - progressM > COMPARISON_LENGTH_M ? lastPassM : null;
+  const projections = findProjectionsWithin(path, position, OFF_ROUTE_DISTANCE_M);
+  const lastM = projections.at(-1)?.alongTrackDistanceM ?? progressM;
+  return lastM - progressM > 2 * OFF_ROUTE_DISTANCE_M ? lastM : null;
 }
 
 /** Returns the distances at which `path` crosses the ground at `progressM` the opposite way. */

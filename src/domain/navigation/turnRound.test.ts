@@ -26,6 +26,13 @@ describe('a start midway along an out-and-back', () => {
     expect(climb.alerts).toEqual(['arrived']);
   });
 
+  it('raises no daylight alert just below the summit', () => {
+    // The way down takes 72 min, and the summit and back 79 min.
+    const climb = simulateClimb(route, sunsetAt - 75 * MINUTE_MS).visit({ northM: 1900 });
+
+    expect(climb.alerts).toEqual([]);
+  });
+
   it('raises the sunset alert once the climber goes up', () => {
     const climb = startAtHut(80).walkThrough([{ northM: 1000 }, { northM: 1070 }]);
 
