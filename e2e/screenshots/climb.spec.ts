@@ -44,6 +44,9 @@ test.describe('with the demo plans', () => {
     await press(t('climb.ready.start'));
     await capture('climb-descent-time');
     await press(t('common.cancel'));
+    await press(t('climb.ready.withoutPlan'));
+    await capture('climb-descent-time-without-plan');
+    await press(t('common.cancel'));
     await press(/km/);
     await capture('climb-picker');
     await press(t('common.close'));

@@ -98,6 +98,7 @@ describe('Ready to climb?', () => {
     await openReadyScreen();
 
     await press('Record without a plan');
+    expect(screen.getByText(/^Without a plan there are no arrival times/)).toBeVisible();
     await press('Start now');
 
     expect(screen.getByText('No route')).toBeVisible();

@@ -18,6 +18,8 @@ interface DescentTimeSheetProps {
   initialValue: Instant;
   /** The descent time of the climb's plan, which saving overwrites; null without a plan. */
   planDescentAt: Instant | null;
+  /** A caution above the confirm button. */
+  note?: string;
   confirmLabel: string;
   onSave(plannedDescentAt: Instant): Promise<unknown>;
   onClose(): void;
@@ -25,7 +27,7 @@ interface DescentTimeSheetProps {
 
 /** Asks for a future descent time. Open while it is mounted. */
 export function DescentTimeSheet(props: DescentTimeSheetProps) {
-  const { initialValue, planDescentAt, confirmLabel, onSave, onClose } = props;
+  const { initialValue, planDescentAt, note, confirmLabel, onSave, onClose } = props;
   const { t } = useTranslation();
   const now = useNow();
   const [value, setValue] = useState(initialValue);
@@ -76,6 +78,11 @@ export function DescentTimeSheet(props: DescentTimeSheetProps) {
       {planDescentAt !== null && (
         <AppText variant="caption" tone="secondary">
           {t('climb.descent.updatesPlan')}
+        </AppText>
+      )}
+      {note !== undefined && (
+        <AppText variant="caption" tone="warning">
+          {note}
         </AppText>
       )}
     </ConfirmSheet>

@@ -1,7 +1,6 @@
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { MINUTE_MS } from '../../domain/time/instant';
 import { useClimbStart } from '../../hooks/climb/useClimbStart';
@@ -25,9 +24,6 @@ import { ReadyPlanCard } from './ReadyPlanCard';
 import { RouteChecks } from './RouteChecks';
 import { SharingCheck } from './SharingCheck';
 
-/** In a lower window, a second pinned button would hide most of the checks. */
-const MIN_TALL_WINDOW_HEIGHT = 700;
-
 interface ReadyScreenProps {
   kind: 'tab' | 'stack';
   planId: string | null;
@@ -39,19 +35,10 @@ interface ReadyScreenProps {
 export function ReadyScreen({ kind, planId, onSelectPlan, onStarted }: ReadyScreenProps) {
   const { t } = useTranslation();
   const now = useNow(MINUTE_MS);
-  const isShortWindow = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
   const planQuery = usePlan(planId);
   const { isBlocked, proposedStart, requestStart, confirmStart, cancelStart } = useClimbStart();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  const withoutPlanButton = planQuery.data !== null && !isBlocked && (
-    <Button
-      variant="text"
-      isCompact
-      label={t('climb.ready.withoutPlan')}
-      onPress={() => requestStart(null)}
-    />
-  );
   const footer = (
     <>
       {isBlocked && (
@@ -65,7 +52,6 @@ export function ReadyScreen({ kind, planId, onSelectPlan, onStarted }: ReadyScre
         isDisabled={isBlocked || planQuery.data === undefined}
         onPress={() => requestStart(planQuery.data ?? null)}
       />
-      {!isShortWindow && withoutPlanButton}
     </>
   );
 
@@ -88,7 +74,15 @@ export function ReadyScreen({ kind, planId, onSelectPlan, onStarted }: ReadyScre
           </>
         )}
       </QueryState>
-      {isShortWindow && withoutPlanButton}
+      {/* Not in the footer, where a second tap on a plan's "Start climb" would land on it. */}
+      {planQuery.data !== null && !isBlocked && (
+        <Button
+          variant="text"
+          isCompact
+          label={t('climb.ready.withoutPlan')}
+          onPress={() => requestStart(null)}
+        />
+      )}
       {isPickerOpen && (
         <PlanPickerSheet
           title={t('climb.ready.choosePlan')}
@@ -103,6 +97,7 @@ export function ReadyScreen({ kind, planId, onSelectPlan, onStarted }: ReadyScre
         <DescentTimeSheet
           initialValue={proposedStart.plannedDescentAt}
           planDescentAt={proposedStart.plan?.plannedDescentAt ?? null}
+          note={proposedStart.plan ? undefined : t('climb.descent.withoutPlan')}
           confirmLabel={t('climb.descent.startNow')}
           onSave={(plannedDescentAt) => confirmStart(plannedDescentAt).then(onStarted)}
           onClose={cancelStart}

@@ -90,6 +90,7 @@ export const climb = {
     later: '+30 min',
     usePlanTime: "Use the plan's time: {{time}}",
     updatesPlan: 'Your plan gets this time too, and so does its notification if it is filed.',
+    withoutPlan: 'Without a plan there are no arrival times, off-route warnings or descent report.',
     mustBeFuture: 'Choose a time that is still ahead.',
     startNow: 'Start now',
     save: 'Save new time',

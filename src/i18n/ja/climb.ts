@@ -89,6 +89,7 @@ export const climb: typeof english = {
     later: '+30分',
     usePlanTime: '計画の時刻にする（{{time}}）',
     updatesPlan: '計画と、提出済みの登山届にも反映されます。',
+    withoutPlan: '計画なしでは、到着予想・ルート外れ警告・下山報告は使えません。',
     mustBeFuture: '現在より後の時刻を選んでください。',
     startNow: '出発する',
     save: 'この時刻に変更',
