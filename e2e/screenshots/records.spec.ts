@@ -86,6 +86,8 @@ test.describe(() => {
     await getButton(t('record.trim.title')).click();
     await capture('record-editor-trim');
     await getButton(t('common.done')).click();
+    // The closing sheet returns the focus to its button, which would scroll back to it.
+    await page.getByText(t('record.trim.message')).waitFor({ state: 'detached' });
     await page.getByRole('radio', { name: t('record.status.public'), exact: true }).click();
     await scrollTo(page.getByText(t('record.editor.visibility')));
     await capture('record-editor-visibility');

@@ -3,9 +3,11 @@ import { router } from 'expo-router';
 
 import { buildUser } from '../builders/buildUser';
 import { createApiError } from '../fakes/createFakeApi';
+import { fileNewPlan } from '../filePlan';
 import { publishRecord, recordClimb, startRecordRuntime } from '../recordClimb';
 import { press, RECORD_ROUTES, typeText } from '../recordScreens';
 import { flushUpdates, renderRoutes } from '../renderRoutes';
+import { startClimb } from '../startClimb';
 
 async function openEditor(options) {
   const runtime = await startRecordRuntime(options);
@@ -39,6 +41,18 @@ it('follows a change to private that arrives while it is open', async () => {
   await act(() => runtime.records.makePrivate(id));
 
   expect(await screen.findByRole('radio', { name: 'Private', checked: true })).toBeVisible();
+});
+
+it('warns that the descent report of the finished climb is still waiting', async () => {
+  const runtime = await startRecordRuntime();
+  const { id } = await startClimb(runtime, { plan: await fileNewPlan(runtime) });
+  runtime.services.connectivity.setOnline(false);
+  await runtime.climb.finish();
+
+  await renderRoutes(runtime, RECORD_ROUTES, `/record/edit/${id}`);
+
+  await screen.findByLabelText('Title');
+  expect(screen.getByText('Descent report waiting to send')).toBeVisible();
 });
 
 it('needs a title', async () => {

@@ -13,6 +13,7 @@ import { JapanTimeHint } from '../common/JapanTimeHint';
 import { OfflineChip } from '../common/OfflineChip';
 import { Screen } from '../common/Screen';
 import { SectionLabel } from '../common/SectionLabel';
+import { DescentReportBanner } from '../notice/DescentReportBanner';
 import { AttachmentViewer } from './AttachmentViewer';
 import { DownloadRouteButton } from './DownloadRouteButton';
 import { MediaGrid } from './MediaGrid';
@@ -40,6 +41,7 @@ const RecordSections = memo(function RecordSections({ record }: { record: Record
   return (
     <View style={styles.sections}>
       <OfflineChip />
+      {record.status !== null && <DescentReportBanner />}
       <RecordStatistics record={record} />
       {record.status !== null && <UploadStatus recordId={record.id} />}
       {hasTrack(record) ? (

@@ -15,6 +15,7 @@ import { FormTextField } from '../common/FormTextField';
 import { QueryState } from '../common/QueryState';
 import { Screen } from '../common/Screen';
 import { UnsavedChangesGuard } from '../common/UnsavedChangesGuard';
+import { DescentReportBanner } from '../notice/DescentReportBanner';
 import { AttachmentEditor } from './AttachmentEditor';
 import { DeleteRecordSheet } from './DeleteRecordSheet';
 import { TrackEditor } from './TrackEditor';
@@ -41,6 +42,8 @@ export function RecordEditor({ record, track }: { record: TripRecord; track: Tra
       action={isDraft && <Button variant="link" label={t('common.save')} onPress={saveDraft} />}
       footer={publishButton}
     >
+      {/* Finishing a climb opens this screen, over the tabs that otherwise show the banner. */}
+      <DescentReportBanner />
       <TrackEditor form={form} record={record} track={track} attachments={attachments.data} />
       <FormTextField
         control={form.control}

@@ -22,7 +22,7 @@ export const record: typeof english = {
     emptyPublicTitle: '公開された記録はまだありません',
     emptyPublicMessage: '記録を公開すると、ほかの登山者がルートを参考にできます。',
     noResultsTitle: '「{{query}}」の記録はありません',
-    noResultsMessage: '近くの山や小屋の名前でお試しください。',
+    noResultsMessage: '近くの山名や地名でお試しください。',
   },
   capture: {
     title: '写真・動画を追加',
@@ -97,7 +97,7 @@ export const record: typeof english = {
     downloadRoute: 'ルートをダウンロード',
     routeTooShort: '軌跡が短すぎるため、ルートを作成できません。',
     planCreatedTitle: '計画に追加しました',
-    planCreatedMessage: '地図も保存しておくと、圏外でも使えます。',
+    planCreatedMessage: '地図も保存すると圏外でも使えます。',
     downloadMap: '地図をダウンロード',
     skipMap: '地図は保存せず計画を開く',
   },
