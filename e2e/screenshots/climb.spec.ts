@@ -28,6 +28,8 @@ test('without a plan', async ({ phone, page, capture, t }) => {
   await capture('climb-ready-already-climbing');
   await phone.setPhoneState({ locationPermission: 'denied' });
   await phone.launch('/climb');
+  // A trial action waits until the sheet has stopped moving.
+  await page.getByLabel(t('climb.summary.showDetails')).hover({ trial: true });
   await capture('climb-logging-failed');
   await phone.launch('/settings/gps-tips');
   await capture('climb-gps-tips');
