@@ -190,6 +190,17 @@ describe('tiles', () => {
 });
 
 describe('places', () => {
+  it("fits a route so that its start's pin is above the legend", async () => {
+    await createActivePlan({ route: buildRoute() });
+    await renderRoutes(runtime, ROUTES);
+
+    fireEvent(screen.getByTestId('map-legend'), 'layout', {
+      nativeEvent: { layout: { width: getMap().props.size.width, height: 200 } },
+    });
+
+    expect(await screen.findByLabelText(/^Trailhead/)).toBeOnTheScreen();
+  });
+
   it.each(['map-chip', 'map-legend'])('draws no pin under the %s', async (testId) => {
     await openMapAtOrigin();
     await screen.findByLabelText(/Yarigatake/);

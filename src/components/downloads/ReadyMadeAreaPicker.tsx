@@ -124,7 +124,8 @@ export function ReadyMadeAreaPicker(props: ReadyMadeAreaPickerProps) {
 }
 
 const styles = StyleSheet.create({
-  preview: { borderRadius: radii.lg },
+  // At the lowest zoom level, a large area needs this height above the legend.
+  preview: { minHeight: 150, borderRadius: radii.lg },
   list: { flex: 1 },
   content: { gap: spacing.md },
 });

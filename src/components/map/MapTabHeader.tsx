@@ -81,9 +81,10 @@ export function MapTabHeader(props: MapTabHeaderProps) {
   const { top } = useSafeAreaInsets();
   return (
     <View
-      style={[styles.header, { paddingTop: top + spacing.sm }]}
+      style={styles.header}
       onLayout={(event) => props.onHeightChange(event.nativeEvent.layout.height)}
     >
+      <View style={[styles.statusBarSpacer, { height: top }]} />
       <SearchButton onPress={props.onSearch} />
       <View style={styles.chips}>
         <OfflineChip isOnMap />
@@ -104,6 +105,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
+  statusBarSpacer: { pointerEvents: 'none' },
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',

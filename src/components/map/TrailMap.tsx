@@ -82,12 +82,14 @@ export function TrailMap(props: TrailMapProps) {
   const [isPositionSheetOpen, setIsPositionSheetOpen] = useState(false);
 
   const insets = useMemo(() => ({ top, bottom, left: 0, right: 0 }), [top, bottom]);
+  const { obstacles, layoutHandlers, legendHeight } = useOverlayObstacles(size, insets);
 
   const position = usePosition(showsPosition, props.loggedFix ?? null);
   const isOnMap = position !== null && containsCoordinate(JAPAN_BOUNDS, position.fix);
   const { camera, isFollowing, startFollowing, stopFitting, ...cameraProps } = useMapCamera({
     size,
     insets,
+    legendHeight,
     focus,
     defaultBounds: useBounds(route?.path.length ? route.path : track, props.fallbackBounds),
     position: isOnMap ? position.fix : null,
@@ -99,7 +101,6 @@ export function TrailMap(props: TrailMapProps) {
   );
   const { offlineGap, ...tileProps } = useTileLayers(viewport, props.showsFootprints ?? false);
   const { lines, routeLine } = useMapLines(props);
-  const { obstacles, layoutHandlers } = useOverlayObstacles(size, insets);
   const surface = useMemo(() => ({ viewport, insets, obstacles }), [viewport, insets, obstacles]);
   const markers = [
     ...useAnnotationMarkers(surface, routeLine, props),

@@ -29,16 +29,24 @@ export interface AnnotationOptions {
   onRoutePointPress?(point: RoutePoint): void;
 }
 
-function rankPoint({ kind, name }: Pick<RoutePoint, 'kind' | 'name'>): number {
-  if (kind === 'summit') return 0;
-  if (kind === 'hut' || kind === 'trailhead') return 1;
-  return name === null ? 3 : 2;
+type RankedPoint = RoutePoint | PlacePoint;
+
+function rankPoint(point: RankedPoint, routeEnds: (RankedPoint | undefined)[]): number {
+  if (point.kind === 'summit') return 0;
+  if (routeEnds.includes(point)) return 1;
+  if (point.kind === 'hut' || point.kind === 'trailhead') return 2;
+  return point.name === null ? 4 : 3;
 }
 
-/** Puts summits first, and higher points before lower ones. */
-function sortByPriority<Point extends RoutePoint | PlacePoint>(points: Point[]): Point[] {
+/** Puts summits first, then the route's ends, and higher points before lower ones. */
+function sortByPriority<Point extends RankedPoint>(
+  points: Point[],
+  routeEnds: (Point | undefined)[] = [],
+): Point[] {
   return [...points].sort(
-    (a, b) => rankPoint(a) - rankPoint(b) || (b.elevationM ?? 0) - (a.elevationM ?? 0),
+    (a, b) =>
+      rankPoint(a, routeEnds) - rankPoint(b, routeEnds) ||
+      (b.elevationM ?? 0) - (a.elevationM ?? 0),
   );
 }
 
@@ -56,7 +64,7 @@ export function useAnnotationMarkers(
 
   const routeAnnotations = useMemo(() => {
     const points = route?.routePoints ?? [];
-    const pins = sortByPriority(points)
+    const pins = sortByPriority(points, [points[0], points.at(-1)])
       .map((point) => ({
         isNamed: point.name !== null,
         pin: createRoutePointPin(point, point.seq === selectedSeq, onRoutePointPress),

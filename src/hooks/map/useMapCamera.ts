@@ -18,15 +18,21 @@ import type { CameraRequest } from '../../services/mapView';
 const FIT_PADDING_FRACTION = 0.14;
 /** The camera stays still, and a pinch is not interrupted, until the dot has moved this far. */
 const FOLLOW_TOLERANCE_PT = 12;
-const LEGEND_CLEARANCE_PT = 32;
+/** Keeps a pin at the foot of a fitted box above the legend and a chip beside it. */
+const LEGEND_CLEARANCE_PT = 22;
 const MIN_RECENTER_ZOOM = 13;
 
 /** A box stays fitted until the user pans. A point is shown once, at `minZoom` or closer. */
 export type MapFocus = { bounds: BoundingBox } | { center: Coordinate; minZoom?: number };
 
-interface MapCameraOptions {
+interface MapFrame {
   size: Size;
   insets: Insets;
+  /** From the bottom inset to the top of the legend. */
+  legendHeight: number;
+}
+
+interface MapCameraOptions extends MapFrame {
   /** The camera goes there whenever this object's identity changes. */
   focus: MapFocus | undefined;
   /** Fitted while there is no `focus`, until the user pans. */
@@ -35,26 +41,33 @@ interface MapCameraOptions {
   startsFollowing: boolean;
 }
 
-function getFocusCamera(focus: MapFocus, zoom: number, size: Size, insets: Insets): Camera {
+function getFocusCamera(focus: MapFocus, zoom: number, frame: MapFrame): Camera {
+  const { size, insets, legendHeight } = frame;
   if ('center' in focus) {
     return offsetCamera({ center: focus.center, zoom: Math.max(zoom, focus.minZoom ?? 0) }, insets);
   }
   const width = size.width - insets.left - insets.right;
-  const bottom = insets.bottom + LEGEND_CLEARANCE_PT;
-  const height = size.height - insets.top - bottom;
-  const paddingPt = 2 * FIT_PADDING_FRACTION * Math.min(width, height);
-  const fitted = fitCamera(focus.bounds, { width: width - paddingPt, height: height - paddingPt });
+  const height = size.height - insets.top - insets.bottom;
+  const paddingPt = FIT_PADDING_FRACTION * Math.min(width, height - legendHeight);
+  const bottomPaddingPt = Math.max(paddingPt, legendHeight + LEGEND_CLEARANCE_PT);
+  const fitted = fitCamera(focus.bounds, {
+    width: width - 2 * paddingPt,
+    height: height - paddingPt - bottomPaddingPt,
+  });
   const fittedZoom = Math.min(Math.max(fitted.zoom, MIN_TILE_ZOOM), MIN_TRAIL_ZOOM);
-  return offsetCamera({ center: fitted.center, zoom: fittedZoom }, { ...insets, bottom });
+  return offsetCamera(
+    { center: fitted.center, zoom: fittedZoom },
+    { ...insets, top: insets.top + paddingPt, bottom: insets.bottom + bottomPaddingPt },
+  );
 }
 
 /** Decides where the camera goes: to a fitted box, after the position, or where the user left it. */
 export function useMapCamera(options: MapCameraOptions) {
-  const { size, insets, focus, defaultBounds, position, startsFollowing } = options;
+  const { size, insets, legendHeight, focus, defaultBounds, position, startsFollowing } = options;
   const [mode, setMode] = useState<'fit' | 'follow' | 'free'>(startsFollowing ? 'follow' : 'fit');
   const [hasReachedPosition, setHasReachedPosition] = useState(false);
   const [cameraRequest, setCameraRequest] = useState<CameraRequest>(() => ({
-    ...getFocusCamera(focus ?? { bounds: defaultBounds }, MIN_TILE_ZOOM, size, insets),
+    ...getFocusCamera(focus ?? { bounds: defaultBounds }, MIN_TILE_ZOOM, options),
     isAnimated: false,
   }));
   const [camera, setCamera] = useState<Camera>(cameraRequest);
@@ -70,12 +83,12 @@ export function useMapCamera(options: MapCameraOptions) {
 
   const applyFocus = useEffectEvent((newFocus: MapFocus) => {
     setMode('center' in newFocus ? 'free' : 'fit');
-    moveCamera(getFocusCamera(newFocus, camera.zoom, size, insets), true);
+    moveCamera(getFocusCamera(newFocus, camera.zoom, options), true);
   });
 
   const fitBounds = useEffectEvent(() => {
     if (focus && 'center' in focus) return;
-    moveCamera(getFocusCamera({ bounds }, camera.zoom, size, insets), false);
+    moveCamera(getFocusCamera({ bounds }, camera.zoom, options), false);
   });
 
   const followPosition = useEffectEvent((center: Coordinate) => {
@@ -89,7 +102,7 @@ export function useMapCamera(options: MapCameraOptions) {
 
   useEffect(() => {
     if (isFitting) fitBounds();
-  }, [isFitting, bounds, size, insets]);
+  }, [isFitting, bounds, size, insets, legendHeight]);
 
   useEffect(() => {
     if (followedPosition) followPosition(followedPosition);

@@ -15,6 +15,8 @@ export const OVERLAY_MARGINS = {
 };
 
 const EMPTY_SIZE: Size = { width: 0, height: 0 };
+/** Applies until the legend is measured, so that the first fit of the camera usually stands. */
+const ESTIMATED_LEGEND_SIZE: Size = { width: 120, height: 30 };
 
 export type OverlayLayoutHandlers = Record<
   'chip' | 'legend' | 'controls',
@@ -24,7 +26,7 @@ export type OverlayLayoutHandlers = Record<
 /** Measures the views of MapOverlay, and returns the rectangles that they cover on the map. */
 export function useOverlayObstacles(mapSize: Size, insets: Insets) {
   const [chipSize, setChipSize] = useState(EMPTY_SIZE);
-  const [legendSize, setLegendSize] = useState(EMPTY_SIZE);
+  const [legendSize, setLegendSize] = useState(ESTIMATED_LEGEND_SIZE);
   const [controlsSize, setControlsSize] = useState(EMPTY_SIZE);
 
   const obstacles = useMemo((): Rectangle[] => {
@@ -42,5 +44,5 @@ export function useOverlayObstacles(mapSize: Size, insets: Insets) {
     legend: (event) => setLegendSize(event.nativeEvent.layout),
     controls: (event) => setControlsSize(event.nativeEvent.layout),
   };
-  return { obstacles, layoutHandlers };
+  return { obstacles, layoutHandlers, legendHeight: OVERLAY_MARGINS.bottom + legendSize.height };
 }
