@@ -1,5 +1,6 @@
 import type { Tile, TileFile, TileLayer } from '../domain/tiles/tile';
 import type { TileSpan } from '../domain/tiles/tileSpans';
+import type { Instant } from '../domain/time/instant';
 import type { SqlExecutor } from '../services/sqlConnection';
 
 export interface SavedTileFile extends TileFile {
@@ -19,12 +20,17 @@ const SAVED_BASE_FILES_IN_SPANS = `json_each(?) CROSS JOIN tile_files
   ON z = value ->> 'z' AND x = value ->> 'x' AND y BETWEEN value ->> 'minY' AND value ->> 'maxY'
   WHERE layer = 'base' AND size_bytes IS NOT NULL`;
 
-/** Returns the saved files, of any layer, of `tiles`. */
-export function listSavedTileFiles(executor: SqlExecutor, tiles: Tile[]): Promise<SavedTileFile[]> {
+/** Returns the files of `tiles`, of any layer, that were saved at or after `minCachedAt`. */
+export function listSavedTileFiles(
+  executor: SqlExecutor,
+  tiles: Tile[],
+  minCachedAt: Instant,
+): Promise<SavedTileFile[]> {
   return executor.getAll(
     `SELECT z, x, y, layer, size_bytes AS sizeBytes FROM json_each(?) CROSS JOIN tile_files
-     ON z = value ->> 'z' AND x = value ->> 'x' AND y = value ->> 'y' WHERE size_bytes IS NOT NULL`,
-    [JSON.stringify(tiles)],
+     ON z = value ->> 'z' AND x = value ->> 'x' AND y = value ->> 'y'
+     WHERE size_bytes IS NOT NULL AND cached_at >= ?`,
+    [JSON.stringify(tiles), minCachedAt],
   );
 }
 
@@ -56,11 +62,15 @@ export async function insertPendingTileFiles(
   );
 }
 
-export async function saveTileFiles(executor: SqlExecutor, files: SavedTileFile[]): Promise<void> {
+export async function saveTileFiles(
+  executor: SqlExecutor,
+  files: SavedTileFile[],
+  cachedAt: Instant,
+): Promise<void> {
   await executor.run(
-    `INSERT OR REPLACE INTO tile_files (z, x, y, layer, size_bytes)
-     SELECT ${FILE_KEY_FROM_JSON}, value ->> 'sizeBytes' FROM json_each(?)`,
-    [JSON.stringify(files)],
+    `INSERT OR REPLACE INTO tile_files (z, x, y, layer, size_bytes, cached_at)
+     SELECT ${FILE_KEY_FROM_JSON}, value ->> 'sizeBytes', ? FROM json_each(?)`,
+    [cachedAt, JSON.stringify(files)],
   );
 }
 

@@ -32,6 +32,7 @@ export const CREATE_MAP_AREAS = `
     y INTEGER NOT NULL,
     layer TEXT NOT NULL,
     size_bytes INTEGER,
+    cached_at INTEGER,
     PRIMARY KEY (z, x, y, layer)
   ) WITHOUT ROWID;
   CREATE TABLE saved_places (

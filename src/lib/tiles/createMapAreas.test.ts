@@ -9,6 +9,7 @@ import {
 } from '../../../test/saveMapArea';
 import { restartRuntime, startRuntime } from '../../../test/startRuntime';
 import { FULL_ZOOM_RANGE } from '../../domain/tiles/mapArea';
+import { DAY_MS } from '../../domain/time/instant';
 import { DOWNLOAD_CONCURRENCY } from './downloadAreaTiles';
 
 const LARGE_BOX = [137.6, 36.22, 137.68, 36.28];
@@ -98,6 +99,16 @@ describe('downloading', () => {
     await saveMapArea(runtime, { bbox: LARGE_BOX });
 
     expect(files.downloadPng).toHaveBeenCalledTimes(files.sizesByPath.size);
+  });
+
+  it('downloads again the tiles that were saved over 90 days ago', async () => {
+    await saveMapArea(runtime);
+    runtime.services.clock.advance(91 * DAY_MS);
+    files.downloadPng.mockClear();
+
+    await saveMapArea(runtime, { bbox: LARGE_BOX });
+
+    expect(files.downloadPng).toHaveBeenCalledTimes(getStoredPaths().length);
   });
 
   it('names a box after its highest place', async () => {

@@ -10,12 +10,15 @@ import {
 import { MIN_FREE_SPACE_BYTES, type DownloadFailure } from '../../domain/tiles/mapArea';
 import { getTilePath, getTileUrl, TILE_LAYERS, type TileFile } from '../../domain/tiles/tile';
 import { iterateTileBatches, type TileSpan } from '../../domain/tiles/tileSpans';
+import { DAY_MS } from '../../domain/time/instant';
 import type { DownloadDependencies } from './downloadDependencies';
 
 export const DOWNLOAD_CONCURRENCY = 8;
 
 /** One batch shares a free-space check and a database write. */
 const BATCH_TILE_COUNT = 48;
+/** Trails and footprints change, so a new download does not reuse an older file. */
+const MAX_REUSED_FILE_AGE_MS = 90 * DAY_MS;
 
 export interface TileTotals {
   /** Includes the files that were already saved. */
@@ -33,13 +36,14 @@ export interface TileDownload {
   onProgress(totals: TileTotals): void;
 }
 
-/** Attempts each missing file of an area once, lowest zoom first. A failed file is skipped. */
+/** Attempts each missing or outdated file of an area once, lowest zoom first. A failed file is skipped. */
 export async function downloadAreaTiles(
   { services, database }: DownloadDependencies,
   { areaId, spans, signal, onProgress }: TileDownload,
 ): Promise<DownloadOutcome> {
   const limitConcurrency = pLimit(DOWNLOAD_CONCURRENCY);
   const totals = { savedFileCount: 0, sizeBytes: 0, downloadedFileCount: 0 };
+  const minCachedAt = services.clock.now() - MAX_REUSED_FILE_AGE_MS;
   let firstFailure: PromiseRejectedResult | undefined;
 
   function countFile({ sizeBytes }: SavedTileFile): void {
@@ -69,7 +73,7 @@ export async function downloadAreaTiles(
       result.status === 'fulfilled' ? result.value : [],
     );
     await database.runTransaction(async (transaction) => {
-      await saveTileFiles(transaction, savedFiles);
+      await saveTileFiles(transaction, savedFiles, services.clock.now());
       await saveMapAreaProgress(transaction, areaId, totals);
     });
     return savedFiles.length;
@@ -77,7 +81,7 @@ export async function downloadAreaTiles(
 
   for (const tiles of iterateTileBatches(spans, BATCH_TILE_COUNT)) {
     if (signal.aborted) break;
-    const savedFiles = await listSavedTileFiles(database, tiles);
+    const savedFiles = await listSavedTileFiles(database, tiles, minCachedAt);
     savedFiles.forEach(countFile);
     const savedPaths = new Set(savedFiles.map(getTilePath));
     const missingFiles = tiles
