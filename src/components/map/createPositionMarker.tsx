@@ -34,7 +34,7 @@ function PositionDot({ headingDeg, isStale }: DisplayedPosition) {
   );
 }
 
-/** Returns the GPS dot. A stale one is grey and shows its age. */
+/** Returns the GPS dot. A stale one is grey and shows its age above, clear of the legend. */
 export function createPositionMarker(position: DisplayedPosition, onPress: () => void): MapMarker {
   const { fix, headingDeg, isStale, now } = position;
   const age = isStale ? formatAge(fix.at, now) : null;
@@ -43,10 +43,9 @@ export function createPositionMarker(position: DisplayedPosition, onPress: () =>
     id: 'position',
     coordinate: fix,
     size,
-    anchor: { x: size.width / 2, y: DOT_SIZE.height / 2 },
+    anchor: { x: size.width / 2, y: size.height - DOT_SIZE.height / 2 },
     content: (
-      <View style={styles.marker}>
-        <PositionDot {...position} />
+      <View style={[styles.marker, size]}>
         {age && (
           <View style={styles.age}>
             <Text allowFontScaling={false} numberOfLines={1} style={styles.ageText}>
@@ -54,6 +53,7 @@ export function createPositionMarker(position: DisplayedPosition, onPress: () =>
             </Text>
           </View>
         )}
+        <PositionDot {...position} />
       </View>
     ),
     appearanceKey: age ?? String(headingDeg),
@@ -74,9 +74,9 @@ export function createAccuracyCircle({ fix, isStale }: DisplayedPosition): MapCi
 }
 
 const styles = StyleSheet.create({
-  marker: { alignItems: 'center' },
+  marker: { alignItems: 'center', justifyContent: 'flex-end' },
   age: {
-    marginTop: -spacing.sm,
+    marginBottom: -spacing.sm,
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,
     borderRadius: radii.full,
