@@ -23,8 +23,6 @@ export type PurchaseOutcome =
 
 export type RestoreOutcome = 'restored' | 'nothingToRestore' | 'unavailable';
 
-export type Purchases = ReturnType<typeof createPurchases>;
-
 type PurchasesDependencies = Core & { session: Session; uploads: UploadQueue };
 
 function sendReceipt(api: Api, receipt: string): Promise<Entitlements> {

@@ -13,8 +13,6 @@ export const forecastQueryKeys = {
   refresh: (placeId: string) => ['forecasts', 'refresh', placeId],
 };
 
-export type Forecasts = ReturnType<typeof createForecasts>;
-
 function getStoragePrefix(userId: string): string {
   return `forecast:${userId}:`;
 }
