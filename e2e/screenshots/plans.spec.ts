@@ -167,6 +167,19 @@ test('notification states', async ({ page, phone, server, t, capture }) => {
   await capture('notice-descended');
 });
 
+test('a descent report after a sign-out', async ({ page, phone, t, capture }) => {
+  await phone.launch('/plans');
+  await phone.signInAsNewUser();
+  const planId = await fileNewPlan(page);
+  await phone.setAirplaneMode(true);
+  await page.evaluate(async (id) => {
+    await window.runtime.notices.reportDescent(id);
+    await window.runtime.account.signOut();
+  }, planId);
+  await expect(page.getByText(t('notice.descent.signedOutMessage'))).toBeVisible();
+  await capture('notice-descent-signed-out');
+});
+
 test("another phone's unanswered filing", async ({ page, phone, addPhone, server, t, capture }) => {
   const otherPhone = await addPhone();
   await otherPhone.launch('/plans');

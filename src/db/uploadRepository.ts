@@ -70,6 +70,19 @@ export function listUploads(executor: SqlExecutor, userId: string | null): Promi
   ]);
 }
 
+/** Returns when an account other than `userId` last queued a descent report that is unsent. */
+export async function findOtherAccountReportTime(
+  executor: SqlExecutor,
+  userId: string | null,
+): Promise<Instant | null> {
+  const [row] = await executor.getAll<{ createdAt: Instant | null }>(
+    `SELECT max(created_at) AS createdAt FROM uploads
+     WHERE kind = 'descentReport' AND user_id IS NOT ?`,
+    [userId],
+  );
+  return row?.createdAt ?? null;
+}
+
 export async function hasUpload(executor: SqlExecutor, key: UploadKey): Promise<boolean> {
   const rows = await executor.getAll('SELECT 1 FROM uploads WHERE kind = ? AND subject_id = ?', [
     key.kind,

@@ -193,6 +193,14 @@ describe('descent report banner', () => {
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
+  it('stays after a sign-out, and asks for the account that can send it', async () => {
+    await runtime.account.signOut();
+
+    await openList();
+
+    expect(screen.getByText('Sign in to the account that filed the plan.')).toBeVisible();
+  });
+
   it('says to contact family after an hour', async () => {
     runtime.services.clock.advance(HOUR_MS);
 

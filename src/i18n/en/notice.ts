@@ -65,6 +65,7 @@ export const notice = {
     waitingTitle: 'Descent report waiting to send',
     waitingMessage: 'Open the app when you have a signal.',
     failedTitle: "Descent report hasn't gone out",
+    signedOutMessage: 'Sign in to the account that filed the plan.',
     failedMessage: 'We keep trying until it does.',
     lateMessage: 'Contact your family directly and tell them you are safe, or they may be alerted.',
   },

@@ -66,6 +66,7 @@ export const notice: typeof english = {
     waitingTitle: '下山報告は送信待ちです',
     waitingMessage: '電波のある場所でアプリを開いてください。',
     failedTitle: '下山報告を送信できていません',
+    signedOutMessage: '登山届を提出したアカウントでログインしてください。',
     failedMessage: '届くまで再送を続けます。',
     lateMessage: 'ご家族に直接、無事を伝えてください。下山遅れの通知が届くおそれがあります。',
   },

@@ -100,6 +100,17 @@ describe('descent report', () => {
     ]);
   });
 
+  it('keeps the reminder after a sign-out', async () => {
+    const plan = await fileNewPlan(runtime);
+    await setOnlineAndFlush(runtime, false);
+    await climbAndFinish(runtime, plan);
+
+    await runtime.account.signOut();
+    await runtime.uploads.flushAll();
+
+    expect(runtime.services.notifications.scheduled.size).toBe(1);
+  });
+
   it('cancels the reminder once it is sent after a restart', async () => {
     const plan = await fileNewPlan(runtime);
     await setOnlineAndFlush(runtime, false);

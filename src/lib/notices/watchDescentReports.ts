@@ -20,8 +20,10 @@ export function watchDescentReports({
   let scheduledAt: Instant | null | undefined;
 
   const syncReminder = createCoalescedTask(async () => {
-    const report = uploads.store.getState().uploads.find(({ kind }) => kind === 'descentReport');
-    const at = report ? report.createdAt + DESCENT_REPORT_LATE_MS : null;
+    const queue = uploads.store.getState();
+    const report = queue.uploads.find(({ kind }) => kind === 'descentReport');
+    const queuedAt = report?.createdAt ?? queue.otherAccountReportAt;
+    const at = queuedAt === null ? null : queuedAt + DESCENT_REPORT_LATE_MS;
     if (at === scheduledAt) return;
 
     if (at === null) await notifications.cancel(NOTIFICATION_ID);

@@ -4,11 +4,13 @@ import type { Transaction } from '../../db/database';
 import {
   clearUploadDelays,
   deleteUpload,
+  findOtherAccountReportTime,
   listNextAttempts,
   listUploads,
   resetUpload,
   upsertUpload,
 } from '../../db/uploadRepository';
+import type { Instant } from '../../domain/time/instant';
 import type { Upload, UploadKey, UploadKind } from '../../domain/upload/upload';
 import type { Session } from '../auth/createSession';
 import type { Core } from '../runtime/core';
@@ -22,6 +24,13 @@ import type { UploadHandler } from './uploadHandler';
 
 /** A dispatch reads the whole queue, so the uploads that end within this time share one. */
 const DISPATCH_DELAY_MS = 500;
+
+interface UploadQueueState {
+  /** The current account's queue, oldest first. */
+  uploads: Upload[];
+  /** When a signed-out account queued a descent report, which only its sign-in can send. */
+  otherAccountReportAt: Instant | null;
+}
 
 export interface UploadRequest extends UploadKey {
   /** The subject's owner, which differs from the current account for a climb after a sign-out. */
@@ -40,8 +49,7 @@ export type UploadQueue = ReturnType<typeof createUploadQueue>;
  */
 export function createUploadQueue(dependencies: Core & { session: Session }) {
   const { services, database, session } = dependencies;
-  /** The current account's queue, oldest first. */
-  const store = createStore<{ uploads: Upload[] }>(() => ({ uploads: [] }));
+  const store = createStore<UploadQueueState>(() => ({ uploads: [], otherAccountReportAt: null }));
   const workers = new Map<UploadKind, () => Promise<void>>();
   const syncBackgroundTask = createBackgroundScheduler(services.backgroundTask);
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -52,7 +60,10 @@ export function createUploadQueue(dependencies: Core & { session: Session }) {
     clearTimeout(dispatchTimer);
     dispatchTimer = undefined;
     const userId = session.getOwnerId();
-    store.setState({ uploads: await listUploads(database, userId) });
+    store.setState({
+      uploads: await listUploads(database, userId),
+      otherAccountReportAt: await findOtherAccountReportTime(database, userId),
+    });
 
     const now = services.clock.now();
     const canSend = userId !== null && session.store.getState().status === 'signedIn';
