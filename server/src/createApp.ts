@@ -40,6 +40,10 @@ export function createApp(context: Context, additionalModules: ServerModule[] = 
       // Other origins may embed tiles and public photos. Private responses need a bearer token.
       crossOriginResourcePolicy: { policy: 'cross-origin' },
       strictTransportSecurity: config.publicUrl.startsWith('https:'),
+      // These serve only Internet Explorer and Flash, and add bytes to every reply on a weak signal.
+      xDownloadOptions: false,
+      xPermittedCrossDomainPolicies: false,
+      xXssProtection: false,
     }),
   );
   handler.use(compression({ filter: isCompressible }));

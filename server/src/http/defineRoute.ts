@@ -59,7 +59,7 @@ export function defineJsonRoute<
       : { 204: { description: 'Success' } },
     async handle(input) {
       const result = await definition.handle(input);
-      if (hasBody) input.response.json(z.encode(definition.response, result));
+      if (hasBody) sendJson(input.response, z.encode(definition.response, result));
       else input.response.status(204).end();
     },
   });
@@ -117,6 +117,14 @@ export function defineRawRoute<Schemas extends RequestSchemas, Mode extends Auth
 /** Describes a successful response that is not JSON, for `responses` of a raw route. */
 export function describeContent(mediaType: string, description: string): ResponseConfig {
   return { description, content: { [mediaType]: { schema: { type: 'string' } } } };
+}
+
+/** Unlike `response.json`, it computes no ETag, which a `no-store` response cannot use. */
+function sendJson(response: Response, body: unknown): void {
+  const json = JSON.stringify(body);
+  response.setHeader('Content-Type', 'application/json; charset=utf-8');
+  response.setHeader('Content-Length', Buffer.byteLength(json));
+  response.end(json);
 }
 
 function convertToHttpError(error: z.ZodError): HttpError {

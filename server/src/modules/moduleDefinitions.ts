@@ -18,16 +18,17 @@ import { trackPointsModule } from './trackPoints/trackPointsModule';
 import { weatherModule } from './weather/weatherModule';
 import { webAssetsModule } from './webAssets/webAssetsModule';
 
+/** Express tries routes in this order, so the most frequently requested modules come first. */
 export const MODULE_DEFINITIONS: ModuleDefinition[] = [
-  healthModule,
+  liveModule,
   tilesModule,
+  healthModule,
   placesModule,
   authModule,
   accountModule,
   plansModule,
   noticesModule,
   climbsModule,
-  liveModule,
   shareModule,
   webAssetsModule,
   trackPointsModule,

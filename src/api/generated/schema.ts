@@ -1,22 +1,27 @@
 // Generated from server/openapi.json by `npm run api:generate`.
 
 export interface paths {
-    "/health": {
+    "/live": {
         parameters: {
             query?: never;
             header?: never;
             path?: never;
             cookie?: never;
         };
-        /** Check that the server and its database answer */
-        get: {
+        get?: never;
+        /** Share the newest position, with the track before it and any change of the climb */
+        put: {
             parameters: {
                 query?: never;
                 header?: never;
                 path?: never;
                 cookie?: never;
             };
-            requestBody?: never;
+            requestBody: {
+                content: {
+                    "application/json": components["schemas"]["LiveUpdate"];
+                };
+            };
             responses: {
                 /** @description Success */
                 200: {
@@ -24,10 +29,7 @@ export interface paths {
                         [name: string]: unknown;
                     };
                     content: {
-                        "application/json": {
-                            /** @enum {string} */
-                            status: "ok";
-                        };
+                        "application/json": components["schemas"]["LiveResult"];
                     };
                 };
                 /** @description Error */
@@ -41,7 +43,6 @@ export interface paths {
                 };
             };
         };
-        put?: never;
         post?: never;
         delete?: never;
         options?: never;
@@ -193,6 +194,54 @@ export interface paths {
                 };
             };
         };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/health": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Check that the server and its database answer */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            /** @enum {string} */
+                            status: "ok";
+                        };
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
         delete?: never;
         options?: never;
         head?: never;
@@ -1275,55 +1324,6 @@ export interface paths {
                 };
             };
         };
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/live": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get?: never;
-        /** Share the newest position, with the track before it and any change of the climb */
-        put: {
-            parameters: {
-                query?: never;
-                header?: never;
-                path?: never;
-                cookie?: never;
-            };
-            requestBody: {
-                content: {
-                    "application/json": components["schemas"]["LiveUpdate"];
-                };
-            };
-            responses: {
-                /** @description Success */
-                200: {
-                    headers: {
-                        [name: string]: unknown;
-                    };
-                    content: {
-                        "application/json": components["schemas"]["LiveResult"];
-                    };
-                };
-                /** @description Error */
-                default: {
-                    headers: {
-                        [name: string]: unknown;
-                    };
-                    content: {
-                        "application/json": components["schemas"]["Error"];
-                    };
-                };
-            };
-        };
-        post?: never;
         delete?: never;
         options?: never;
         head?: never;
@@ -2632,12 +2632,114 @@ export interface paths {
 export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
+        LiveResult: {
+            /** @description False when the position may not be shared */
+            isStored: boolean;
+            shareEnabled: boolean;
+        };
         Error: {
             code: string;
             message: string;
             details?: {
                 [key: string]: unknown;
             };
+        };
+        LiveUpdate: {
+            lat: number;
+            lon: number;
+            elevationM?: number | null;
+            accuracyM?: number | null;
+            batteryPercent?: number | null;
+            isOffRoute?: boolean;
+            progress?: components["schemas"]["LiveProgress"];
+            /** Format: date-time */
+            at: string;
+            /** @description True when the way from the previous shared fix is unknown */
+            isAfterGap?: boolean;
+            /** Format: uuid */
+            climbId: string;
+            /** @description The fixes since the last acknowledged position, oldest first */
+            track?: {
+                lat: number;
+                lon: number;
+                /** Format: date-time */
+                at: string;
+                /** @description True when the way from the previous shared fix is unknown */
+                isAfterGap?: boolean;
+            }[];
+            climb?: components["schemas"]["ClimbUpload"];
+        };
+        LiveProgress: {
+            /** @description Of the route that this is measured on */
+            routeRevision: number;
+            distanceM: number;
+            nextPointIndex: number;
+            /** @description For each route point, the time passed, or from nextPointIndex on, the ETA */
+            pointTimes: (string | null)[];
+            /** Format: date-time */
+            lateFinishEta?: string | null;
+        };
+        ClimbUpload: {
+            title: string;
+            route: components["schemas"]["ClimbRoute"] | null;
+            /** Format: date-time */
+            plannedDescentAt: string | null;
+            partySize: number | null;
+            gear: string;
+            escapeNote: string;
+            hasTurnedBack: boolean;
+            hasChangedRoute: boolean;
+            /**
+             * Format: date-time
+             * @description At the route's last point
+             */
+            arrivedAt: string | null;
+            overnightStay: {
+                /** Format: date-time */
+                since: string;
+                name: string | null;
+                englishName: string | null;
+            } | null;
+            /** @description An upload with a lower one is ignored */
+            revision: number;
+            /** @enum {string} */
+            state: "active" | "paused" | "finished";
+            /** Format: date-time */
+            startedAt: string;
+            /** Format: date-time */
+            endedAt: string | null;
+            /** Format: uuid */
+            planId: string | null;
+            distanceM: number;
+            ascentM: number;
+            paceFactor: number;
+            /** @description The phone's sharing switch at this upload */
+            isShared: boolean;
+        };
+        ClimbRoute: {
+            /** @description Changes whenever the route does */
+            revision: number;
+            path: {
+                lat: number;
+                lon: number;
+                elevationM: number | null;
+                /** @description Along the unsimplified route */
+                distanceM: number;
+                isUntracedFromPrev?: boolean;
+            }[];
+            points: {
+                lat: number;
+                lon: number;
+                elevationM: number | null;
+                /** @description Along the unsimplified route */
+                distanceM: number;
+                name: string | null;
+                englishName: string | null;
+                /** @enum {string|null} */
+                kind: "summit" | "pass" | "junction" | "trailhead" | "hut" | "water" | null;
+                standardMinFromPrev: number;
+                isOvernightStop: boolean;
+            }[];
         };
         TileSource: {
             credit: {
@@ -2827,31 +2929,6 @@ export interface components {
                 plannedTimes: string[];
             };
         };
-        ClimbRoute: {
-            /** @description Changes whenever the route does */
-            revision: number;
-            path: {
-                lat: number;
-                lon: number;
-                elevationM: number | null;
-                /** @description Along the unsimplified route */
-                distanceM: number;
-                isUntracedFromPrev?: boolean;
-            }[];
-            points: {
-                lat: number;
-                lon: number;
-                elevationM: number | null;
-                /** @description Along the unsimplified route */
-                distanceM: number;
-                name: string | null;
-                englishName: string | null;
-                /** @enum {string|null} */
-                kind: "summit" | "pass" | "junction" | "trailhead" | "hut" | "water" | null;
-                standardMinFromPrev: number;
-                isOvernightStop: boolean;
-            }[];
-        };
         OpenClimb: {
             /** Format: uuid */
             id: string;
@@ -2870,83 +2947,6 @@ export interface components {
             state: "active" | "paused" | "finished";
             /** Format: date-time */
             endedAt: string | null;
-        };
-        ClimbUpload: {
-            title: string;
-            route: components["schemas"]["ClimbRoute"] | null;
-            /** Format: date-time */
-            plannedDescentAt: string | null;
-            partySize: number | null;
-            gear: string;
-            escapeNote: string;
-            hasTurnedBack: boolean;
-            hasChangedRoute: boolean;
-            /**
-             * Format: date-time
-             * @description At the route's last point
-             */
-            arrivedAt: string | null;
-            overnightStay: {
-                /** Format: date-time */
-                since: string;
-                name: string | null;
-                englishName: string | null;
-            } | null;
-            /** @description An upload with a lower one is ignored */
-            revision: number;
-            /** @enum {string} */
-            state: "active" | "paused" | "finished";
-            /** Format: date-time */
-            startedAt: string;
-            /** Format: date-time */
-            endedAt: string | null;
-            /** Format: uuid */
-            planId: string | null;
-            distanceM: number;
-            ascentM: number;
-            paceFactor: number;
-            /** @description The phone's sharing switch at this upload */
-            isShared: boolean;
-        };
-        LiveResult: {
-            /** @description False when the position may not be shared */
-            isStored: boolean;
-            shareEnabled: boolean;
-        };
-        LiveUpdate: {
-            lat: number;
-            lon: number;
-            elevationM?: number | null;
-            accuracyM?: number | null;
-            batteryPercent?: number | null;
-            isOffRoute?: boolean;
-            progress?: components["schemas"]["LiveProgress"];
-            /** Format: date-time */
-            at: string;
-            /** @description True when the way from the previous shared fix is unknown */
-            isAfterGap?: boolean;
-            /** Format: uuid */
-            climbId: string;
-            /** @description The fixes since the last acknowledged position, oldest first */
-            track?: {
-                lat: number;
-                lon: number;
-                /** Format: date-time */
-                at: string;
-                /** @description True when the way from the previous shared fix is unknown */
-                isAfterGap?: boolean;
-            }[];
-            climb?: components["schemas"]["ClimbUpload"];
-        };
-        LiveProgress: {
-            /** @description Of the route that this is measured on */
-            routeRevision: number;
-            distanceM: number;
-            nextPointIndex: number;
-            /** @description For each route point, the time passed, or from nextPointIndex on, the ETA */
-            pointTimes: (string | null)[];
-            /** Format: date-time */
-            lateFinishEta?: string | null;
         };
         ShareSnapshot: {
             /** Format: date-time */
