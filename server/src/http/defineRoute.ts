@@ -74,7 +74,7 @@ export function defineRawRoute<Schemas extends RequestSchemas, Mode extends Auth
 ): Route {
   const { method, path, summary, auth, multipartParser, maxBodyBytes } = definition;
   const { params, query, body } = definition.request;
-  const requestSchema = z.object(definition.request);
+  const requestSchema = z.compile(z.object(definition.request));
   const bodyMediaType = multipartParser ? 'multipart/form-data' : 'application/json';
   const parseBody = promisify(
     multipartParser ?? express.json({ limit: maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES }),

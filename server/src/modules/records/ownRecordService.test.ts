@@ -64,6 +64,23 @@ describe('the backup', () => {
     expect(await getTrack(id)).toHaveLength(2000);
   });
 
+  it('stores overlapping batches that arrive together once', async () => {
+    const id = await createFinishedClimb(owner);
+    const points = buildTrackPoints(300);
+    const send = (batch) =>
+      owner.http.post(`/climbs/${id}/track-points`).send({ points: batch }).expect(204);
+
+    await Promise.all([send(points.slice(0, 200)), send(points.slice(100)), send(points)]);
+
+    expect(await getTrack(id)).toEqual(points);
+  });
+
+  it('stores a point that one batch repeats once', async () => {
+    const [point] = buildTrackPoints();
+
+    expect(await getTrack(await createRecord(owner, {}, [point, point]))).toEqual([point]);
+  });
+
   it('refuses more than 2,000 track points in one request', async () => {
     const id = await createFinishedClimb(owner);
     const points = buildTrackPoints(2001);

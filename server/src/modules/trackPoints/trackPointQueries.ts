@@ -7,7 +7,10 @@ function formatArrayLiteral(values: (number | null)[]): string {
   return `{${JSON.stringify(values).slice(1, -1)}}`;
 }
 
-/** Ignores each point whose time is already stored, and returns the number of new points. */
+/**
+ * Ignores each point whose time is already stored, and returns the number of new points. The caller
+ * holds `lockClimbContent`, which makes the slower ON CONFLICT unnecessary.
+ */
 export async function insertTrackPoints(
   manager: EntityManager,
   climbId: string,
@@ -21,12 +24,16 @@ export async function insertTrackPoints(
     points.map((point) => point.accuracyM),
   ];
   const [{ insertedCount }] = await manager.query<[{ insertedCount: number }]>(
-    `WITH inserted AS (
-       INSERT INTO track_points (climb_id, t, lat, lon, alt_m, accuracy_m)
-       SELECT $1, to_timestamp(time_ms / 1000), lat, lon, alt_m, accuracy_m
+    `WITH received AS (
+       SELECT DISTINCT ON (t) to_timestamp(time_ms / 1000) AS t, lat, lon, alt_m, accuracy_m
        FROM unnest($2::float8[], $3::float8[], $4::float8[], $5::float8[], $6::float8[])
          AS point (time_ms, lat, lon, alt_m, accuracy_m)
-       ON CONFLICT DO NOTHING
+       ORDER BY t
+     ), inserted AS (
+       INSERT INTO track_points (climb_id, t, lat, lon, alt_m, accuracy_m)
+       SELECT $1, * FROM received
+       WHERE t NOT IN (SELECT t FROM track_points WHERE climb_id = $1
+         AND t BETWEEN (SELECT min(t) FROM received) AND (SELECT max(t) FROM received))
        RETURNING 1
      )
      SELECT count(*)::int AS "insertedCount" FROM inserted`,
