@@ -11,6 +11,7 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 jest.mock('expo-image-picker', () => ({
   VideoExportPreset: {},
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
@@ -50,6 +51,13 @@ it('converts a HEIC photo to JPEG and releases its bitmap', async () => {
     takenAt: null,
   });
   expect(image.release).toHaveBeenCalled();
+});
+
+it('prepares the photo that Android kept after ending the app', async () => {
+  const asset = { type: 'image', uri: 'file:///photo.jpg', width: 4032, height: 3024 };
+  ImagePicker.getPendingResultAsync.mockResolvedValue({ canceled: false, assets: [asset] });
+
+  expect(await deviceMediaPicker.takeInterruptedMedia()).toMatchObject([{ kind: 'photo' }]);
 });
 
 it('scales only the thumbnail of a 12-megapixel photo', async () => {

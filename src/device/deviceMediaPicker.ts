@@ -78,6 +78,13 @@ async function prepareMedia(asset: ImagePicker.ImagePickerAsset): Promise<Picked
   return { ...media, sizeBytes: new File(media.uri).size, takenAt };
 }
 
+/** One at a time, because 30 decoded photos do not fit in memory. */
+async function prepareAssets(assets: ImagePicker.ImagePickerAsset[]): Promise<PickedMedia[]> {
+  const items: PickedMedia[] = [];
+  for (const asset of assets) items.push(await prepareMedia(asset));
+  return items;
+}
+
 export const deviceMediaPicker: MediaPicker = {
   async pickMedia(source) {
     // The system's library picker needs no permission.
@@ -86,10 +93,12 @@ export const deviceMediaPicker: MediaPicker = {
     }
     const result = await launchPicker(source);
     if (result.canceled) return { status: 'cancelled' };
+    return { status: 'picked', items: await prepareAssets(result.assets) };
+  },
 
-    // One at a time, because 30 decoded photos do not fit in memory.
-    const items: PickedMedia[] = [];
-    for (const asset of result.assets) items.push(await prepareMedia(asset));
-    return { status: 'picked', items };
+  async takeInterruptedMedia() {
+    const result = await ImagePicker.getPendingResultAsync();
+    if (result && 'code' in result) throw new Error(`The picker failed: ${result.message}`);
+    return prepareAssets(result?.assets ?? []);
   },
 };

@@ -23,4 +23,6 @@ export type MediaPickResult =
 
 export interface MediaPicker {
   pickMedia(source: MediaSource): Promise<MediaPickResult>;
+  /** Returns, once, the result of a `pickMedia` during which the system ended the app's screen. */
+  takeInterruptedMedia(): Promise<PickedMedia[]>;
 }

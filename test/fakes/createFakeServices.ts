@@ -61,7 +61,10 @@ export async function createFakeServices(overrides = {}) {
     files: createFakeFiles(connectivity),
     location: createFakeLocation(),
     MapView: FakeMapView,
-    mediaPicker: { pickMedia: jest.fn(async () => ({ status: 'cancelled' })) },
+    mediaPicker: {
+      pickMedia: jest.fn(async () => ({ status: 'cancelled' })),
+      takeInterruptedMedia: jest.fn(async () => []),
+    },
     notifications: createFakeNotifications(),
     openDatabase: sqlite.openDatabase,
     printer: { printHtml: jest.fn(async () => {}) },

@@ -56,6 +56,7 @@ export const previewDocumentPicker: DocumentPicker = {
 };
 
 export const previewMediaPicker: MediaPicker = {
+  takeInterruptedMedia: async () => [],
   async pickMedia(source) {
     if (source === 'library') {
       const files = await chooseFiles({ accept: 'image/*,video/*', multiple: true });

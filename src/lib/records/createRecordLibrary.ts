@@ -2,6 +2,7 @@ import type { Plan } from '../../domain/plan/plan';
 import type { RecordView } from '../../domain/record/recordView';
 import { createRoute } from '../../domain/route/createRoute';
 import { createMediaLibrary } from '../media/createMediaLibrary';
+import { createMediaPicking } from '../media/createMediaPicking';
 import { createNoteLibrary } from './createNoteLibrary';
 import { createRecordReader } from './createRecordReader';
 import { createRecordSync } from './createRecordSync';
@@ -13,6 +14,7 @@ import type { RecordDependencies } from './recordDependencies';
 export function createRecordLibrary(runtime: Omit<RecordDependencies, 'trackCache'>) {
   const dependencies = { ...runtime, trackCache: createTrackCache() };
   const { services, places, plans } = dependencies;
+  const media = createMediaLibrary(dependencies);
   const sync = createRecordSync(dependencies);
 
   /** Returns null, and creates nothing, when the track has no two distinct positions. */
@@ -28,7 +30,8 @@ export function createRecordLibrary(runtime: Omit<RecordDependencies, 'trackCach
   }
 
   return {
-    ...createMediaLibrary(dependencies),
+    ...media,
+    ...createMediaPicking(services.mediaPicker, media.addMedia),
     ...createNoteLibrary(dependencies),
     ...createRecordWriter(dependencies),
     ...createRecordReader(dependencies, sync),

@@ -53,7 +53,7 @@ export function createRuntime(services: Services) {
   async function loadStoredState(): Promise<void> {
     await session.start();
     // The climb's observers start before the climb, and their failure must not stop navigation.
-    const features = [uploads, position, mapAreas, plans, account];
+    const features = [uploads, position, mapAreas, plans, records, account];
     const results = await Promise.allSettled([
       restoreLanguage(),
       ...features.map((feature) => feature.start()),
