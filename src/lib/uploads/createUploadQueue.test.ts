@@ -84,6 +84,50 @@ it.each([
   expect(getSentIds(runtime, 'note')).toEqual(expectedIds);
 });
 
+describe('a health check in flight', () => {
+  /** Flushes offline, then reconnects and calls `onHealthCheck` while the check is in flight. */
+  async function flushWithHealthCheck(runtime, onHealthCheck) {
+    const { api, connectivity } = runtime.services;
+    connectivity.setOnline(false);
+    await enqueue(runtime, 'note', 'a', { delayMs: MINUTE_MS });
+    jest.spyOn(api, 'request').mockImplementationOnce(async () => {
+      connectivity.setOnline(true);
+      await onHealthCheck();
+    });
+    await runtime.uploads.flushAll();
+  }
+
+  it('does not postpone the upload when it fails after a reconnection', async () => {
+    const runtime = await startQueue();
+
+    await flushWithHealthCheck(runtime, async () => {
+      throw createNetworkError('timeout');
+    });
+
+    expect(getSentIds(runtime, 'note')).toEqual(['a']);
+  });
+
+  it('does not release an upload that gains a dependency', async () => {
+    const runtime = await startQueue();
+    runtime.services.api.respond('put /climb', createApiError(500, 'internal_error'));
+
+    await flushWithHealthCheck(runtime, async () => {
+      await enqueue(runtime, 'climb', 'c');
+      await enqueue(runtime, 'note', 'a', { dependencies: [{ kind: 'climb', subjectId: 'c' }] });
+    });
+
+    expect(getSentIds(runtime, 'note')).toEqual([]);
+  });
+
+  it('does not release an upload after a sign-out', async () => {
+    const runtime = await startQueue();
+
+    await flushWithHealthCheck(runtime, () => runtime.session.signOut());
+
+    expect(getSentIds(runtime, 'note')).toEqual([]);
+  });
+});
+
 it('does not read the whole queue again after each upload', async () => {
   const runtime = await startQueue();
   for (let id = 0; id < 100; id++) await enqueue(runtime, 'note', `${id}`, { delayMs: MINUTE_MS });

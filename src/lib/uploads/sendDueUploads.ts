@@ -36,24 +36,38 @@ export async function sendDueUploads(
   { kind, handler, onQueueChange }: UploadWork,
 ): Promise<void> {
   const { services, database, session } = dependencies;
+  const { connectivity, clock } = services;
   let lastErrorCode: string | null = null;
 
-  for (;;) {
+  async function findNextAttempt() {
     const authorization = await session.getAuthorization();
-    if (!authorization) return;
-    const dueFilter = { userId: authorization.userId, kind, now: services.clock.now() };
+    if (!authorization) return null;
+    const dueFilter = { userId: authorization.userId, kind, now: clock.now() };
     const upload = await findOldestDueUpload(database, dueFilter);
-    if (!upload) return;
+    return upload && { authorization, dueFilter, upload };
+  }
 
-    const isConnectionInDoubt =
-      !services.connectivity.isOnline() || lastErrorCode === NETWORK_ERROR_CODE;
-    if (isConnectionInDoubt && !(await isServerReachable(services))) {
-      await postponeDueUploads(database, dueFilter, {
-        errorCode: NETWORK_ERROR_CODE,
-        nextAttemptAt: calculateRetryTime(handler, upload, services.clock.now()),
-      });
-      return onQueueChange();
+  for (;;) {
+    let attempt = await findNextAttempt();
+    if (!attempt) return;
+
+    const wasOffline = !connectivity.isOnline();
+    if (wasOffline || lastErrorCode === NETWORK_ERROR_CODE) {
+      // A check that predates a reconnection must not restore the backoff that it cleared.
+      const isConnected =
+        (await isServerReachable(services)) || (wasOffline && connectivity.isOnline());
+      if (!isConnected) {
+        await postponeDueUploads(database, attempt.dueFilter, {
+          errorCode: NETWORK_ERROR_CODE,
+          nextAttemptAt: calculateRetryTime(handler, attempt.upload, clock.now()),
+        });
+        return onQueueChange();
+      }
+      // During the check, the upload can gain a dependency, be discarded or lose its session.
+      attempt = await findNextAttempt();
+      if (!attempt) return;
     }
+    const { authorization, upload } = attempt;
     lastErrorCode = await attemptUpload(dependencies, authorization, handler, upload);
     onQueueChange();
   }
