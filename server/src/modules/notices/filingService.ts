@@ -71,9 +71,14 @@ export async function filePlan(context: Context, key: PlanKey): Promise<PlanNoti
   const plan = await getPlan(manager, key);
   const isUpToDate =
     plan.noticeState === 'filed' && plan.filedEditedAt?.getTime() === plan.editedAt.getTime();
-  if (isUpToDate || plan.descendedAt) return plan;
+  if (isUpToDate) return plan;
 
   const provider = requireProvider(context.providers, 'notice');
+  if (plan.descendedAt) {
+    // The report can have reached the system before an earlier attempt, which then stayed open.
+    await provider.reportDescent(plan.id, plan.descendedAt);
+    return plan;
+  }
   const account = await manager.findOneBy(NoticeAccount, { userId: key.userId });
   const unmet = listUnmetRequirements(plan, account);
   if (!account || unmet.length > 0) {
