@@ -5,12 +5,6 @@ import { buildClimbUpload, type ClimbUploadBody } from './builders/buildClimbUpl
 import { createSignedInUser } from './createSignedInUser';
 import type { TestServer } from './startTestServer';
 
-/** Returns the instant of a clock time in Japan, on the test clock's day or `dayOffset` later. */
-export function getJapanTime(clockTime: string, dayOffset = 0): string {
-  const instantMs = Date.parse(`2026-08-01T${clockTime}:00+09:00`) + dayOffset * 86_400_000;
-  return new Date(instantMs).toISOString();
-}
-
 /** Creates a user who has sharing on, with the requests that their phone and a watcher make. */
 export async function createClimber(server: TestServer, fields: Partial<User> = {}) {
   const user = await createSignedInUser(server, { shareEnabled: true, ...fields });

@@ -1,5 +1,5 @@
 import type { WatchedClimb } from '../../src/modules/share/shareSchemas';
-import { getJapanTime } from '../createClimber';
+import { getJapanTime } from '../createTestClock';
 import { buildClimbRoute } from './buildClimbUpload';
 
 type Position = NonNullable<WatchedClimb['position']>;

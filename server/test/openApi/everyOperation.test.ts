@@ -78,10 +78,13 @@ const owner = await createOwner();
 describe.each(OPERATIONS.map((operation) => [operation.name, operation]))('%s', (_, operation) => {
   const example = buildExample(operation.schema, owner.resourceId);
   // A search page repeats its query, which is no leak.
-  const probe = { ...example, query: { ...example.query, ...(example.query.q && { q: 'conf' }) } };
+  const nonEchoingInput = {
+    ...example,
+    query: { ...example.query, ...(example.query.q && { q: 'conf' }) },
+  };
 
   it('gives a visitor nothing private', async () => {
-    const { status, text } = await callOperation(operation, probe);
+    const { status, text } = await callOperation(operation, nonEchoingInput);
 
     expect(status).not.toBe(500);
     expect(text).not.toContain(PRIVATE_TEXT);
@@ -91,8 +94,8 @@ describe.each(OPERATIONS.map((operation) => [operation.name, operation]))('%s', 
   it("neither shows nor changes another user's data", async () => {
     const rowsBefore = await listRowsOf(owner);
     const otherUser = await createSignedInUser(server);
-    const request = JSON.stringify(probe).replaceAll(PRIVATE_TEXT, 'other');
-    const input = example.body?.chunk ? probe : JSON.parse(request);
+    const request = JSON.stringify(nonEchoingInput).replaceAll(PRIVATE_TEXT, 'other');
+    const input = example.body?.chunk ? nonEchoingInput : JSON.parse(request);
 
     const { status, text } = await callOperation(operation, input, otherUser);
 
@@ -104,10 +107,10 @@ describe.each(OPERATIONS.map((operation) => [operation.name, operation]))('%s', 
   it('never fails on an extreme value in any field', { timeout: 120_000 }, async () => {
     const user = operation.requiresSession ? await createOwner() : undefined;
     const validInput = buildExample(operation.schema, user?.resourceId ?? owner.resourceId);
-    const isVersion = ({ label }) => Number(VERSION_FIELD_PATTERN.test(label));
+    const getSortRank = ({ label }) => Number(VERSION_FIELD_PATTERN.test(label));
     const mutations = listMutations(validInput)
       .filter(({ label }) => !/^\.(params|query)=/.test(label))
-      .sort((first, second) => isVersion(first) - isVersion(second));
+      .sort((first, second) => getSortRank(first) - getSortRank(second));
 
     // A refused example would hide every failure behind the same refusal.
     expect((await callOperation(operation, validInput, user)).text).not.toContain(

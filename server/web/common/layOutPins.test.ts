@@ -24,7 +24,7 @@ describe('layOutPins', () => {
     expect(layOutPins([buildPin(200, 100)], constraints)[0].labelSide).toBe('left');
   });
 
-  it('hides the later of two pins at one place', () => {
+  it('hides the later of two pins at one position', () => {
     const layouts = layOutPins([buildPin(200, 100), buildPin(205, 100)], CONSTRAINTS);
 
     expect(layouts.map(({ isVisible }) => isVisible)).toEqual([true, false]);

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
-import { createClimber, getJapanTime } from '../../../test/createClimber';
+import { createClimber } from '../../../test/createClimber';
 import { createSignedInUser } from '../../../test/createSignedInUser';
+import { getJapanTime } from '../../../test/createTestClock';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 
 const server = await setUpTestServer();

@@ -13,11 +13,11 @@ const ENDED_AT = '2026-07-31T20:50:00.000Z';
 async function startClimb() {
   const user = await createSignedInUser(server);
   const id = randomUUID();
-  const upload = (overrides = {}) =>
+  const uploadClimb = (overrides = {}) =>
     user.http.put(`/climbs/${id}`).send(buildClimbUpload(overrides));
-  await upload().expect(200);
+  await uploadClimb().expect(200);
   const readClimb = () => server.dataSource.manager.findOneByOrFail(Climb, { id });
-  return { user, id, upload, readClimb };
+  return { user, id, uploadClimb, readClimb };
 }
 
 describe('PUT /climbs/{id}', () => {
@@ -33,27 +33,27 @@ describe('PUT /climbs/{id}', () => {
   });
 
   it('ignores a revision that is older than the stored one', async () => {
-    const { upload, readClimb } = await startClimb();
-    await upload({ revision: 3, state: 'paused', distanceM: 900 });
+    const { uploadClimb, readClimb } = await startClimb();
+    await uploadClimb({ revision: 3, state: 'paused', distanceM: 900 });
 
-    const response = await upload({ revision: 2, distanceM: 400 });
+    const response = await uploadClimb({ revision: 2, distanceM: 400 });
 
     expect(response.body).toEqual({ state: 'paused', endedAt: null });
     expect(await readClimb()).toMatchObject({ revision: 3, distanceM: 900 });
   });
 
   it('caps the end at the time of receipt', async () => {
-    const { upload } = await startClimb();
+    const { uploadClimb } = await startClimb();
 
-    const response = await upload({ state: 'finished', endedAt: '2030-01-01T00:00:00Z' });
+    const response = await uploadClimb({ state: 'finished', endedAt: '2030-01-01T00:00:00Z' });
 
     expect(response.body.endedAt).toBe(server.clock.now().toISOString());
   });
 
   it('refuses a finished climb without an end', async () => {
-    const { upload } = await startClimb();
+    const { uploadClimb } = await startClimb();
 
-    const response = await upload({ state: 'finished' });
+    const response = await uploadClimb({ state: 'finished' });
 
     expect(response.body).toMatchObject({ code: 'validation_failed' });
   });
@@ -97,20 +97,20 @@ describe('POST /climbs/{id}/finish', () => {
   });
 
   it('is not undone by a later upload from the recording phone', async () => {
-    const { user, id, upload, readClimb } = await startClimb();
+    const { user, id, uploadClimb, readClimb } = await startClimb();
     await user.http.post(`/climbs/${id}/finish`);
 
-    const response = await upload({ revision: 7, distanceM: 4000 });
+    const response = await uploadClimb({ revision: 7, distanceM: 4000 });
 
     expect(response.body.state).toBe('finished');
     expect(await readClimb()).toMatchObject({ state: 'finished', distanceM: 4000 });
   });
 
   it("takes the recording phone's end when that is earlier", async () => {
-    const { user, id, upload } = await startClimb();
+    const { user, id, uploadClimb } = await startClimb();
     await user.http.post(`/climbs/${id}/finish`);
 
-    const response = await upload({ revision: 2, state: 'finished', endedAt: ENDED_AT });
+    const response = await uploadClimb({ revision: 2, state: 'finished', endedAt: ENDED_AT });
 
     expect(response.body.endedAt).toBe(ENDED_AT);
   });

@@ -3,15 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { buildClimbRoute, buildClimbUpload } from '../../../test/builders/buildClimbUpload';
-import { createClimber, getJapanTime, startSharedClimb } from '../../../test/createClimber';
+import { createClimber, startSharedClimb } from '../../../test/createClimber';
+import { getJapanTime } from '../../../test/createTestClock';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 import { LivePosition } from './livePosition.entity';
 
 const server = await setUpTestServer();
-
-function setTime(clockTime) {
-  server.clock.setTime(getJapanTime(clockTime));
-}
 
 function buildFix(clockTime, lat, isAfterGap = false) {
   return { at: getJapanTime(clockTime), lat, lon: 137.65, isAfterGap };
@@ -27,7 +24,7 @@ async function listStoredLatitudes({ climbId }) {
   return (await server.dataSource.manager.find(LivePosition, options)).map(({ lat }) => lat);
 }
 
-beforeEach(() => setTime('12:00'));
+beforeEach(() => server.clock.setJapanTime('12:00'));
 
 describe('PUT /live', () => {
   it('accepts a body of only climbId, lat, lon and at', async () => {
@@ -52,7 +49,7 @@ describe('PUT /live', () => {
       lat: 36.25 + index * 1e-5,
       lon: 137.65,
     }));
-    setTime('15:00');
+    server.clock.setJapanTime('15:00');
 
     await climber.sendPosition({
       lat: 36.27,
@@ -172,11 +169,11 @@ describe('the order of positions', () => {
     expect((await climber.getWatchedClimb()).position.at).toBe(getJapanTime('12:00'));
   });
 
-  it('neither moves back nor looks fresher when a phone with a fast clock repeats itself', async () => {
+  it('keeps the position and its time when a phone with a fast clock resends fixes', async () => {
     const climber = await startSharedClimb(server);
     await climber.sendPosition(buildFix('12:55', 36));
     await climber.sendPosition(buildFix('13:00', 37));
-    setTime('12:10');
+    server.clock.setJapanTime('12:10');
 
     await climber.sendPosition(buildFix('12:55', 36));
     await climber.sendPosition(buildFix('13:00', 37));
@@ -185,10 +182,10 @@ describe('the order of positions', () => {
     expect(position).toMatchObject({ lat: 37, at: getJapanTime('12:00') });
   });
 
-  it('moves on after one position with a time far in the future', async () => {
+  it('accepts a new position after one with a time far in the future', async () => {
     const climber = await startSharedClimb(server);
     await climber.sendPosition({ at: '2040-01-01T00:00:00Z', lat: 36 });
-    setTime('12:05');
+    server.clock.setJapanTime('12:05');
 
     await climber.sendPosition({ lat: 37 });
 
@@ -219,8 +216,8 @@ describe('the sharing switch', () => {
   });
 
   it.each([
-    ['heard of both changes', ['off', 'on']],
-    ['heard only that it is on again', ['on']],
+    ['received both changes', ['off', 'on']],
+    ['received only the change to on', ['on']],
   ])('leaks no fix from between off and on when the server %s', async (_, changes) => {
     const climber = await startSharedClimb(server);
     await climber.sendPosition(buildFix('07:00', 36));
@@ -272,16 +269,16 @@ describe('the sharing switch', () => {
   });
 
   it.each([
-    ['after the server heard that it is off', true],
-    ['before the server heard that it is off', false],
-  ])('reveals no change of the climb that arrives %s', async (_, isServerTold) => {
+    ['after the server received the change to off', true],
+    ['before the server received the change to off', false],
+  ])('reveals no change of the climb that arrives %s', async (_, hasReceivedChange) => {
     const climber = await startSharedClimb(server);
     await climber.sendPosition({ at: getJapanTime('07:00') });
-    if (isServerTold) await climber.setSharing(false, getJapanTime('08:00'));
+    if (hasReceivedChange) await climber.setSharing(false, getJapanTime('08:00'));
     const before = await climber.getWatchedClimb();
 
     await climber.uploadClimb({
-      isShared: isServerTold,
+      isShared: hasReceivedChange,
       state: 'paused',
       hasTurnedBack: true,
       route: buildClimbRoute({ revision: 2 }),

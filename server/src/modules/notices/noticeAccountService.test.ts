@@ -35,6 +35,7 @@ it('refuses a wrong password without ending the session', async () => {
   const { body } = await linkAccount(REFUSED_NOTICE_PASSWORD).expect(422);
 
   expect(body.code).toBe('notice_credentials_refused');
+  await user.http.get('/account').expect(200);
 });
 
 it('limits attempts', async () => {

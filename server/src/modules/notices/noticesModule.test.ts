@@ -291,7 +291,7 @@ describe('cancellation', () => {
     expect((await readPlan())?.noticeState).toBe('filed');
   });
 
-  it('gives way to a descent report that is still waiting', async () => {
+  it('is replaced by a pending descent report', async () => {
     await filePlan();
     setMode('unavailable');
     await reportDescent();
@@ -302,7 +302,7 @@ describe('cancellation', () => {
     expect(getFilingState()).toBe('descended');
   });
 
-  it("of all open filings leaves other users' alone", async () => {
+  it("of all open filings leaves other users' filings unchanged", async () => {
     await filePlan();
     await cancelOpenFilings(server.context, (await createSignedInUser(server)).id);
     expect(getFilingState()).toBe('filed');

@@ -67,10 +67,14 @@ describe('the backup', () => {
   it('stores overlapping batches that arrive together once', async () => {
     const id = await createFinishedClimb(owner);
     const points = buildTrackPoints(300);
-    const send = (batch) =>
+    const sendBatch = (batch) =>
       owner.http.post(`/climbs/${id}/track-points`).send({ points: batch }).expect(204);
 
-    await Promise.all([send(points.slice(0, 200)), send(points.slice(100)), send(points)]);
+    await Promise.all([
+      sendBatch(points.slice(0, 200)),
+      sendBatch(points.slice(100)),
+      sendBatch(points),
+    ]);
 
     expect(await getTrack(id)).toEqual(points);
   });
@@ -225,7 +229,7 @@ describe('a deleted record', async () => {
     expect(await readdir(path.join(server.context.config.mediaDirectory, user.id))).toEqual([]);
   });
 
-  it('is not brought back by a late upload', async () => {
+  it('is not restored by a late upload', async () => {
     expect((await user.http.put(`/records/${id}`).send(buildRecordUpload())).status).toBe(404);
   });
 

@@ -4,31 +4,28 @@ import { beforeEach, describe, expect, it } from 'vitest';
 
 import { buildPlanUpload } from '../../../test/builders/buildPlanUpload';
 import { connectWatcher } from '../../../test/connectWatcher';
-import { createClimber, getJapanTime } from '../../../test/createClimber';
+import { createClimber } from '../../../test/createClimber';
+import { getJapanTime } from '../../../test/createTestClock';
 import { filePlan } from '../../../test/filePlan';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 
 const server = await setUpTestServer();
 const POLL_OPTIONS = { timeout: 20_000 };
 
-function setTime(clockTime, dayOffset = 0) {
-  server.clock.setTime(getJapanTime(clockTime, dayOffset));
-}
-
 async function createClimberWithPlan(fields = {}) {
   const climber = await createClimber(server, fields);
   return { climber, plan: await filePlan(climber) };
 }
 
-beforeEach(() => setTime('05:00'));
+beforeEach(() => server.clock.setJapanTime('05:00'));
 
-describe('a filed plan whose climb has not been heard from', () => {
+describe('a filed plan without an uploaded climb', () => {
   it('appears on an open page at its start time', async () => {
     const { climber, plan } = await createClimberWithPlan();
     const watcher = await connectWatcher(server.url + climber.sharePath);
     await expect.poll(watcher.getClimb, POLL_OPTIONS).toBeNull();
 
-    setTime('06:00');
+    server.clock.setJapanTime('06:00');
 
     await expect.poll(watcher.getClimb, POLL_OPTIONS).toMatchObject({
       title: '岳沢往復',
@@ -39,7 +36,7 @@ describe('a filed plan whose climb has not been heard from', () => {
 
   it('becomes overdue without any position', async () => {
     const { climber } = await createClimberWithPlan();
-    setTime('16:01');
+    server.clock.setJapanTime('16:01');
 
     const { text } = await server.http.get(climber.sharePath).query('lang=en');
 
@@ -50,7 +47,7 @@ describe('a filed plan whose climb has not been heard from', () => {
     const climber = await createClimber(server);
     const members = [{ name: 'Hidden Name', age: 117, emergencyContact: '090-1234-5678' }];
     await filePlan(climber, { members, leaderPhone: '080-9999-0000', leaderAddress: 'Hidden St' });
-    setTime('17:00');
+    server.clock.setJapanTime('17:00');
 
     const { body, text } = await climber.requestShare();
 
@@ -61,15 +58,15 @@ describe('a filed plan whose climb has not been heard from', () => {
   it('expires 30 days after its planned descent', async () => {
     const { climber } = await createClimberWithPlan();
 
-    setTime('15:59', 30);
+    server.clock.setJapanTime('15:59', 30);
     expect(await climber.getWatchedClimb()).not.toBeNull();
-    setTime('16:00', 30);
+    server.clock.setJapanTime('16:00', 30);
     expect(await climber.getWatchedClimb()).toBeNull();
   });
 
   it('shows its descent report on an open page, and for 24 hours', async () => {
     const { climber, plan } = await createClimberWithPlan();
-    setTime('17:00');
+    server.clock.setJapanTime('17:00');
     const watcher = await connectWatcher(server.url + climber.sharePath);
 
     await climber.http.post(`/plans/${plan.id}/descent`).send({}).expect(200);
@@ -82,7 +79,7 @@ describe('a filed plan whose climb has not been heard from', () => {
 
   it('shows nothing while sharing has been off since before its start', async () => {
     const { climber } = await createClimberWithPlan();
-    setTime('17:00');
+    server.clock.setJapanTime('17:00');
 
     await climber.setSharing(false, getJapanTime('05:30'));
 
@@ -91,9 +88,9 @@ describe('a filed plan whose climb has not been heard from', () => {
 
   it('shows nothing when it ended before sharing was turned on', async () => {
     const { climber, plan } = await createClimberWithPlan({ shareEnabled: false });
-    setTime('15:00');
+    server.clock.setJapanTime('15:00');
     await climber.http.post(`/plans/${plan.id}/descent`).send({}).expect(200);
-    setTime('16:00');
+    server.clock.setJapanTime('16:00');
 
     await climber.setSharing(true);
 
@@ -102,7 +99,7 @@ describe('a filed plan whose climb has not been heard from', () => {
 
   it('shows its descent but no edit after sharing is turned off', async () => {
     const { climber, plan } = await createClimberWithPlan();
-    setTime('09:00');
+    server.clock.setJapanTime('09:00');
     await climber.setSharing(false);
     const edit = buildPlanUpload({ title: 'Private', editedAt: getJapanTime('09:00') });
 
@@ -118,7 +115,7 @@ describe('a filed plan whose climb has not been heard from', () => {
   it('is not shown while it is a draft', async () => {
     const climber = await createClimber(server);
     await climber.http.put(`/plans/${randomUUID()}`).send(buildPlanUpload()).expect(200);
-    setTime('09:00');
+    server.clock.setJapanTime('09:00');
 
     expect(await climber.getWatchedClimb()).toBeNull();
   });
@@ -127,7 +124,7 @@ describe('a filed plan whose climb has not been heard from', () => {
 describe('a filed plan and a climb', () => {
   it("shows the climb with the plan's reference", async () => {
     const { climber, plan } = await createClimberWithPlan();
-    setTime('07:00');
+    server.clock.setJapanTime('07:00');
 
     await climber.uploadClimb({ planId: plan.id });
 
@@ -148,19 +145,19 @@ describe('a filed plan and a climb', () => {
 
   it('is not overdue after a climb that was started without choosing it', async () => {
     const { climber } = await createClimberWithPlan();
-    setTime('17:00');
+    server.clock.setJapanTime('17:00');
 
     await climber.uploadClimb({ state: 'finished', endedAt: getJapanTime('15:00') });
 
     expect((await climber.getWatchedClimb()).endedAt).toBe(getJapanTime('15:00'));
-    setTime('15:00', 1);
+    server.clock.setJapanTime('15:00', 1);
     expect(await climber.getWatchedClimb()).toBeNull();
   });
 
   it('ends the climb when only the descent report arrives', async () => {
     const { climber, plan } = await createClimberWithPlan();
     await climber.uploadClimb({ planId: plan.id });
-    setTime('15:00');
+    server.clock.setJapanTime('15:00');
 
     await climber.http.post(`/plans/${plan.id}/descent`).expect(200);
 
@@ -169,9 +166,9 @@ describe('a filed plan and a climb', () => {
 
   it('stays descended when a recharged phone uploads the climb as active', async () => {
     const { climber, plan } = await createClimberWithPlan();
-    setTime('15:00');
+    server.clock.setJapanTime('15:00');
     await climber.http.post(`/plans/${plan.id}/descent`).expect(200);
-    setTime('20:00');
+    server.clock.setJapanTime('20:00');
 
     const { body } = await climber.uploadClimb({ planId: plan.id });
 
@@ -182,7 +179,7 @@ describe('a filed plan and a climb', () => {
   it('leaves open a climb of the same plan that started after the descent', async () => {
     const { climber, plan } = await createClimberWithPlan();
     const secondClimb = { planId: plan.id, startedAt: getJapanTime('05:00', 1) };
-    setTime('06:00', 1);
+    server.clock.setJapanTime('06:00', 1);
     await climber.uploadClimb(secondClimb);
 
     const report = { descendedAt: getJapanTime('15:00') };
@@ -196,7 +193,7 @@ describe('a filed plan and a climb', () => {
     const times = { startedAt: getJapanTime('05:00', -1), endedAt: getJapanTime('15:00', -1) };
     await climber.uploadClimb({ state: 'finished', ...times });
 
-    setTime('06:00');
+    server.clock.setJapanTime('06:00');
 
     expect(await climber.getWatchedClimb()).toMatchObject({ title: '岳沢往復', endedAt: null });
   });
@@ -204,7 +201,7 @@ describe('a filed plan and a climb', () => {
   it('stays open when an old climb is finished from another phone', async () => {
     const { climber } = await createClimberWithPlan();
     await climber.uploadClimb({ startedAt: getJapanTime('05:00', -7) });
-    setTime('07:00');
+    server.clock.setJapanTime('07:00');
 
     await climber.http.post(`/climbs/${climber.climbId}/finish`).expect(200);
 

@@ -4,7 +4,8 @@ import { gzipSync } from 'node:zlib';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { buildClimbRoute } from '../../../test/builders/buildClimbUpload';
-import { createClimber, getJapanTime, startSharedClimb } from '../../../test/createClimber';
+import { createClimber, startSharedClimb } from '../../../test/createClimber';
+import { getJapanTime } from '../../../test/createTestClock';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 import { LivePosition } from '../live/livePosition.entity';
 import { deleteExpiredShares } from './shareExpiry';
@@ -13,15 +14,11 @@ import { shareSnapshotSchema } from './shareSchemas';
 const server = await setUpTestServer();
 const MARKUP = '"><script>alert(1)</script>';
 
-function setTime(clockTime, dayOffset = 0) {
-  server.clock.setTime(getJapanTime(clockTime, dayOffset));
-}
-
 function finishClimb(climber, clockTime) {
   return climber.uploadClimb({ state: 'finished', endedAt: getJapanTime(clockTime) });
 }
 
-beforeEach(() => setTime('12:00'));
+beforeEach(() => server.clock.setJapanTime('12:00'));
 
 describe('GET /share/{token}', () => {
   it('answers JSON that matches its schema and names no id or address', async () => {
@@ -60,7 +57,7 @@ describe('GET /share/{token}', () => {
     const idle = await createClimber(server);
     const expired = await startSharedClimb(server);
     await finishClimb(expired, '11:00');
-    setTime('11:00', 1);
+    server.clock.setJapanTime('11:00', 1);
     const paths = [idle.sharePath, expired.sharePath, '/share/unknown', '/share/%00%E5%B1%B1'];
 
     const pages = await Promise.all(paths.map((path) => server.http.get(path).query('lang=en')));
@@ -97,13 +94,19 @@ describe('GET /share/{token}', () => {
     expect(headers['content-security-policy']).not.toContain('unsafe');
   });
 
-  it('has a token of at least 128 bits, which is not logged', async () => {
+  it('has a token of at least 128 bits', async () => {
+    const climber = await startSharedClimb(server);
+    const token = climber.sharePath.split('/').at(-1);
+
+    expect(Buffer.from(token, 'base64url').length).toBeGreaterThanOrEqual(16);
+  });
+
+  it('logs the route template without the token', async () => {
     const climber = await startSharedClimb(server);
     const token = climber.sharePath.split('/').at(-1);
 
     await climber.requestShare();
 
-    expect(Buffer.from(token, 'base64url').length).toBeGreaterThanOrEqual(16);
     await expect.poll(() => server.logLines.join()).toContain('/share/{token}');
     expect(server.logLines.join()).not.toContain(token);
   });
@@ -159,7 +162,7 @@ describe('GET /share/{token}', () => {
 
 describe('expiry', () => {
   async function getVisibilityAround(climber, clockTime, dayOffset) {
-    setTime(clockTime, dayOffset);
+    server.clock.setJapanTime(clockTime, dayOffset);
     const isVisibleAfter = (await climber.getWatchedClimb()) !== null;
     server.clock.advanceTime(-1);
     return [(await climber.getWatchedClimb()) !== null, isVisibleAfter];
@@ -177,7 +180,7 @@ describe('expiry', () => {
     ['last position', '19:00', '19:00'],
   ])('of an unfinished climb comes 30 days after a later %s', async (_, positionTime, expected) => {
     const climber = await startSharedClimb(server);
-    setTime(positionTime);
+    server.clock.setJapanTime(positionTime);
     await climber.sendPosition();
 
     expect(await getVisibilityAround(climber, expected, 30)).toEqual([true, false]);
@@ -187,7 +190,7 @@ describe('expiry', () => {
     const climbers = [await startSharedClimb(server), await startSharedClimb(server)];
     for (const climber of climbers) await climber.sendPosition();
     await finishClimb(climbers[0], '12:00');
-    setTime('12:00', 1);
+    server.clock.setJapanTime('12:00', 1);
 
     await deleteExpiredShares(server.context);
 
@@ -216,7 +219,7 @@ describe('a user with several climbs', () => {
     await climber.uploadClimb({ ...SECOND_CLIMB, state: 'finished', endedAt }, randomUUID());
     expect((await climber.getWatchedClimb()).title).toBe('Second');
 
-    setTime('12:00', 1);
+    server.clock.setJapanTime('12:00', 1);
     await deleteExpiredShares(server.context);
 
     expect(await climber.getWatchedClimb()).toBeNull();

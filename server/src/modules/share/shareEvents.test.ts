@@ -1,7 +1,8 @@
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { connectWatcher } from '../../../test/connectWatcher';
-import { createClimber, getJapanTime, startSharedClimb } from '../../../test/createClimber';
+import { createClimber, startSharedClimb } from '../../../test/createClimber';
+import { getJapanTime } from '../../../test/createTestClock';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 import { startTestServer } from '../../../test/startTestServer';
 import { LISTENER_APPLICATION_NAME } from './listenToChannel';
@@ -12,24 +13,24 @@ function waitUntil(assertion) {
   return vi.waitFor(assertion, { timeout: 20_000, interval: 10 });
 }
 
-async function watch(sharePath, target = server) {
+async function openEventStream(sharePath, target = server) {
   const watcher = await connectWatcher(target.url + sharePath);
   await waitUntil(() => expect(watcher.snapshots).not.toEqual([]));
   return watcher;
 }
 
-async function expectEndWithNothing(watcher) {
+async function expectStreamEndWithoutClimb(watcher) {
   await waitUntil(() => expect(watcher.hasEnded()).toBe(true));
   expect(watcher.getClimb()).toBeNull();
 }
 
-beforeEach(() => server.clock.setTime(getJapanTime('12:00')));
+beforeEach(() => server.clock.setJapanTime('12:00'));
 
 describe('GET /share/{token}/events', () => {
   it('starts with a snapshot, as an uncached and uncompressed stream', async () => {
     const climber = await startSharedClimb(server);
 
-    const watcher = await watch(climber.sharePath);
+    const watcher = await openEventStream(climber.sharePath);
 
     expect(watcher.snapshots).toEqual([(await climber.requestShare()).body]);
     expect(watcher.headers).toMatchObject({
@@ -40,7 +41,7 @@ describe('GET /share/{token}/events', () => {
 
   it('stays open on an idle link and shows the climb when it starts', async () => {
     const climber = await createClimber(server);
-    const watcher = await watch(climber.sharePath);
+    const watcher = await openEventStream(climber.sharePath);
     expect(watcher.getClimb()).toBeNull();
 
     await climber.uploadClimb();
@@ -54,7 +55,7 @@ describe('GET /share/{token}/events', () => {
     });
     onTestFinished(secondServer.stop);
     const climber = await startSharedClimb(server);
-    const watcher = await watch(climber.sharePath, secondServer);
+    const watcher = await openEventStream(climber.sharePath, secondServer);
 
     await climber.sendPosition({ lat: 36.3 });
 
@@ -66,7 +67,7 @@ describe('GET /share/{token}/events', () => {
       await startSharedClimb(server),
       await startSharedClimb(server),
     ];
-    const watcher = await watch(climber.sharePath);
+    const watcher = await openEventStream(climber.sharePath);
 
     await otherClimber.sendPosition({ lat: 40 });
     await climber.sendPosition({ lat: 36 });
@@ -78,7 +79,7 @@ describe('GET /share/{token}/events', () => {
   it('sends no event for a change that is not shared', async () => {
     const climber = await startSharedClimb(server);
     await climber.setSharing(false);
-    const watcher = await watch(climber.sharePath);
+    const watcher = await openEventStream(climber.sharePath);
 
     await climber.uploadClimb({ state: 'paused' });
     await climber.sendPosition();
@@ -91,7 +92,7 @@ describe('GET /share/{token}/events', () => {
   it('keeps a line break in a name inside its event', async () => {
     const displayName = 'Aki\n\ndata: {"climb":null}';
     const climber = await startSharedClimb(server);
-    const watcher = await watch(climber.sharePath);
+    const watcher = await openEventStream(climber.sharePath);
 
     await climber.http.patch('/account').send({ displayName }).expect(200);
 
@@ -100,44 +101,44 @@ describe('GET /share/{token}/events', () => {
   });
 
   it("sends heartbeats with the server's time, also on an unknown link", async () => {
-    const watcher = await watch('/share/unknown');
+    const watcher = await openEventStream('/share/unknown');
 
-    server.clock.setTime(getJapanTime('12:01'));
+    server.clock.setJapanTime('12:01');
 
     await waitUntil(() => expect(watcher.heartbeatTimes).toEqual([getJapanTime('12:01')]));
   });
 
   it('ends when the link is reset', async () => {
     const climber = await startSharedClimb(server);
-    const watcher = await watch(climber.sharePath);
+    const watcher = await openEventStream(climber.sharePath);
 
     await climber.http.post('/account/sharing/reset-link');
 
-    await expectEndWithNothing(watcher);
+    await expectStreamEndWithoutClimb(watcher);
   });
 
   it('ends when the link expires', async () => {
     const climber = await startSharedClimb(server);
     await climber.http.post(`/climbs/${climber.climbId}/finish`);
-    const watcher = await watch(climber.sharePath);
+    const watcher = await openEventStream(climber.sharePath);
 
-    server.clock.setTime(getJapanTime('12:00', 1));
+    server.clock.setJapanTime('12:00', 1);
 
-    await expectEndWithNothing(watcher);
+    await expectStreamEndWithoutClimb(watcher);
   });
 
   it('ends when the account is deleted', async () => {
     const climber = await startSharedClimb(server);
-    const watcher = await watch(climber.sharePath);
+    const watcher = await openEventStream(climber.sharePath);
 
     await climber.http.delete('/account').expect(204);
 
-    await expectEndWithNothing(watcher);
+    await expectStreamEndWithoutClimb(watcher);
   });
 
-  it('catches up on a position that was sent while its LISTEN connection was down', async () => {
+  it('delivers a position that was sent while its LISTEN connection was down', async () => {
     const climber = await startSharedClimb(server);
-    const watcher = await watch(climber.sharePath);
+    const watcher = await openEventStream(climber.sharePath);
 
     const terminated = await server.dataSource.query(
       `SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
@@ -150,9 +151,9 @@ describe('GET /share/{token}/events', () => {
     await waitUntil(() => expect(watcher.getClimb().position?.lat).toBe(36.3));
   });
 
-  it('goes on after every database connection has dropped', async () => {
+  it('continues after every database connection has dropped', async () => {
     const climber = await startSharedClimb(server);
-    const watcher = await watch(climber.sharePath);
+    const watcher = await openEventStream(climber.sharePath);
 
     await server.dataSource.query(
       `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
@@ -166,7 +167,7 @@ describe('GET /share/{token}/events', () => {
 
   it('retries a snapshot that failed to load', async () => {
     const climber = await startSharedClimb(server);
-    const watcher = await watch(climber.sharePath);
+    const watcher = await openEventStream(climber.sharePath);
     await server.dataSource.query('ALTER TABLE plans RENAME TO unavailable_plans');
     await climber.sendPosition({ lat: 36.3 }).expect(200);
     await waitUntil(() => expect(server.logLines.join()).toContain('snapshot failed'));

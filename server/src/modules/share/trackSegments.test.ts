@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { getJapanTime } from '../../../test/createClimber';
+import { getJapanTime } from '../../../test/createTestClock';
 import { splitTrack } from './trackSegments';
 
 function buildPoint(clockTime, lat, { isAfterGap = false, dayOffset = 0 } = {}) {

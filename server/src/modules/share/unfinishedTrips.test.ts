@@ -1,14 +1,11 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { createClimber, getJapanTime } from '../../../test/createClimber';
+import { createClimber } from '../../../test/createClimber';
+import { getJapanTime } from '../../../test/createTestClock';
 import { filePlan } from '../../../test/filePlan';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 
 const server = await setUpTestServer();
-
-function setTime(clockTime, dayOffset = 0) {
-  server.clock.setTime(getJapanTime(clockTime, dayOffset));
-}
 
 function fileNextWeeksPlan(climber) {
   return filePlan(climber, {
@@ -19,7 +16,7 @@ function fileNextWeeksPlan(climber) {
   });
 }
 
-beforeEach(() => setTime('05:00'));
+beforeEach(() => server.clock.setJapanTime('05:00'));
 
 describe.each([
   ['an unfinished climb', (climber) => climber.uploadClimb({ title: 'Unfinished' })],
@@ -30,7 +27,7 @@ describe.each([
     await startTrip(climber);
     await fileNextWeeksPlan(climber);
 
-    setTime('07:00', 7);
+    server.clock.setJapanTime('07:00', 7);
 
     expect((await climber.getWatchedClimb()).title).toBe('Unfinished');
   });
@@ -38,10 +35,10 @@ describe.each([
   it('is replaced by a plan that was written days after its descent time', async () => {
     const climber = await createClimber(server);
     await startTrip(climber);
-    setTime('20:00', 4);
+    server.clock.setJapanTime('20:00', 4);
     await fileNextWeeksPlan(climber);
 
-    setTime('07:00', 7);
+    server.clock.setJapanTime('07:00', 7);
 
     expect((await climber.getWatchedClimb()).title).toBe('Next week');
   });
@@ -49,12 +46,12 @@ describe.each([
   it('does not return when the later plan has expired', async () => {
     const climber = await createClimber(server);
     await startTrip(climber);
-    setTime('20:00', 4);
+    server.clock.setJapanTime('20:00', 4);
     const plan = await fileNextWeeksPlan(climber);
-    setTime('15:00', 7);
+    server.clock.setJapanTime('15:00', 7);
     await climber.http.post(`/plans/${plan.id}/descent`).expect(200);
 
-    setTime('15:00', 9);
+    server.clock.setJapanTime('15:00', 9);
 
     expect(await climber.getWatchedClimb()).toBeNull();
   });

@@ -62,7 +62,7 @@ async function isTransparent(png) {
 }
 
 describe('GET /tiles', () => {
-  it('asks GSI once for simultaneous and repeated requests', async () => {
+  it('calls GSI once for simultaneous and repeated requests', async () => {
     await Promise.all([1, 2, 3].map(() => server.http.get('/tiles/14/14456/6415.png')));
     const response = await server.http.get('/tiles/14/14456/6415.png');
 
@@ -82,6 +82,7 @@ describe('GET /tiles', () => {
 
     await Promise.all([1, 2, 3, 4, 5].map((y) => server.http.get(`/tiles/14/14400/640${y}.png`)));
 
+    expect(requestedPaths).toHaveLength(5);
     expect(maxActiveCount).toBeLessThanOrEqual(2);
   });
 
@@ -99,8 +100,8 @@ describe('GET /tiles', () => {
     ['a truncated tile', 14460, (response) => response.end(MAP_PNG.subarray(0, -20))],
     ['a server error', 14461, (response) => response.writeHead(500).end()],
     ['a timeout', 14462, () => {}],
-  ])('answers 503 for %s and caches nothing', async (_, x, fail) => {
-    respond = fail;
+  ])('answers 503 for %s and caches nothing', async (_, x, respondWithFailure) => {
+    respond = respondWithFailure;
     const failure = await server.http.get(`/tiles/14/${x}/6415.png`);
     respond = (response) => response.end(MAP_PNG);
     const retry = await server.http.get(`/tiles/14/${x}/6415.png`);
@@ -109,7 +110,7 @@ describe('GET /tiles', () => {
     expect(retry.body).toEqual(MAP_PNG);
   });
 
-  it('does not ask GSI for a tile outside Japan', async () => {
+  it('does not call GSI for a tile outside Japan', async () => {
     const response = await server.http.get('/tiles/10/530/360.png');
 
     expect(await isTransparent(response.body)).toBe(true);
@@ -145,7 +146,7 @@ describe('POST /elevations', () => {
     expect(requestedPaths).toHaveLength(1);
   });
 
-  it('refuses coordinates spread over too many tiles without asking GSI', async () => {
+  it('refuses coordinates spread over too many tiles without calling GSI', async () => {
     const coordinates = Array.from({ length: 300 }, (_, index) => ({
       lat: 36,
       lon: 130 + index * 0.03,

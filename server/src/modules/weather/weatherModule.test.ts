@@ -9,7 +9,7 @@ import { PlacePoint } from '../places/placePoint.entity';
 import { getJapanDate } from './getJapanDate';
 
 const HOUR_MS = 3_600_000;
-const OUTAGE = createProviderUnavailableError('weather', new Error('Timeout'));
+const UNAVAILABLE_ERROR = createProviderUnavailableError('weather', new Error('Timeout'));
 
 const server = await setUpTestServer();
 const provider = server.fakes.weather;
@@ -59,7 +59,7 @@ describe('GET /weather/{placeId}', () => {
     });
   });
 
-  it('asks the provider once an hour, however many requests arrive', async () => {
+  it('calls the provider once an hour, however many requests arrive', async () => {
     const getForecast = vi.spyOn(provider, 'getForecast');
     const [{ http }, path] = [await createMember(), await createPlacePath()];
 
@@ -87,7 +87,7 @@ describe('GET /weather/{placeId}', () => {
   it('serves a reply of up to 6 hours with its own time while the provider is down', async () => {
     const [{ http }, path] = [await createMember(), await createPlacePath()];
     const { fetchedAt } = (await http.get(path)).body;
-    vi.spyOn(provider, 'getForecast').mockRejectedValue(OUTAGE);
+    vi.spyOn(provider, 'getForecast').mockRejectedValue(UNAVAILABLE_ERROR);
 
     server.clock.advanceTime(6 * HOUR_MS);
     expect((await http.get(path).expect(200)).body.fetchedAt).toBe(fetchedAt);
@@ -96,7 +96,7 @@ describe('GET /weather/{placeId}', () => {
     expect((await http.get(path).expect(503)).body.code).toBe('weather_unavailable');
   });
 
-  it('tells a place without a forecast from an unknown place', async () => {
+  it('distinguishes a place without a forecast from an unknown place', async () => {
     const { http } = await createMember();
 
     const lowland = await http.get(await createPlacePath(300)).expect(404);
@@ -128,22 +128,33 @@ describe('GET /weather/{placeId}', () => {
 });
 
 describe('the weather account', () => {
-  it('refuses wrong credentials without ending the session or logging the password', async () => {
+  it('refuses wrong credentials without ending the session', async () => {
     const { http } = await createSignedInUser(server);
     const credentials = { email: 'climber@example.com', password: 'wrong-password' };
 
     const response = await http.put('/weather-account').send(credentials).expect(422);
 
     expect(response.body.code).toBe('weather_credentials_refused');
+    await http.get('/account').expect(200);
+  });
+
+  it('does not log a refused password', async () => {
+    const { http } = await createSignedInUser(server);
+    const credentials = { email: 'climber@example.com', password: 'wrong-password' };
+
+    await http.put('/weather-account').send(credentials).expect(422);
+
+    await expect.poll(() => server.logLines.join()).toContain('/weather-account');
     expect(server.logLines.join()).not.toContain('wrong-password');
   });
 
   it('limits attempts to guess a password', async () => {
     const { http } = await createSignedInUser(server);
-    const guess = () => http.put('/weather-account').send({ email: 'a@b.jp', password: 'guess' });
-    for (let attempt = 0; attempt < 10; attempt += 1) await guess().expect(422);
+    const sendWrongPassword = () =>
+      http.put('/weather-account').send({ email: 'a@b.jp', password: 'guess' });
+    for (let attempt = 0; attempt < 10; attempt += 1) await sendWrongPassword().expect(422);
 
-    await guess().expect(429);
+    await sendWrongPassword().expect(429);
   });
 
   it('entitles a linked account once its membership is paid', async () => {
@@ -156,7 +167,7 @@ describe('the weather account', () => {
     await http.get(path).expect(200);
   });
 
-  it('notices a cancelled membership within a day', async () => {
+  it('detects a cancelled membership within a day', async () => {
     const { http } = await createMember();
     vi.spyOn(provider, 'getMembershipExpiry').mockResolvedValue(null);
 
@@ -167,7 +178,7 @@ describe('the weather account', () => {
 
   it('keeps an unexpired membership while it cannot be checked', async () => {
     const { http } = await createMember();
-    vi.spyOn(provider, 'getMembershipExpiry').mockRejectedValue(OUTAGE);
+    vi.spyOn(provider, 'getMembershipExpiry').mockRejectedValue(UNAVAILABLE_ERROR);
 
     server.clock.advanceTime(24 * HOUR_MS);
 

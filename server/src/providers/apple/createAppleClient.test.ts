@@ -48,7 +48,7 @@ function signToken(claims = {}, privateKey = appleKeys.privateKey) {
   return new SignJWT({ ...CLAIMS, ...claims }).setProtectedHeader(header).sign(privateKey);
 }
 
-async function verify(identityToken = signToken(), client = createClient()) {
+async function verifyToken(identityToken = signToken(), client = createClient()) {
   return client.verifyCredential({
     identityToken: await identityToken,
     authorizationCode: 'code-1',
@@ -70,7 +70,7 @@ afterAll(() => mockServer.close().closeAllConnections());
 
 describe('verifyCredential', () => {
   it('returns the identity with a refresh token', async () => {
-    expect(await verify()).toEqual({
+    expect(await verifyToken()).toEqual({
       subject: 'apple-user',
       verifiedEmail: 'aki@example.com',
       refreshToken: 'refresh-1',
@@ -78,7 +78,7 @@ describe('verifyCredential', () => {
   });
 
   it('exchanges the code with an ES256 client secret', async () => {
-    await verify();
+    await verifyToken();
 
     expect(forms.token).toMatchObject({ grant_type: 'authorization_code', code: 'code-1' });
     const secret = await jwtVerify(forms.token.client_secret, clientKeys.publicKey, {
@@ -91,7 +91,7 @@ describe('verifyCredential', () => {
   });
 
   it.each([false, 'false', undefined])('drops an address with email_verified %j', async (value) => {
-    expect((await verify(signToken({ email_verified: value }))).verifiedEmail).toBeNull();
+    expect((await verifyToken(signToken({ email_verified: value }))).verifiedEmail).toBeNull();
   });
 
   it.each([
@@ -101,31 +101,39 @@ describe('verifyCredential', () => {
     ['nonce', { nonce: 'raw-nonce' }],
     ['subject for the code', { sub: 'other-user' }],
   ])('refuses a token with the wrong %s', async (_, claims) => {
-    expect(await verify(signToken(claims))).toBeNull();
+    expect(await verifyToken(signToken(claims))).toBeNull();
   });
 
   it('refuses a token that Apple did not sign', async () => {
     const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
     const tokens = [signToken({}, privateKey), new UnsecuredJWT(CLAIMS).encode(), 'not a token'];
 
-    expect(await Promise.all(tokens.map((token) => verify(token)))).toEqual([null, null, null]);
+    expect(await Promise.all(tokens.map((token) => verifyToken(token)))).toEqual([
+      null,
+      null,
+      null,
+    ]);
   });
 
   it('refuses a code that was already used', async () => {
     handlers.token = (response) => response.status(400).json({ error: 'invalid_grant' });
 
-    expect(await verify()).toBeNull();
+    expect(await verifyToken()).toBeNull();
   });
 
   it.each([
     ['keys', 'fails', (response) => response.sendStatus(500)],
     ['token', 'fails', (response) => response.sendStatus(503)],
     ['token', 'is malformed', (response) => response.send('<html>')],
-    ['token', 'blames us', (response) => response.status(400).json({ error: 'invalid_client' })],
+    [
+      'token',
+      'rejects the client',
+      (response) => response.status(400).json({ error: 'invalid_client' }),
+    ],
   ])('is unavailable when /auth/%s %s', async (name, _, handler) => {
     handlers[name] = handler;
 
-    await expect(verify()).rejects.toMatchObject({ status: 503, code: 'apple_unavailable' });
+    await expect(verifyToken()).rejects.toMatchObject({ status: 503, code: 'apple_unavailable' });
   });
 });
 

@@ -25,7 +25,7 @@ const UNAVAILABLE = { status: 503, code: 'notice_unavailable' };
 const { baseUrl, requests, handleWith, respondWith } = await setUpMockPartner();
 const provider = createHttpNoticeProvider({ baseUrl, apiKey: 'key', timeoutMs: 5000 });
 
-function reply(status: number, body?: unknown): RequestHandler {
+function createReplyHandler(status: number, body?: unknown): RequestHandler {
   return (_, response) => void response.status(status).send(body);
 }
 
@@ -87,11 +87,11 @@ it('accepts the cancellation of a filing that the system does not hold', async (
 });
 
 describe.each<[string, RequestHandler]>([
-  ['a 5xx', reply(502, { reason: 'Bad gateway' })],
-  ['a refused API key', reply(401, { reason: 'Unknown key' })],
-  ["a proxy's 404", reply(404, { message: 'No such route' })],
-  ['a reply that is not JSON', reply(200, '<html>Maintenance</html>')],
-  ['a reply without its fields', reply(200, { ok: true })],
+  ['a 5xx', createReplyHandler(502, { reason: 'Bad gateway' })],
+  ['a refused API key', createReplyHandler(401, { reason: 'Unknown key' })],
+  ["a proxy's 404", createReplyHandler(404, { message: 'No such route' })],
+  ['a reply that is not JSON', createReplyHandler(200, '<html>Maintenance</html>')],
+  ['a reply without its fields', createReplyHandler(200, { ok: true })],
   ['a redirect', (_, response) => response.redirect(307, '/elsewhere')],
   ['a lost response', (request) => void request.socket.destroy()],
 ])('%s', (_, handler) => {

@@ -71,8 +71,11 @@ it('returns no expiry for a deleted member, whose id stays one path segment', as
   expect(partner.requests[0]?.path).toBe('/v1/members/a%2Fb');
 });
 
-it('is not configured without its variables, and refuses only one of them', () => {
+it('is not configured without its variables', () => {
   expect(createWeatherProvider({})).toBeNull();
+});
+
+it('names a missing variable', () => {
   expect(() => createWeatherProvider({ WEATHER_API_URL: partner.baseUrl })).toThrow(
     'WEATHER_API_KEY',
   );
