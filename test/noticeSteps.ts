@@ -1,7 +1,16 @@
 import { listUploads } from '../src/db/uploadRepository';
 import { getNoticeStatus } from '../src/domain/plan/noticeStatus';
 import { buildPlan } from './builders/buildPlan';
+import { buildPlanNotice } from './builders/buildPlanNotice';
 import { startClimb } from './startClimb';
+
+export const POST_NOTICE = 'post /plans/{id}/notice';
+export const POST_DESCENT = 'post /plans/{id}/descent';
+export const REFUSED_NOTICE = buildPlanNotice({
+  noticeState: 'failed',
+  noticeRefusalReason: 'Closed area',
+  noticeRevision: 1,
+});
 
 export async function readNoticeStatus({ database, plans, session }, { id }) {
   return getNoticeStatus(

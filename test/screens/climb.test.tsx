@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import ClimbScreen from '../../app/(tabs)/climb';
 import GpsTipsScreen from '../../app/settings/gps-tips';
@@ -6,8 +6,10 @@ import { HOUR_MS, MINUTE_MS } from '../../src/domain/time/instant';
 import { STATUS_REFRESH_INTERVAL_MS } from '../../src/hooks/climb/useClimbStatus';
 import { buildPlan } from '../builders/buildPlan';
 import { buildRoute, buildTwoDayRoute } from '../builders/buildRoute';
+import { getOpenClimb, listNotificationTitles } from '../climbQueries';
 import { driveAway } from '../recordClimb';
 import { flushUpdates, renderRoutes } from '../renderRoutes';
+import { pressControl } from '../screenActions';
 import { deliverFix, leaveRoute, startClimb, walkRoute } from '../startClimb';
 import { startSharingRuntime } from '../startSharing';
 
@@ -21,17 +23,9 @@ let runtime;
 let router;
 
 const parseTime = (time) => Date.parse(`2027-10-09T${time}:00+09:00`);
-const getClimb = () => runtime.climb.store.getState().climb;
-const listShownTitles = () => runtime.services.notifications.shown.map(({ title }) => title);
 
 async function openScreen(url = '/climb') {
   router = await renderRoutes(runtime, ROUTES, url);
-  await flushUpdates();
-}
-
-/** Presses the last match, which is the one in a sheet when the screen has the same button. */
-async function press(name) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
   await flushUpdates();
 }
 
@@ -75,15 +69,15 @@ describe('during the climb', () => {
 
     expect(screen.getByText('150 m away. Go back the way you came.')).toBeVisible();
     const trackEnd = screen.getByTestId('map-view').props.lines.at(-1).coordinates.at(-1);
-    expect(trackEnd.lon).toBe(getClimb().navigation.lastFix.lon);
+    expect(trackEnd.lon).toBe(getOpenClimb(runtime).navigation.lastFix.lon);
   });
 
   it('stops the clock while paused', async () => {
     await openClimb({ walk: { toM: 500, durationMin: 30 } });
 
-    await press('Pause');
+    await pressControl('Pause');
     await advanceTime(HOUR_MS);
-    await press('Resume');
+    await pressControl('Resume');
 
     expect(screen.getByText('0:30')).toBeVisible();
   });
@@ -110,42 +104,45 @@ describe('during the climb', () => {
     await continueWalk({ fromM: 100, toM: 1700, durationMin: 80 });
 
     expect(screen.getByText('Time to turn back')).toBeVisible();
-    expect(listShownTitles()).toEqual(['You will finish after sunset', 'Time to turn back']);
+    expect(listNotificationTitles(runtime)).toEqual([
+      'You will finish after sunset',
+      'Time to turn back',
+    ]);
   });
 
   it('turns back from the banner that the turn-back time raises', async () => {
     await openClimb({ startTime: '14:45', walk: { toM: 1700, durationMin: 86 } });
 
-    await press('Turn back now');
+    await pressControl('Turn back now');
 
     expect(screen.getByText('Heading back to Trailhead')).toBeVisible();
   });
 
   it('turns back, tells watchers, and undoes it', async () => {
     await openClimb({ walk: { toM: 1400 } });
-    await press(/^Show arrival times/);
+    await pressControl(/^Show arrival times/);
 
-    await press('Turn back now');
+    await pressControl('Turn back now');
 
     expect(screen.getByText('Heading back to Trailhead')).toBeVisible();
     const { hasTurnedBack, route } = await getLastClimbUpload();
     expect(hasTurnedBack).toBe(true);
     expect(route.points.map(({ englishName }) => englishName)).toEqual([null, 'Hut', 'Trailhead']);
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect((await getLastClimbUpload()).route.points).toHaveLength(5);
   });
 
   it("changes to another plan's route, and keeps the log and the first plan", async () => {
     await openClimb({ walk: { toM: 500 } });
-    const { planId, distanceM } = getClimb();
+    const { planId, distanceM } = getOpenClimb(runtime);
     const route = buildRoute([{ northM: 0 }, { northM: 900, name: 'Shelter' }]);
     await act(() => runtime.plans.createPlan(buildPlan({ title: 'Escape', route })));
-    await press(/^Show arrival times/);
+    await pressControl(/^Show arrival times/);
 
-    await press('Change route');
-    await press(/Escape$|^Escape/);
+    await pressControl('Change route');
+    await pressControl(/Escape$|^Escape/);
 
     expect(screen.getAllByText('Shelter')).not.toHaveLength(0);
     expect(await getLastClimbUpload()).toMatchObject({ planId, distanceM, hasChangedRoute: true });
@@ -153,10 +150,10 @@ describe('during the climb', () => {
 
   it('continues without a route', async () => {
     await openClimb();
-    await press(/^Show arrival times/);
+    await pressControl(/^Show arrival times/);
 
-    await press('Change route');
-    await press('Continue without a route');
+    await pressControl('Change route');
+    await pressControl('Continue without a route');
 
     expect(screen.getByText('No route')).toBeVisible();
   });
@@ -183,7 +180,7 @@ describe('during the climb', () => {
     await advanceTime(6 * MINUTE_MS);
 
     expect(screen.getByText('Last position 6 min ago. Times are estimates.')).toBeVisible();
-    await press('GPS tips');
+    await pressControl('GPS tips');
     expect(router.getPathname()).toBe('/settings/gps-tips');
   });
 
@@ -191,7 +188,7 @@ describe('during the climb', () => {
     await openClimb({ walk: {} });
 
     expect(screen.getByText('You have reached Trailhead')).toBeVisible();
-    expect(listShownTitles()).toEqual(['You have reached Trailhead']);
+    expect(listNotificationTitles(runtime)).toEqual(['You have reached Trailhead']);
     expect((await getLastClimbUpload()).arrivedAt).not.toBeNull();
   });
 
@@ -199,7 +196,7 @@ describe('during the climb', () => {
     await openClimb({ route: buildRoute(), walk: {} });
 
     expect(screen.getByText('Arrived')).toBeVisible();
-    expect(listShownTitles()).toEqual([]);
+    expect(listNotificationTitles(runtime)).toEqual([]);
     expect((await getLastClimbUpload()).arrivedAt).toBeNull();
   });
 
@@ -215,12 +212,12 @@ describe('during the climb', () => {
 
   it('finishes only after confirmation, and opens the draft', async () => {
     await openClimb({ walk: { toM: 500 } });
-    const { id } = getClimb();
+    const { id } = getOpenClimb(runtime);
 
-    await press('Finish climb');
+    await pressControl('Finish climb');
     expect(screen.getByText('3.5 km left to the end of the route')).toBeVisible();
-    expect(getClimb()).not.toBeNull();
-    await press('Finish climb');
+    expect(getOpenClimb(runtime)).not.toBeNull();
+    await pressControl('Finish climb');
 
     expect(router.getPathname()).toBe(`/record/edit/${id}`);
   });
@@ -232,7 +229,7 @@ describe('during the climb', () => {
     await act(() => runtime.climb.retryLogging());
     expect(screen.getByText('Your track is not being recorded')).toBeVisible();
 
-    await press('Fix');
+    await pressControl('Fix');
 
     expect(screen.queryByText('Your track is not being recorded')).toBeNull();
   });
@@ -244,20 +241,22 @@ describe('during the climb', () => {
     });
 
     it('reports descent by finishing the climb', async () => {
-      await press('Report descent');
-      await press('Finish climb');
+      await pressControl('Report descent');
+      await pressControl('Finish climb');
 
       expect((await getLastClimbUpload()).state).toBe('finished');
     });
 
     it('gives the new time to the plan, the reminder and watchers', async () => {
-      await press('Update the plan');
-      await press('+30 min');
-      await press('Save new time');
+      await pressControl('Update the plan');
+      await pressControl('+30 min');
+      await pressControl('Save new time');
 
       const expectedAt = parseTime('11:30');
       expect(screen.queryByText(/^Planned descent has passed/)).toBeNull();
-      expect((await runtime.plans.getPlan(getClimb().planId)).plannedDescentAt).toBe(expectedAt);
+      expect((await runtime.plans.getPlan(getOpenClimb(runtime).planId)).plannedDescentAt).toBe(
+        expectedAt,
+      );
       expect(runtime.services.notifications.scheduled.get('climb-overdue').at).toBe(expectedAt);
       expect(Date.parse((await getLastClimbUpload()).plannedDescentAt)).toBe(expectedAt);
     });

@@ -5,8 +5,10 @@ import ClimbReadyScreen from '../../app/climb/ready';
 import GpsTipsScreen from '../../app/settings/gps-tips';
 import { buildPlan } from '../builders/buildPlan';
 import { buildOutAndBackRoute } from '../builders/buildRoute';
+import { getOpenClimb } from '../climbQueries';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { flushUpdates, renderRoutes } from '../renderRoutes';
+import { pressControl } from '../screenActions';
 import { startRuntime } from '../startRuntime';
 import { startSharingRuntime } from '../startSharing';
 
@@ -23,16 +25,9 @@ let runtime;
 let router;
 
 const parseTime = (time) => Date.parse(`2027-10-09T${time}:00+09:00`);
-const getClimb = () => runtime.climb.store.getState().climb;
 
 async function openScreen(url = '/climb') {
   router = await renderRoutes(runtime, ROUTES, url);
-  await flushUpdates();
-}
-
-/** Presses the last match, which is the one in a sheet when the screen has the same button. */
-async function press(name) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
   await flushUpdates();
 }
 
@@ -43,9 +38,9 @@ it.each(['/climb', '/climb/ready'])(
   async (url) => {
     runtime = await startRuntime();
     await openScreen(url);
-    await press(/Choose a plan/);
+    await pressControl(/Choose a plan/);
 
-    await press('Go to Plans');
+    await pressControl('Go to Plans');
 
     expect(router.getPathname()).toBe('/plans');
   },
@@ -74,32 +69,35 @@ describe('Ready to climb?', () => {
   it('starts the plan with the late estimate as its descent time', async () => {
     const plan = await openReadyScreen();
 
-    await press('Start climb');
-    await press('Start now');
+    await pressControl('Start climb');
+    await pressControl('Start now');
 
     // 175 standard minutes from 05:30, with rests, end at 10:10.
-    expect(getClimb()).toMatchObject({ planId: plan.id, plannedDescentAt: parseTime('10:30') });
+    expect(getOpenClimb(runtime)).toMatchObject({
+      planId: plan.id,
+      plannedDescentAt: parseTime('10:30'),
+    });
     expect(router.getPathname()).toBe('/climb');
   });
 
   it('refuses a descent time that has passed', async () => {
     await openReadyScreen();
-    await press('Start climb');
-    await press(/^Descent time/);
+    await pressControl('Start climb');
+    await pressControl(/^Descent time/);
     fireEvent(screen.getByTestId('date-time-picker'), 'confirm', parseTime('05:00'));
 
-    await press('Start now');
+    await pressControl('Start now');
 
     expect(screen.getByText('Choose a time that is still ahead.')).toBeVisible();
-    expect(getClimb()).toBeNull();
+    expect(getOpenClimb(runtime)).toBeNull();
   });
 
   it('records without a plan', async () => {
     await openReadyScreen();
 
-    await press('Record without a plan');
+    await pressControl('Record without a plan');
     expect(screen.getByText(/^Without a plan there are no arrival times/)).toBeVisible();
-    await press('Start now');
+    await pressControl('Start now');
 
     expect(screen.getByText('No route')).toBeVisible();
   });
@@ -109,7 +107,7 @@ describe('Ready to climb?', () => {
     expect(screen.getByRole('button', { name: 'Start climb' })).toBeDisabled();
     expect(screen.getByText(/needs your precise location/)).toBeVisible();
 
-    await press('Allow: Location not allowed');
+    await pressControl('Allow: Location not allowed');
 
     expect(screen.getByRole('button', { name: 'Start climb' })).toBeEnabled();
   });
@@ -117,20 +115,26 @@ describe('Ready to climb?', () => {
   it('starts despite every other problem', async () => {
     await openReadyScreen({ arrangeServices: arrangeProblems });
 
-    await press('Start climb');
-    await press('Start now');
+    await pressControl('Start climb');
+    await pressControl('Start now');
 
-    expect(getClimb().state).toBe('active');
+    expect(getOpenClimb(runtime).state).toBe('active');
   });
 
-  it('fixes the notification permission and opens the power settings', async () => {
+  it('requests the notification permission', async () => {
     await openReadyScreen({ arrangeServices: arrangeProblems });
 
-    await press('Allow: Alerts not allowed');
-    await press('Fix: Power saving is on');
-    await press('Fix: Battery optimisation is on');
+    await pressControl('Allow: Alerts not allowed');
 
     expect(screen.getByText('Alerts allowed')).toBeVisible();
+  });
+
+  it('opens the power settings', async () => {
+    await openReadyScreen({ arrangeServices: arrangeProblems });
+
+    await pressControl('Fix: Power saving is on');
+    await pressControl('Fix: Battery optimisation is on');
+
     expect(runtime.services.systemSettings.open.mock.calls.flat()).toEqual([
       'powerSaving',
       'batteryOptimization',
@@ -140,7 +144,7 @@ describe('Ready to climb?', () => {
   it('leads from a finish after sunset to the plan', async () => {
     const plan = await openReadyScreen({ arrangeServices: arrangeProblems });
 
-    await press('Review: Standard finish 18:25');
+    await pressControl('Review: Standard finish 18:25');
 
     expect(router.getPathname()).toBe(`/plan/${plan.id}`);
   });
@@ -149,7 +153,7 @@ describe('Ready to climb?', () => {
     await openReadyScreen();
     runtime.services.api.respond('get /places', { places: [], isTruncated: false });
 
-    await press('Download: Map not saved');
+    await pressControl('Download: Map not saved');
 
     expect(await screen.findByText('Map saved for the whole route')).toBeVisible();
   });
@@ -159,7 +163,7 @@ describe('Ready to climb?', () => {
     route.path[1] = { ...route.path[1], isUntracedFromPrev: true };
     const plan = await openReadyScreen({ route: { ...route } });
 
-    await press('Trace: 1 long leg is a straight line');
+    await pressControl('Trace: 1 long leg is a straight line');
 
     expect(router.getPathname()).toBe(`/plan/route/${plan.id}`);
   });
@@ -168,8 +172,8 @@ describe('Ready to climb?', () => {
     runtime = await startSharingRuntime();
     await openScreen();
 
-    await press('Turn on: Sharing is off');
-    await press(/sharing/i);
+    await pressControl('Turn on: Sharing is off');
+    await pressControl(/sharing/i);
 
     expect(screen.getByText('Sharing every 5 min')).toBeVisible();
   });
@@ -180,9 +184,9 @@ describe('GPS tips', () => {
     runtime = await startRuntime();
     await openScreen('/settings/gps-tips');
 
-    await press('Open location settings');
-    await press("Open Shirube's settings");
-    await press('Open power saving settings');
+    await pressControl('Open location settings');
+    await pressControl("Open Shirube's settings");
+    await pressControl('Open power saving settings');
 
     expect(runtime.services.systemSettings.open.mock.calls.flat()).toEqual([
       'location',

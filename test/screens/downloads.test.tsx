@@ -5,9 +5,11 @@ import DownloadAreaScreen from '../../app/map/download';
 import DownloadsScreen from '../../app/settings/downloads';
 import { buildPlace } from '../builders/buildPlace';
 import { buildRoute, ORIGIN } from '../builders/buildRoute';
-import { fireMapEvent, getMap, pressControl } from '../mapActions';
+import { createActivePlan } from '../createActivePlan';
+import { fireMapEvent, getMap } from '../mapActions';
 import { renderRoutes } from '../renderRoutes';
 import { ORIGIN_BOX, respondWithPlaces, saveMapArea } from '../saveMapArea';
+import { pressControl } from '../screenActions';
 import { startRuntime } from '../startRuntime';
 
 const ROUTES = {
@@ -25,12 +27,6 @@ const readyMadeArea = {
 
 let runtime;
 let services;
-
-async function createActivePlan(values) {
-  const plan = await runtime.plans.createPlan({ title: 'Day trip', ...values });
-  await runtime.plans.activatePlan(plan.id);
-  return plan;
-}
 
 beforeEach(async () => {
   runtime = await startRuntime();
@@ -107,7 +103,7 @@ it('counts fewer tiles as a corner of the box is dragged inwards', async () => {
 it('shows a saved area on the Map tab', async () => {
   const bbox = [138.7, 35.35, 138.72, 35.37];
   await saveMapArea(runtime, { bbox });
-  await createActivePlan({ route: buildRoute() });
+  await createActivePlan(runtime, { route: buildRoute() });
   await renderRoutes(runtime, ROUTES, '/settings/downloads');
 
   await pressControl(/^Custom area/);

@@ -7,10 +7,12 @@ import { MINUTE_MS } from '../../src/domain/time/instant';
 import { buildFix } from '../builders/buildFix';
 import { buildPlace } from '../builders/buildPlace';
 import { buildCoordinate, buildRoute, ORIGIN } from '../builders/buildRoute';
+import { createActivePlan } from '../createActivePlan';
 import { createApiError } from '../fakes/createFakeApi';
-import { advanceTimers, fireMapEvent, getLineIds, getMap, pressControl } from '../mapActions';
+import { advanceTimers, fireMapEvent, getLineIds, getMap } from '../mapActions';
 import { renderRoutes } from '../renderRoutes';
 import { respondWithPlaces, saveMapArea } from '../saveMapArea';
+import { pressControl } from '../screenActions';
 import { startClimb } from '../startClimb';
 import { startRuntime } from '../startRuntime';
 
@@ -38,16 +40,10 @@ async function openMapAtOrigin(zoom = 14) {
   return router;
 }
 
-async function search(text) {
+async function searchPlaces(text) {
   await pressControl('Summits, huts, trailheads');
   fireEvent.changeText(screen.getByLabelText('Summits, huts, trailheads'), text);
   await advanceTimers(300);
-}
-
-async function createActivePlan(values) {
-  const plan = await runtime.plans.createPlan({ title: 'Day trip', ...values });
-  await runtime.plans.activatePlan(plan.id);
-  return plan;
 }
 
 beforeEach(async () => {
@@ -73,7 +69,7 @@ describe('position', () => {
   });
 
   it("shows coordinates, accuracy and the route's elevation when the dot is tapped", async () => {
-    await createActivePlan({ route: buildRoute() });
+    await createActivePlan(runtime, { route: buildRoute() });
     await renderRoutes(runtime, ROUTES);
     await emitFix({ accuracyM: 12, altitudeM: 1541 });
 
@@ -179,7 +175,7 @@ describe('tiles', () => {
     const downloadedPlan = await runtime.plans.createPlan({ route });
     await runtime.mapAreas.downloadRoute(downloadedPlan.id, route);
     await runtime.mapAreas.waitUntilIdle();
-    await createActivePlan({ route: buildRoute() });
+    await createActivePlan(runtime, { route: buildRoute() });
 
     await openMapAtOrigin();
 
@@ -191,7 +187,7 @@ describe('tiles', () => {
 
 describe('places', () => {
   it("fits a route so that its start's pin is above the legend", async () => {
-    await createActivePlan({ route: buildRoute() });
+    await createActivePlan(runtime, { route: buildRoute() });
     await renderRoutes(runtime, ROUTES);
 
     fireEvent(screen.getByTestId('map-legend'), 'layout', {
@@ -227,7 +223,7 @@ describe('places', () => {
     services.api.respond('get /places/search', { places: [distantSummit] });
     await renderRoutes(runtime, ROUTES);
 
-    await search('yari');
+    await searchPlaces('yari');
     await pressControl(/Summit · 槍ヶ岳/);
 
     expect(getDistanceM(getMap().props.cameraRequest.center, distantSummit)).toBeLessThan(1000);
@@ -239,7 +235,7 @@ describe('places', () => {
     services.api.respond('get /places/search', createApiError(500, 'internal_error'));
     await renderRoutes(runtime, ROUTES);
 
-    await search('やりがたけ');
+    await searchPlaces('やりがたけ');
 
     expect(await screen.findByText('Summit · 槍ヶ岳')).toBeOnTheScreen();
     expect(await screen.findByText('Showing saved places only')).toBeOnTheScreen();
@@ -271,7 +267,7 @@ describe('draft plan', () => {
   });
 
   it('leaves a plan whose filing is queued as it is', async () => {
-    await createActivePlan({ route: buildRoute() });
+    await createActivePlan(runtime, { route: buildRoute() });
     await runtime.notices.filePlan(await runtime.plans.getActivePlanId());
     await openMapAtOrigin();
 
@@ -293,7 +289,7 @@ describe('draft plan', () => {
   });
 
   it('leaves an imported plan as it is', async () => {
-    await createActivePlan({ route: buildRoute(), source: 'gpx' });
+    await createActivePlan(runtime, { route: buildRoute(), source: 'gpx' });
     await openMapAtOrigin();
 
     await fireMapEvent('longPress', buildCoordinate(900, 0));
@@ -302,7 +298,7 @@ describe('draft plan', () => {
   });
 
   it('moves a point from an existing draft to a new plan', async () => {
-    await createActivePlan({ route: buildRoute() });
+    await createActivePlan(runtime, { route: buildRoute() });
     await openMapAtOrigin();
     await fireMapEvent('longPress', buildCoordinate(900, 0));
     expect(await listPointCounts()).toEqual([4]);

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import PlansScreen from '../../app/(tabs)/plans';
 import PlanScreen from '../../app/plan/[id]';
@@ -10,30 +10,23 @@ import { buildPlan } from '../builders/buildPlan';
 import { buildPlanNotice } from '../builders/buildPlanNotice';
 import { buildUser } from '../builders/buildUser';
 import { createApiError } from '../fakes/createFakeApi';
-import { acceptPlanRequests, fileNewPlan } from '../filePlan';
+import { acceptPlanRequests, fileNewPlan, startPlanRuntime } from '../filePlan';
+import { POST_NOTICE, REFUSED_NOTICE } from '../noticeSteps';
 import { flushUpdates, renderComponent, renderRoutes } from '../renderRoutes';
-import { startRuntime } from '../startRuntime';
+import { enterText, pressControl } from '../screenActions';
 
 const ROUTES = {
   '(tabs)/plans': PlansScreen,
   'plan/[id]': PlanScreen,
   'settings/notice-account': NoticeAccountScreen,
 };
-const NOTICE = 'post /plans/{id}/notice';
 const { startAt: START_AT } = buildPlan();
 let runtime;
 
 beforeEach(async () => {
-  runtime = await startRuntime({ user: buildUser({ noticeAccountLinked: true }) });
-  acceptPlanRequests(runtime);
+  runtime = await startPlanRuntime();
 });
 
-async function press(name) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-  await flushUpdates();
-}
-
-const enterText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 const openList = () => renderRoutes(runtime, ROUTES, '/plans');
 
 async function openPlan(fields = {}) {
@@ -55,7 +48,7 @@ describe('filing', () => {
       plannedDescentAt: START_AT,
     });
 
-    await press('File notification');
+    await pressControl('File notification');
 
     for (const title of [
       'No route points',
@@ -70,25 +63,20 @@ describe('filing', () => {
   it('moves a plan whose descent time has passed to tomorrow', async () => {
     await openPlan({ startAt: START_AT - DAY_MS, plannedDescentAt: START_AT - HOUR_MS });
 
-    await press('File notification');
-    await press(/The descent time has passed/);
+    await pressControl('File notification');
+    await pressControl(/The descent time has passed/);
 
     expect(await screen.findByRole('button', { name: 'Start, Sun 10 Oct, 05:30' })).toBeVisible();
   });
 
   it('shows the reason of a refusal, and the reference after Retry', async () => {
-    const refusal = {
-      noticeState: 'failed',
-      noticeRefusalReason: 'Closed area',
-      noticeRevision: 1,
-    };
-    runtime.services.api.respond(NOTICE, buildPlanNotice(refusal));
+    runtime.services.api.respond(POST_NOTICE, REFUSED_NOTICE);
     await openPlan();
-    await press('File notification');
+    await pressControl('File notification');
     expect(await screen.findByText(/refused it: Closed area/)).toBeVisible();
 
     acceptPlanRequests(runtime);
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByText('Reference N-1')).toBeVisible();
   });
@@ -96,13 +84,13 @@ describe('filing', () => {
   it.each(['notice_unavailable', 'notice_not_configured'])(
     'offers printing on %s',
     async (code) => {
-      runtime.services.api.respond(NOTICE, createApiError(503, code));
+      runtime.services.api.respond(POST_NOTICE, createApiError(503, code));
       await openPlan();
-      await press('File notification');
+      await pressControl('File notification');
       await screen.findByText(/for the box at the trailhead/);
 
       expect(screen.getAllByRole('button', { name: 'Print notification' })).toHaveLength(2);
-      await press('Print notification');
+      await pressControl('Print notification');
 
       expect(runtime.services.printer.printHtml.mock.lastCall[0]).toContain('Summit day');
     },
@@ -110,11 +98,11 @@ describe('filing', () => {
 
   it('offers to send an edit of a filed plan', async () => {
     await openFiledPlan();
-    enterText('Title', 'Renamed');
-    await press('Save');
+    await enterText('Title', 'Renamed');
+    await pressControl('Save');
     expect(await screen.findByText(/filed copy is out of date/)).toBeVisible();
 
-    await press('Send update');
+    await pressControl('Send update');
 
     expect(await screen.findByText('Filed')).toBeVisible();
   });
@@ -122,8 +110,8 @@ describe('filing', () => {
   it('reports descent for a filed plan that was never started', async () => {
     await openFiledPlan();
 
-    await press('Report descent');
-    await press("Report that I'm safe");
+    await pressControl('Report descent');
+    await pressControl("Report that I'm safe");
 
     expect(await screen.findByText('Descended')).toBeVisible();
   });
@@ -131,9 +119,9 @@ describe('filing', () => {
   it('says that deleting a filed plan cancels its notification', async () => {
     await openFiledPlan();
 
-    await press('Delete plan');
+    await pressControl('Delete plan');
     expect(screen.getByText(/notification is cancelled/)).toBeVisible();
-    await press('Delete');
+    await pressControl('Delete');
 
     expect(runtime.services.api.getRequests('delete /plans/{id}')).toHaveLength(1);
   });
@@ -153,7 +141,7 @@ describe('filing', () => {
     const { id } = await runtime.plans.createPlan(buildPlan());
     await renderComponent(runtime, <NoticeStatusRow planId={id} />);
 
-    await press(/^File/);
+    await pressControl(/^File/);
 
     expect(await screen.findByText('Reference N-1')).toBeVisible();
   });
@@ -168,8 +156,8 @@ it("finishes another phone's climb and reports its descent", async () => {
   api.respond('post /climbs/{id}/finish', () => climbs.pop());
   await openList();
 
-  await press('Finish that climb');
-  await press('Finish climb');
+  await pressControl('Finish that climb');
+  await pressControl('Finish climb');
 
   expect(await screen.findByText('Descended')).toBeVisible();
   expect(screen.queryByText('A climb is still open on another phone')).not.toBeOnTheScreen();
@@ -217,15 +205,15 @@ describe('notification account', () => {
     const { api } = runtime.services;
     await runtime.session.signIn(buildUser(), 'token');
     await renderRoutes(runtime, ROUTES, '/settings/notice-account');
-    enterText('E-mail address', 'climber@example.com');
-    enterText('Password', 'wrong');
+    await enterText('E-mail address', 'climber@example.com');
+    await enterText('Password', 'wrong');
     api.respond('put /notice-account', createApiError(422, 'notice_credentials_refused'));
-    await press('Link account');
+    await pressControl('Link account');
     expect(screen.getByText(/didn't accept that e-mail address and password/)).toBeVisible();
 
     api.respond('put /notice-account');
-    enterText('Password', 'correct');
-    await press('Link account');
+    await enterText('Password', 'correct');
+    await pressControl('Link account');
 
     expect(api.getRequests('put /notice-account').at(-1).body.password).toBe('correct');
     expect(isLinked()).toBe(true);
@@ -235,8 +223,8 @@ describe('notification account', () => {
     runtime.services.api.respond('delete /notice-account');
     await renderRoutes(runtime, ROUTES, '/settings/notice-account');
 
-    await press('Unlink account');
-    await press('Unlink');
+    await pressControl('Unlink account');
+    await pressControl('Unlink');
 
     expect(isLinked()).toBe(false);
   });

@@ -9,10 +9,9 @@ import { DAY_MS, HOUR_MS } from '../../src/domain/time/instant';
 import { buildGpx } from '../builders/buildGpx';
 import { buildMember, buildPlan } from '../builders/buildPlan';
 import { buildRoute } from '../builders/buildRoute';
-import { buildUser } from '../builders/buildUser';
-import { acceptPlanRequests, fileNewPlan } from '../filePlan';
-import { flushUpdates, renderRoutes } from '../renderRoutes';
-import { startRuntime } from '../startRuntime';
+import { fileNewPlan, startPlanRuntime } from '../filePlan';
+import { renderRoutes } from '../renderRoutes';
+import { enterText, pressControl } from '../screenActions';
 
 const ROUTES = {
   '(tabs)/plans': PlansScreen,
@@ -26,16 +25,9 @@ const { startAt: START_AT } = buildPlan();
 let runtime;
 
 beforeEach(async () => {
-  runtime = await startRuntime({ user: buildUser({ noticeAccountLinked: true }) });
-  acceptPlanRequests(runtime);
+  runtime = await startPlanRuntime();
 });
 
-async function press(name) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-  await flushUpdates();
-}
-
-const enterText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 const openList = () => renderRoutes(runtime, ROUTES, '/plans');
 
 async function openPlan(fields = {}, path = '/plan') {
@@ -95,8 +87,8 @@ describe('Plans tab', () => {
   it('keeps no new plan that is left untouched', async () => {
     await openList();
 
-    await press('New plan');
-    await press('Back');
+    await pressControl('New plan');
+    await pressControl('Back');
 
     expect(await screen.findByText('Plan your first climb')).toBeVisible();
   });
@@ -105,7 +97,7 @@ describe('Plans tab', () => {
     pickFile('Yakedake.GPX', buildGpx({ name: '', points: buildRoute().path }));
     await openList();
 
-    await press('Import GPX');
+    await pressControl('Import GPX');
 
     expect(await screen.findByDisplayValue('Yakedake')).toBeVisible();
   });
@@ -114,7 +106,7 @@ describe('Plans tab', () => {
     pickFile('empty.gpx', buildGpx({ points: [] }));
     await openList();
 
-    await press('Import GPX');
+    await pressControl('Import GPX');
 
     expect(await screen.findByText('This GPX file has no route')).toBeVisible();
   });
@@ -123,7 +115,7 @@ describe('Plans tab', () => {
     const readBytes = pickFile('video.gpx', '', 40e6);
     await openList();
 
-    await press('Import GPX');
+    await pressControl('Import GPX');
 
     expect(await screen.findByText('This file is too large')).toBeVisible();
     expect(readBytes).not.toHaveBeenCalled();
@@ -133,20 +125,20 @@ describe('Plans tab', () => {
 describe('plan screen', () => {
   it('asks before leaving with an unsaved title, and saves it', async () => {
     const { readPlan } = await openPlan();
-    enterText('Title', 'Renamed');
+    await enterText('Title', 'Renamed');
 
-    await press('Back');
+    await pressControl('Back');
     expect(screen.getByText('Save your changes?')).toBeVisible();
-    await press('Save');
+    await pressControl('Save');
 
     expect((await readPlan()).title).toBe('Renamed');
   });
 
   it('saves before it opens the check before the start', async () => {
     const { readPlan, getPathname } = await openPlan();
-    enterText('Title', 'Renamed');
+    await enterText('Title', 'Renamed');
 
-    await press('Start climb');
+    await pressControl('Start climb');
 
     expect(getPathname()).toBe('/climb/ready');
     expect((await readPlan()).title).toBe('Renamed');
@@ -154,9 +146,9 @@ describe('plan screen', () => {
 
   it('refuses a title over the limit and keeps the input', async () => {
     await openPlan();
-    enterText('Title', 'a'.repeat(121));
+    await enterText('Title', 'a'.repeat(121));
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Use at most 120 characters')).toBeVisible();
     expect(screen.getByDisplayValue('a'.repeat(121))).toBeVisible();
@@ -164,7 +156,7 @@ describe('plan screen', () => {
 
   it('keeps a typed title when the stored plan changes', async () => {
     const { readPlan } = await openPlan();
-    enterText('Title', 'Typed');
+    await enterText('Title', 'Typed');
 
     await act(async () =>
       runtime.plans.saveFields((await readPlan()).id, { startAt: START_AT + HOUR_MS }),
@@ -177,7 +169,7 @@ describe('plan screen', () => {
   it('moves the descent and the planned times with the start, and warns of sunset', async () => {
     await openPlan();
 
-    await press(/^Start, /);
+    await pressControl(/^Start, /);
     fireEvent(screen.getByTestId('date-time-picker'), 'confirm', START_AT + 10 * HOUR_MS);
 
     expect(screen.getByRole('button', { name: 'Descent, Sun 10 Oct, 02:30' })).toBeVisible();
@@ -213,8 +205,8 @@ describe('plan screen', () => {
   it('continues the next morning from a point that is marked as an overnight stop', async () => {
     await openPlan();
 
-    await press(/Summit/);
-    await press(/Stay here overnight/);
+    await pressControl(/Summit/);
+    await pressControl(/Stay here overnight/);
 
     expect(await screen.findByText('Overnight · leave 06:00')).toBeVisible();
     expect(screen.getAllByText('Day 2')).toHaveLength(2);
@@ -228,7 +220,7 @@ describe('plan screen', () => {
     ]);
     const { getPathname } = await openPlan({ route });
 
-    await press('Weather');
+    await pressControl('Weather');
 
     expect(getPathname()).toBe('/weather/high');
   });
@@ -236,7 +228,7 @@ describe('plan screen', () => {
   it('opens a duplicate', async () => {
     await openPlan();
 
-    await press('Duplicate plan');
+    await pressControl('Duplicate plan');
 
     expect(await screen.findByDisplayValue('Summit day (copy)')).toBeVisible();
   });
@@ -245,12 +237,12 @@ describe('plan screen', () => {
 describe('party and equipment', () => {
   it('saves a member typed with full-width digits, and goes back', async () => {
     const { readPlan, getPathname } = await openPlan({ members: [] });
-    await press(/^Party/);
-    enterText('Name', 'Leader');
-    enterText('Age', '４２');
-    enterText('Emergency contact', '０９０ー００００ー０００２');
+    await pressControl(/^Party/);
+    await enterText('Name', 'Leader');
+    await enterText('Age', '４２');
+    await enterText('Emergency contact', '０９０ー００００ー０００２');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect((await readPlan()).members).toEqual([
       { name: 'Leader', age: 42, emergencyContact: '090-0000-0002' },
@@ -260,9 +252,9 @@ describe('party and equipment', () => {
 
   it('shows each error beside its field and saves nothing', async () => {
     const { readPlan } = await openPlan({ members: [] }, '/plan/party');
-    enterText('Name', 'Leader');
+    await enterText('Name', 'Leader');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('0–120')).toBeVisible();
     expect(screen.getByText('Enter a phone number or an e-mail address')).toBeVisible();
@@ -277,10 +269,10 @@ describe('party and equipment', () => {
     await runtime.plans.createPlan(buildPlan(party));
     const { readPlan } = await openPlan({ members: [] }, '/plan/party');
 
-    await press(/Use the party from your last plan/);
-    await press('Back');
+    await pressControl(/Use the party from your last plan/);
+    await pressControl('Back');
     expect(screen.getByText('Save your changes?')).toBeVisible();
-    await press('Save');
+    await pressControl('Save');
 
     expect(await readPlan()).toMatchObject(party);
   });
@@ -289,8 +281,8 @@ describe('party and equipment', () => {
     await runtime.plans.createPlan(buildPlan({ gear: 'Helmet', escapeNote: 'North ridge' }));
     const { readPlan } = await openPlan({}, '/plan/equipment');
 
-    await press(/Use the equipment from your last plan/);
-    await press('Save');
+    await pressControl(/Use the equipment from your last plan/);
+    await pressControl('Save');
 
     expect(await readPlan()).toMatchObject({ gear: 'Helmet', escapeNote: '' });
   });

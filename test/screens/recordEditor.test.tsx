@@ -5,8 +5,9 @@ import { buildUser } from '../builders/buildUser';
 import { createApiError } from '../fakes/createFakeApi';
 import { fileNewPlan } from '../filePlan';
 import { publishRecord, recordClimb, startRecordRuntime } from '../recordClimb';
-import { press, RECORD_ROUTES, typeText } from '../recordScreens';
+import { RECORD_ROUTES } from '../recordRoutes';
 import { flushUpdates, renderRoutes } from '../renderRoutes';
+import { enterText, pressUniqueControl } from '../screenActions';
 import { startClimb } from '../startClimb';
 
 async function openEditor(options) {
@@ -20,10 +21,10 @@ async function openEditor(options) {
 
 it('publishes privately by default, with the captions and the cover', async () => {
   const { id, getPathname, getView } = await openEditor();
-  await typeText('Caption, Photo 2 of 2', 'On top');
-  await press('Use as cover');
+  await enterText('Caption, Photo 2 of 2', 'On top');
+  await pressUniqueControl('Use as cover');
 
-  await press('Publish');
+  await pressUniqueControl('Publish');
 
   const view = await getView();
   expect(view).toMatchObject({ status: 'private', coverUri: view.media[1].uri });
@@ -57,9 +58,9 @@ it('warns that the descent report of the finished climb is still waiting', async
 
 it('needs a title', async () => {
   const { getView } = await openEditor();
-  await typeText('Title', '  ');
+  await enterText('Title', '  ');
 
-  await press('Publish');
+  await pressUniqueControl('Publish');
 
   expect(screen.getByText('Enter a title')).toBeVisible();
   expect((await getView()).status).toBe('draft');
@@ -67,9 +68,9 @@ it('needs a title', async () => {
 
 it('keeps its input through sign-in, and then publishes', async () => {
   const { runtime, getPathname, getView } = await openEditor({ user: null });
-  await typeText('How was it?', 'Clear until noon.');
-  await press('Public', 'radio');
-  await press('Publish');
+  await enterText('How was it?', 'Clear until noon.');
+  await pressUniqueControl('Public', 'radio');
+  await pressUniqueControl('Publish');
   expect(getPathname()).toBe('/sign-in');
 
   await act(() => runtime.session.signIn(buildUser(), 'token'));
@@ -85,7 +86,7 @@ it('saves, and then asks for sign-in, when the session has expired', async () =>
   runtime.services.api.respond('get /records/mine', createApiError(401, 'unauthorized'));
   await act(() => expect(runtime.records.syncRecords()).rejects.toThrow('unauthorized'));
 
-  await press('Publish');
+  await pressUniqueControl('Publish');
 
   expect(getPathname()).toBe('/sign-in');
   expect((await getView()).state).toBe('published');
@@ -96,50 +97,50 @@ it('saves, and then asks for sign-in, when the session has expired', async () =>
 it('leaves without a question when nothing was changed', async () => {
   const { getPathname } = await openEditor();
 
-  await press('Back');
+  await pressUniqueControl('Back');
 
   expect(getPathname()).toBe('/records');
 });
 
 it('leaves without a question after a captioned photo was removed', async () => {
   const { getPathname } = await openEditor();
-  await typeText('Caption, Photo 2 of 2', 'On top');
-  await press('Save');
-  await press('Remove Photo 2 of 2');
-  await press('Remove');
+  await enterText('Caption, Photo 2 of 2', 'On top');
+  await pressUniqueControl('Save');
+  await pressUniqueControl('Remove Photo 2 of 2');
+  await pressUniqueControl('Remove');
 
-  await press('Back');
+  await pressUniqueControl('Back');
 
   expect(getPathname()).toBe('/records');
 });
 
 it('leaves without a question when a caption was typed and erased', async () => {
   const { getPathname } = await openEditor();
-  await typeText('Caption, Photo 1 of 2', 'O');
-  await typeText('Caption, Photo 1 of 2', '');
+  await enterText('Caption, Photo 1 of 2', 'O');
+  await enterText('Caption, Photo 1 of 2', '');
 
-  await press('Back');
+  await pressUniqueControl('Back');
 
   expect(getPathname()).toBe('/records');
 });
 
 it.each(['Title', 'Caption, Photo 1 of 2'])('asks before input in "%s" is lost', async (label) => {
   await openEditor();
-  await typeText(label, 'Renamed');
+  await enterText(label, 'Renamed');
 
-  await press('Back');
+  await pressUniqueControl('Back');
 
   expect(screen.getByText('Save your changes?')).toBeVisible();
 });
 
 it('marks the photos of a part that is cut, and leaves them out of the record', async () => {
   const { getView } = await openEditor();
-  await press(/Cut the track/);
+  await pressUniqueControl(/Cut the track/);
   fireEvent(screen.getByLabelText('Start'), 'valueChange', 30);
-  await press('Done');
+  await pressUniqueControl('Done');
   expect(screen.getAllByText('Cut: only you see it')).toHaveLength(1);
 
-  await press('Save');
+  await pressUniqueControl('Save');
 
   expect((await getView()).media).toHaveLength(1);
 });
@@ -148,9 +149,9 @@ it('corrects the text of a note, and keeps its time and position', async () => {
   const { getView } = await openEditor();
   const [note] = (await getView()).notes;
 
-  await press(/^Edit Note/);
+  await pressUniqueControl(/^Edit Note/);
   fireEvent.changeText(screen.getByDisplayValue('Windy on top'), 'Calm on top');
-  await press('Save note');
+  await pressUniqueControl('Save note');
 
   expect((await getView()).notes).toEqual([{ ...note, text: 'Calm on top' }]);
 });
@@ -158,18 +159,18 @@ it('corrects the text of a note, and keeps its time and position', async () => {
 it('removes a note after confirmation', async () => {
   const { getView } = await openEditor();
 
-  await press(/^Remove Note/);
-  await press('Remove');
+  await pressUniqueControl(/^Remove Note/);
+  await pressUniqueControl('Remove');
 
   expect((await getView()).notes).toEqual([]);
 });
 
 it('deletes an edited draft without asking to save it', async () => {
   const { runtime, getPathname } = await openEditor();
-  await typeText('Title', 'Renamed');
+  await enterText('Title', 'Renamed');
 
-  await press('Delete record');
-  await press('Delete');
+  await pressUniqueControl('Delete record');
+  await pressUniqueControl('Delete');
 
   expect(getPathname()).toBe('/records');
   expect(await runtime.records.listOwnRecords()).toEqual([]);

@@ -7,8 +7,9 @@ import { PhotoAction } from '../../src/components/record/PhotoAction';
 import { buildPickedMedia, buildPublicRecord, RECORD_ID } from '../builders/buildRecord';
 import { createApiError } from '../fakes/createFakeApi';
 import { acknowledgeChunk, publishRecord, recordClimb, startRecordRuntime } from '../recordClimb';
-import { press, RECORD_ROUTES, typeText } from '../recordScreens';
+import { RECORD_ROUTES } from '../recordRoutes';
 import { renderComponent, renderRoutes } from '../renderRoutes';
+import { enterText, pressUniqueControl } from '../screenActions';
 import { startClimb } from '../startClimb';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -23,21 +24,21 @@ describe('on the climb', () => {
 
   it('keeps the text of a note whose sheet was closed', async () => {
     const { getAttachments } = await renderAction(<NoteAction />);
-    await press('Note');
-    await typeText('What do you want to remember?', ' Ice on the ladder ');
-    await press('Close');
+    await pressUniqueControl('Note');
+    await enterText('What do you want to remember?', ' Ice on the ladder ');
+    await pressUniqueControl('Close');
 
-    await press('Note');
-    await press('Save note');
+    await pressUniqueControl('Note');
+    await pressUniqueControl('Save note');
 
     expect((await getAttachments()).notes).toMatchObject([{ text: 'Ice on the ladder' }]);
   });
 
   it('refuses a note over 1,000 characters', async () => {
     await renderAction(<NoteAction />);
-    await press('Note');
+    await pressUniqueControl('Note');
 
-    await typeText('What do you want to remember?', '山'.repeat(1001));
+    await enterText('What do you want to remember?', '山'.repeat(1001));
 
     expect(screen.getByText('Use at most 1,000 characters')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Save note' })).toBeDisabled();
@@ -48,8 +49,8 @@ describe('on the climb', () => {
     const items = [buildPickedMedia(), buildPickedMedia({ kind: 'video', sizeBytes: 6e8 })];
     runtime.services.mediaPicker.pickMedia.mockResolvedValue({ status: 'picked', items });
 
-    await press('Photo');
-    await press('Choose from library');
+    await pressUniqueControl('Photo');
+    await pressUniqueControl('Choose from library');
 
     expect(await screen.findByText(/^1 of 2 saved.*500 MB/)).toBeVisible();
   });
@@ -58,9 +59,9 @@ describe('on the climb', () => {
     const { runtime } = await renderAction(<PhotoAction />);
     runtime.services.mediaPicker.pickMedia.mockResolvedValue({ status: 'permissionDenied' });
 
-    await press('Photo');
-    await press('Take a photo');
-    await press('Open settings');
+    await pressUniqueControl('Photo');
+    await pressUniqueControl('Take a photo');
+    await pressUniqueControl('Open settings');
 
     expect(runtime.services.systemSettings.open).toHaveBeenCalledWith('app');
   });
@@ -84,7 +85,7 @@ describe('the Records tab', () => {
     await renderRoutes(runtime, RECORD_ROUTES, '/records');
     runtime.services.api.respond('post /media', acknowledgeChunk);
 
-    await press('Retry');
+    await pressUniqueControl('Retry');
 
     expect(await runtime.records.listUploadBatch()).toEqual([]);
     expect(screen.queryByText('Upload failed')).toBeNull();
@@ -113,7 +114,7 @@ describe('the Records tab', () => {
     );
     await renderRoutes(runtime, RECORD_ROUTES, '/records');
 
-    await press('Public', 'radio');
+    await pressUniqueControl('Public', 'radio');
 
     expect(await screen.findByText('Second page')).toBeVisible();
   });
@@ -125,9 +126,9 @@ describe('the Records tab', () => {
       nextCursor: null,
     }));
     await renderRoutes(runtime, RECORD_ROUTES, '/records');
-    await press('Public', 'radio');
+    await pressUniqueControl('Public', 'radio');
 
-    await typeText('Search by summit or place', '富士 ');
+    await enterText('Search by summit or place', '富士 ');
 
     expect(await screen.findByText('No records for “富士”')).toBeVisible();
   });
@@ -164,7 +165,7 @@ describe('the record screen', () => {
   it('opens a photo with its caption', async () => {
     await openPublicRecord();
 
-    await press('Photo 1 of 1 · First light');
+    await pressUniqueControl('Photo 1 of 1 · First light');
 
     expect(screen.getByText('First light')).toBeVisible();
   });
@@ -172,7 +173,7 @@ describe('the record screen', () => {
   it('says so when a video cannot be loaded', async () => {
     const media = [{ ...buildPublicRecord().media[0], kind: 'video' }];
     await openPublicRecord(buildPublicRecord({ media }));
-    await press('Video 1 of 1 · First light');
+    await pressUniqueControl('Video 1 of 1 · First light');
     const [, onStatusChange] = useVideoPlayer.mock.results.at(-1).value.addListener.mock.lastCall;
 
     act(() => onStatusChange({ status: 'error' }));
@@ -180,12 +181,18 @@ describe('the record screen', () => {
     expect(screen.getByText(/^Can't be shown now/)).toBeVisible();
   });
 
-  it('copies the link of a public record, and offers no menu to a reader', async () => {
+  it('copies the link of a public record', async () => {
     await openPublicRecord();
 
-    await press('Copy link');
+    await pressUniqueControl('Copy link');
 
     expect(setStringAsync).toHaveBeenCalledWith(`https://shirube.test/trips/${RECORD_ID}`);
+  });
+
+  it('offers no menu to a reader', async () => {
+    await openPublicRecord();
+    await screen.findByRole('button', { name: 'Copy link' });
+
     expect(screen.queryByRole('button', { name: 'More' })).toBeNull();
   });
 
@@ -201,8 +208,8 @@ describe('the record screen', () => {
     await publishRecord(runtime, id);
     await renderRoutes(runtime, RECORD_ROUTES, `/record/${id}`);
 
-    await press('More');
-    await press(/Make private/);
+    await pressUniqueControl('More');
+    await pressUniqueControl(/Make private/);
 
     expect(await screen.findByText(/day trip · Private/)).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Copy link' })).toBeNull();

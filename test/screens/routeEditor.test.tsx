@@ -4,9 +4,10 @@ import PlanRouteScreen from '../../app/plan/route/[id]';
 import { HOUR_MS } from '../../src/domain/time/instant';
 import { buildPlace } from '../builders/buildPlace';
 import { buildCoordinate, buildRoute } from '../builders/buildRoute';
-import { advanceTimers, fireMapEvent, pressControl } from '../mapActions';
+import { advanceTimers, fireMapEvent } from '../mapActions';
 import { renderRoutes } from '../renderRoutes';
 import { respondWithPlaces, saveMapArea } from '../saveMapArea';
+import { pressControl } from '../screenActions';
 import { startRuntime } from '../startRuntime';
 
 const ROUTES = {

@@ -99,7 +99,7 @@ describe('annotations', () => {
     );
   });
 
-  it('gives a contested spot to the earlier annotation', () => {
+  it('keeps the earlier of two overlapping annotations', () => {
     const [summit, hut] = [buildPin(ORIGIN), buildPin(buildCoordinate(30, 0))];
 
     const laidOut = layOutAnnotations(surface, [[summit], [hut]], []);

@@ -207,7 +207,7 @@ describe('leg completion', () => {
     expect(climb.getStatus().paceFactor).toBeCloseTo(1.2, 2);
   });
 
-  it('skips the points before the place where the climber joins', () => {
+  it('skips the points before the position where the climber joins', () => {
     const climb = simulateClimb(buildStraightRoute()).walkRoute({ fromM: 1500, toM: 1800 });
 
     expect(climb.getPointStatuses().slice(0, 3)).toEqual(['skipped', 'skipped', 'next']);

@@ -48,7 +48,7 @@ describe('turning back', () => {
     expect(climb.alerts).toEqual(['arrived']);
   });
 
-  it('is undone without a trace', () => {
+  it('restores the previous status when it is undone', () => {
     const climb = walkUpAndTurnBack().runCommand((state) => undoTurnBack(route, state));
 
     expect(climb.getStatus()).toEqual(walkUp().getStatus());

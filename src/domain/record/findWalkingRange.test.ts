@@ -4,9 +4,9 @@ import { buildCoordinate } from '../../../test/builders/buildRoute';
 import { MINUTE_MS } from '../time/instant';
 import { findWalkingRange } from './findWalkingRange';
 
-const walk = (minutes) => ({ minutes, speedMPerS: 1 });
-const drive = (minutes) => ({ minutes, speedMPerS: 12 });
-const rest = (minutes) => ({ minutes, speedMPerS: 0 });
+const buildWalk = (minutes) => ({ minutes, speedMPerS: 1 });
+const buildDrive = (minutes) => ({ minutes, speedMPerS: 12 });
+const buildRest = (minutes) => ({ minutes, speedMPerS: 0 });
 
 /** Returns a northward track with a fix every 10 s, starting at instant 0. */
 function buildTrack(stages) {
@@ -24,19 +24,31 @@ function findKeptMinutes(track, endedAt = track.at(-1).t) {
 }
 
 it.each([
-  ['keeps a walk with rests', [rest(10), walk(60), rest(30)], [0, 100]],
-  ['keeps a trail run', [walk(30), { minutes: 30, speedMPerS: 4 }], [0, 60]],
-  ['cuts the drive at both ends', [drive(20), walk(120), drive(30)], [21, 139]],
-  ['cuts the hours at home after the drive', [walk(120), drive(30), rest(300)], [0, 119]],
-  ['cuts a stop at a bath house', [walk(120), drive(5), walk(3), rest(60), drive(30)], [0, 119]],
-  ['cuts the walk from home to the station', [walk(15), drive(60), walk(120)], [76, 195]],
-  ['keeps a ropeway between two walks', [walk(30), drive(4), walk(120)], [0, 154]],
+  ['keeps a walk with rests', [buildRest(10), buildWalk(60), buildRest(30)], [0, 100]],
+  ['keeps a trail run', [buildWalk(30), { minutes: 30, speedMPerS: 4 }], [0, 60]],
+  ['cuts the drive at both ends', [buildDrive(20), buildWalk(120), buildDrive(30)], [21, 139]],
+  [
+    'cuts the hours at home after the drive',
+    [buildWalk(120), buildDrive(30), buildRest(300)],
+    [0, 119],
+  ],
+  [
+    'cuts a stop at a bath house',
+    [buildWalk(120), buildDrive(5), buildWalk(3), buildRest(60), buildDrive(30)],
+    [0, 119],
+  ],
+  [
+    'cuts the walk from home to the station',
+    [buildWalk(15), buildDrive(60), buildWalk(120)],
+    [76, 195],
+  ],
+  ['keeps a ropeway between two walks', [buildWalk(30), buildDrive(4), buildWalk(120)], [0, 154]],
 ])('%s', (_, stages, expectedMinutes) => {
   expect(findKeptMinutes(buildTrack(stages))).toEqual(expectedMinutes);
 });
 
 it('does not mistake a GPS error near the end for a drive', () => {
-  const track = buildTrack([walk(60)]);
+  const track = buildTrack([buildWalk(60)]);
   track[340] = { ...track[340], lon: track[340].lon + 0.01 };
 
   expect(findKeptMinutes(track)).toEqual([0, 60]);
@@ -45,11 +57,11 @@ it('does not mistake a GPS error near the end for a drive', () => {
 it('cuts a climb that was resumed at home, after a pause too long to show a speed', () => {
   const home = { ...buildCoordinate(0, 40_000), t: 600 * MINUTE_MS };
 
-  expect(findKeptMinutes([...buildTrack([walk(120)]), home])).toEqual([0, 119]);
+  expect(findKeptMinutes([...buildTrack([buildWalk(120)]), home])).toEqual([0, 119]);
 });
 
 it('cuts a long pause between the last fix and the finish', () => {
-  expect(findKeptMinutes(buildTrack([walk(120)]), 300 * MINUTE_MS)).toEqual([0, 120]);
+  expect(findKeptMinutes(buildTrack([buildWalk(120)]), 300 * MINUTE_MS)).toEqual([0, 120]);
 });
 
 it('keeps the whole climb when nothing was logged', () => {

@@ -101,7 +101,7 @@ describe('removing and reordering', () => {
     expect(getLegTimes(route)).toEqual([100]);
   });
 
-  it('reverses the path between two points that change places', () => {
+  it('reverses the path between two points that are swapped', () => {
     const route = movePoint(buildRoute(), 2, 1);
 
     expect(getNames(route)).toEqual(['Trailhead', 'Summit', 'Hut']);

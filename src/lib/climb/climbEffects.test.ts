@@ -1,5 +1,6 @@
 import { buildFix } from '../../../test/builders/buildFix';
 import { buildTwoDayRoute } from '../../../test/builders/buildRoute';
+import { countTrackPoints, getOpenClimb, listNotificationTitles } from '../../../test/climbQueries';
 import {
   deliverFix,
   deliverFixes,
@@ -14,10 +15,6 @@ import { EFFECT_TIMEOUT_MS } from './waitForEffects';
 
 let runtime;
 let services;
-
-const getClimb = () => runtime.climb.store.getState().climb;
-const countTrackPoints = () => services.sqlite.getAll('SELECT * FROM track_points').length;
-const listShownTitles = () => services.notifications.shown.map(({ title }) => title);
 
 function recordEventTypes() {
   const eventTypes = [];
@@ -64,7 +61,7 @@ describe('notifications', () => {
       [150, 150, 150, 0].map((eastM, index) => buildFix({ eastM, at: startAt + index * 60_000 })),
     );
 
-    expect(listShownTitles()).toEqual(['Back on route']);
+    expect(listNotificationTitles(runtime)).toEqual(['Back on route']);
   });
 
   it('removes the off-route notification when a pause ends the episode', async () => {
@@ -85,7 +82,7 @@ describe('notifications', () => {
 
     await walkRoute(runtime, { fromM: 100, toM: 1800, durationMin: 90 });
 
-    expect(listShownTitles()).toContain('Time to turn back');
+    expect(listNotificationTitles(runtime)).toContain('Time to turn back');
     expect(services.notifications.scheduled.has('climb-turn-back-reminder')).toBe(false);
   });
 });
@@ -124,8 +121,8 @@ describe('observers', () => {
 
     await deliverFix(runtime);
 
-    expect(countTrackPoints()).toBe(1);
-    expect((await findClimb(runtime.database, getClimb().id)).gear).toBe('');
+    expect(countTrackPoints(runtime)).toBe(1);
+    expect((await findClimb(runtime.database, getOpenClimb(runtime).id)).gear).toBe('');
   });
 
   it('keep the climb open when they fail on finishing', async () => {
@@ -135,7 +132,7 @@ describe('observers', () => {
     await expect(runtime.climb.finish()).rejects.toThrow('No draft');
 
     runtime = await restartRuntime(runtime);
-    expect(getClimb().state).toBe('active');
+    expect(getOpenClimb(runtime).state).toBe('active');
   });
 
   it('hold back neither later fixes nor, past the timeout, the background task', async () => {
@@ -144,7 +141,7 @@ describe('observers', () => {
 
     const deliveries = Promise.all([deliverFix(runtime), deliverFix(runtime)]);
     await jest.advanceTimersByTimeAsync(0);
-    expect(countTrackPoints()).toBe(2);
+    expect(countTrackPoints(runtime)).toBe(2);
 
     await jest.advanceTimersByTimeAsync(EFFECT_TIMEOUT_MS);
     await expect(deliveries).resolves.toHaveLength(2);

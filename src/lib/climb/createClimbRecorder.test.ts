@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { buildWalk } from '../../../test/builders/buildFix';
 import { buildRoute } from '../../../test/builders/buildRoute';
 import { buildUser } from '../../../test/builders/buildUser';
+import { countTrackPoints, getOpenClimb, listNotificationTitles } from '../../../test/climbQueries';
 import {
   deliverFix,
   deliverFixes,
@@ -19,10 +20,6 @@ import { createRuntime } from '../runtime/createRuntime';
 
 let runtime;
 let services;
-
-const getClimb = () => runtime.climb.store.getState().climb;
-const countTrackPoints = () => services.sqlite.getAll('SELECT * FROM track_points').length;
-const listShownTitles = () => services.notifications.shown.map(({ title }) => title);
 
 function refuseWrites(tableName) {
   services.sqlite.getAll(
@@ -56,7 +53,7 @@ describe('starting', () => {
     await deliverFix(runtime);
     await deliverFix(runtime, { northM: 30 });
 
-    expect(getClimb().distanceM).toBeCloseTo(30, 0);
+    expect(getOpenClimb(runtime).distanceM).toBeCloseTo(30, 0);
   });
 
   it('refuses a descent time that is not in the future', async () => {
@@ -76,14 +73,18 @@ describe('logging', () => {
   beforeEach(() => startClimb(runtime));
 
   const buildFixes = () =>
-    buildWalk(getClimb().route.path, { startAt: services.clock.now(), toM: 100, durationMin: 2 });
+    buildWalk(getOpenClimb(runtime).route.path, {
+      startAt: services.clock.now(),
+      toM: 100,
+      durationMin: 2,
+    });
 
   it('stores a shuffled batch in time order', async () => {
     const fixes = buildFixes();
 
     await deliverFixes(runtime, [...fixes].reverse());
 
-    const trackPoints = await listTrackPoints(runtime.database, getClimb().id);
+    const trackPoints = await listTrackPoints(runtime.database, getOpenClimb(runtime).id);
     expect(trackPoints.map(({ t }) => t)).toEqual(fixes.map(({ at }) => at));
   });
 
@@ -92,7 +93,7 @@ describe('logging', () => {
 
     await Promise.all([deliverFixes(runtime, fixes), deliverFixes(runtime, fixes)]);
 
-    expect(countTrackPoints()).toBe(fixes.length);
+    expect(countTrackPoints(runtime)).toBe(fixes.length);
   });
 
   it('stores no fix during a pause', async () => {
@@ -100,7 +101,7 @@ describe('logging', () => {
 
     await deliverFix(runtime);
 
-    expect(countTrackPoints()).toBe(0);
+    expect(countTrackPoints(runtime)).toBe(0);
   });
 
   it('never reports a position measured during a pause as the last fix', async () => {
@@ -127,7 +128,7 @@ describe('logging', () => {
     await walkRoute(runtime, { fromM: 1400, toM: 900 });
     await runtime.climb.changeRoute(null);
 
-    const climb = await findClimb(runtime.database, getClimb().id);
+    const climb = await findClimb(runtime.database, getOpenClimb(runtime).id);
 
     const names = listPassages(climb).map(({ routePoint }) => routePoint.englishName);
     expect(names).toEqual(['Trailhead', 'Hut', 'Hut']);
@@ -141,11 +142,11 @@ describe('after the process is killed', () => {
   });
 
   it('restores the same climb', async () => {
-    const climb = getClimb();
+    const climb = getOpenClimb(runtime);
 
     runtime = await restartRuntime(runtime);
 
-    expect(getClimb()).toEqual(climb);
+    expect(getOpenClimb(runtime)).toEqual(climb);
   });
 
   it('registers logging again', async () => {
@@ -157,7 +158,7 @@ describe('after the process is killed', () => {
   });
 
   it('holds a fix that arrives before the climb is restored', async () => {
-    const previousCount = countTrackPoints();
+    const previousCount = countTrackPoints(runtime);
     services.sqlite.killProcess();
     const headlessRuntime = createRuntime(services);
 
@@ -165,7 +166,7 @@ describe('after the process is killed', () => {
     await headlessRuntime.start();
     await delivery;
 
-    expect(countTrackPoints()).toBe(previousCount + 1);
+    expect(countTrackPoints(runtime)).toBe(previousCount + 1);
     headlessRuntime.queryClient.clear();
   });
 
@@ -175,7 +176,7 @@ describe('after the process is killed', () => {
 
     await leaveRoute(runtime, 1200);
 
-    expect(listShownTitles()).toEqual(['Off route']);
+    expect(listNotificationTitles(runtime)).toEqual(['Off route']);
   });
 
   it('does not schedule a reminder again that has fired', async () => {
@@ -201,7 +202,7 @@ describe('failures', () => {
 
     await leaveRoute(runtime);
 
-    expect(listShownTitles()).toEqual(["Your track can't be saved", 'Off route']);
+    expect(listNotificationTitles(runtime)).toEqual(["Your track can't be saved", 'Off route']);
   });
 
   it('stores the refused fixes once SQLite accepts writes again', async () => {
@@ -212,7 +213,7 @@ describe('failures', () => {
 
     await deliverFix(runtime);
 
-    expect(countTrackPoints()).toBe(2);
+    expect(countTrackPoints(runtime)).toBe(2);
     expect(runtime.climb.store.getState().hasWriteFailed).toBe(false);
   });
 
@@ -222,7 +223,7 @@ describe('failures', () => {
 
     await leaveRoute(runtime);
 
-    expect(countTrackPoints()).toBe(3);
+    expect(countTrackPoints(runtime)).toBe(3);
   });
 
   it('registers logging on returning to the foreground after the device refused it', async () => {
@@ -250,7 +251,7 @@ describe('accounts', () => {
 
     await deliverFix(runtime);
 
-    expect(getClimb().userId).toBe(firstUser.id);
+    expect(getOpenClimb(runtime).userId).toBe(firstUser.id);
     expect(
       services.sqlite.getAll(`SELECT user_id FROM uploads WHERE kind = 'trackPoints'`),
     ).toEqual([{ user_id: firstUser.id }]);
@@ -263,7 +264,9 @@ describe('accounts', () => {
 
     await runtime.session.deleteAccountData(firstUser.id);
 
-    expect([getClimb(), services.location.isLogging, countTrackPoints()]).toEqual([null, false, 0]);
+    expect([getOpenClimb(runtime), services.location.isLogging, countTrackPoints(runtime)]).toEqual(
+      [null, false, 0],
+    );
   });
 
   it('keeps the climb when another account is deleted', async () => {
@@ -272,6 +275,6 @@ describe('accounts', () => {
 
     await runtime.session.deleteAccountData(secondUser.id);
 
-    expect(getClimb().state).toBe('active');
+    expect(getOpenClimb(runtime).state).toBe('active');
   });
 });

@@ -1,33 +1,26 @@
 import { buildPlan } from '../../../test/builders/buildPlan';
-import { buildPlanNotice } from '../../../test/builders/buildPlanNotice';
 import { buildRoute } from '../../../test/builders/buildRoute';
 import { buildUser } from '../../../test/builders/buildUser';
 import { createApiError } from '../../../test/fakes/createFakeApi';
-import { acceptPlanRequests, fileNewPlan } from '../../../test/filePlan';
+import { acceptPlanRequests, fileNewPlan, startPlanRuntime } from '../../../test/filePlan';
 import {
   climbAndFinish,
+  POST_DESCENT,
+  POST_NOTICE,
   queueFilingOffline,
   readNoticeStatus,
+  REFUSED_NOTICE,
   setOnlineAndFlush,
 } from '../../../test/noticeSteps';
 import { startClimb } from '../../../test/startClimb';
-import { startRuntime } from '../../../test/startRuntime';
 import { HOUR_MS } from '../../domain/time/instant';
 
-const NOTICE = 'post /plans/{id}/notice';
-const DESCENT = 'post /plans/{id}/descent';
-const REFUSAL = buildPlanNotice({
-  noticeState: 'failed',
-  noticeRefusalReason: 'Closed area',
-  noticeRevision: 1,
-});
 let runtime;
 let api;
 
 beforeEach(async () => {
-  runtime = await startRuntime({ user: buildUser({ noticeAccountLinked: true }) });
+  runtime = await startPlanRuntime();
   api = runtime.services.api;
-  acceptPlanRequests(runtime);
 });
 
 describe('filing', () => {
@@ -42,7 +35,7 @@ describe('filing', () => {
 
   it('keeps waiting while the system is unavailable', async () => {
     const plan = await queueFilingOffline(runtime);
-    api.respond(NOTICE, createApiError(503, 'notice_unavailable'));
+    api.respond(POST_NOTICE, createApiError(503, 'notice_unavailable'));
 
     await setOnlineAndFlush(runtime, true);
 
@@ -50,8 +43,8 @@ describe('filing', () => {
   });
 
   it.each([
-    ['a refusal', NOTICE, REFUSAL],
-    ['an unconfigured system', NOTICE, createApiError(503, 'notice_not_configured')],
+    ['a refusal', POST_NOTICE, REFUSED_NOTICE],
+    ['an unconfigured system', POST_NOTICE, createApiError(503, 'notice_not_configured')],
     ['a refused backup', 'put /plans/{id}', createApiError(400, 'validation_failed')],
   ])('fails on %s, and no descent report follows', async (_, operation, response) => {
     const plan = await queueFilingOffline(runtime);
@@ -61,7 +54,7 @@ describe('filing', () => {
 
     await climbAndFinish(runtime, plan);
 
-    expect(api.getRequests(DESCENT)).toEqual([]);
+    expect(api.getRequests(POST_DESCENT)).toEqual([]);
   });
 
   it.each([
@@ -104,7 +97,7 @@ describe('filing', () => {
 
   it('cannot be retried after the finish, when no descent report would follow', async () => {
     const plan = await queueFilingOffline(runtime);
-    api.respond(NOTICE, createApiError(422, 'notice_incomplete'));
+    api.respond(POST_NOTICE, createApiError(422, 'notice_incomplete'));
     await setOnlineAndFlush(runtime, true);
     await climbAndFinish(runtime, plan);
     acceptPlanRequests(runtime);
@@ -112,7 +105,7 @@ describe('filing', () => {
     await runtime.uploads.retry({ kind: 'notice', subjectId: plan.id });
     await runtime.uploads.flushAll();
 
-    expect(api.getRequests(NOTICE)).toHaveLength(1);
+    expect(api.getRequests(POST_NOTICE)).toHaveLength(1);
   });
 });
 
@@ -143,7 +136,7 @@ describe('a filed plan', () => {
     await startClimb(runtime, { plan, plannedDescentAt: plan.plannedDescentAt });
     await runtime.uploads.flushAll();
 
-    expect(api.getRequests(NOTICE)).toHaveLength(1);
+    expect(api.getRequests(POST_NOTICE)).toHaveLength(1);
   });
 
   it('sends a descent time that is changed during the climb', async () => {
@@ -155,7 +148,7 @@ describe('a filed plan', () => {
 
     const { body } = api.getRequests('put /plans/{id}').at(-1);
     expect(body.plannedDescentAt).toBe('2027-10-09T09:30:00.000Z');
-    expect(api.getRequests(NOTICE)).toHaveLength(2);
+    expect(api.getRequests(POST_NOTICE)).toHaveLength(2);
     expect(await readNoticeStatus(runtime, plan)).toBe('filed');
   });
 });
@@ -167,7 +160,7 @@ it('does not file a draft whose descent time is changed during the climb', async
   await runtime.uploads.flushAll();
 
   expect((await runtime.plans.getPlan(planId)).plannedDescentAt).toBe(plannedDescentAt + HOUR_MS);
-  expect(api.getRequests(NOTICE)).toEqual([]);
+  expect(api.getRequests(POST_NOTICE)).toEqual([]);
 });
 
 it('makes a started plan the active one', async () => {

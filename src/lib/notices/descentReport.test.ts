@@ -1,33 +1,27 @@
 import { buildPlan } from '../../../test/builders/buildPlan';
 import { buildPlanNotice } from '../../../test/builders/buildPlanNotice';
-import { buildUser } from '../../../test/builders/buildUser';
 import { createApiError } from '../../../test/fakes/createFakeApi';
-import { acceptPlanRequests, fileNewPlan } from '../../../test/filePlan';
+import { acceptPlanRequests, fileNewPlan, startPlanRuntime } from '../../../test/filePlan';
 import {
   climbAndFinish,
+  POST_DESCENT,
+  POST_NOTICE,
   queueFilingOffline,
   readNoticeStatus,
+  REFUSED_NOTICE,
   setOnlineAndFlush,
 } from '../../../test/noticeSteps';
 import { startClimb } from '../../../test/startClimb';
-import { restartRuntime, startRuntime } from '../../../test/startRuntime';
+import { restartRuntime } from '../../../test/startRuntime';
 import { HOUR_MS } from '../../domain/time/instant';
 import { buildPlanUpload } from '../plans/planConversions';
 
-const NOTICE = 'post /plans/{id}/notice';
-const DESCENT = 'post /plans/{id}/descent';
-const REFUSAL = buildPlanNotice({
-  noticeState: 'failed',
-  noticeRefusalReason: 'Closed area',
-  noticeRevision: 1,
-});
 let runtime;
 let api;
 
 beforeEach(async () => {
-  runtime = await startRuntime({ user: buildUser({ noticeAccountLinked: true }) });
+  runtime = await startPlanRuntime();
   api = runtime.services.api;
-  acceptPlanRequests(runtime);
 });
 
 const listOperations = (...operations) =>
@@ -48,7 +42,7 @@ describe('descent report', () => {
   it('is not sent for a draft', async () => {
     await climbAndFinish(runtime, await runtime.plans.createPlan(buildPlan()));
 
-    expect(api.getRequests(DESCENT)).toEqual([]);
+    expect(api.getRequests(POST_DESCENT)).toEqual([]);
   });
 
   it('follows a queued filing across a restart, with the time of the finish', async () => {
@@ -60,28 +54,28 @@ describe('descent report', () => {
 
     await setOnlineAndFlush(runtime, true);
 
-    expect(listOperations(NOTICE, DESCENT)).toEqual([NOTICE, DESCENT]);
-    expect(api.getRequests(DESCENT)[0].body.descendedAt).toBe('2027-10-08T20:30:00.000Z');
+    expect(listOperations(POST_NOTICE, POST_DESCENT)).toEqual([POST_NOTICE, POST_DESCENT]);
+    expect(api.getRequests(POST_DESCENT)[0].body.descendedAt).toBe('2027-10-08T20:30:00.000Z');
     expect(await readNoticeStatus(runtime, plan)).toBe('descended');
   });
 
   it.each([
-    ['refused', REFUSAL],
+    ['refused', REFUSED_NOTICE],
     ['incomplete', createApiError(422, 'notice_incomplete')],
   ])('is dropped when the filing before it is %s', async (_, response) => {
     const plan = await queueFilingOffline(runtime);
     await climbAndFinish(runtime, plan);
-    api.respond(NOTICE, response);
+    api.respond(POST_NOTICE, response);
 
     await setOnlineAndFlush(runtime, true);
 
-    expect(api.getRequests(DESCENT)).toEqual([]);
+    expect(api.getRequests(POST_DESCENT)).toEqual([]);
     expect(await readNoticeStatus(runtime, plan)).not.toBe('descentQueued');
   });
 
   it('does not wait for an update that cannot be sent', async () => {
     const plan = await fileNewPlan(runtime);
-    api.respond(NOTICE, createApiError(503, 'notice_unavailable'));
+    api.respond(POST_NOTICE, createApiError(503, 'notice_unavailable'));
     await runtime.notices.filePlan(plan.id);
 
     await climbAndFinish(runtime, plan);
@@ -124,7 +118,7 @@ describe('descent report', () => {
 
   it('is retried after any error', async () => {
     const plan = await fileNewPlan(runtime);
-    api.respond(DESCENT, createApiError(503, 'notice_not_configured'));
+    api.respond(POST_DESCENT, createApiError(503, 'notice_not_configured'));
     await climbAndFinish(runtime, plan);
     expect(await readNoticeStatus(runtime, plan)).toBe('descentQueued');
 
@@ -136,7 +130,7 @@ describe('descent report', () => {
 
   it('ends when the server holds no filing for it', async () => {
     const plan = await fileNewPlan(runtime);
-    api.respond(DESCENT, createApiError(404, 'not_found'));
+    api.respond(POST_DESCENT, createApiError(404, 'not_found'));
 
     await climbAndFinish(runtime, plan);
 
@@ -151,7 +145,10 @@ describe('descent report', () => {
 
     await setOnlineAndFlush(runtime, true);
 
-    expect(listOperations(DESCENT, 'delete /plans/{id}')).toEqual([DESCENT, 'delete /plans/{id}']);
+    expect(listOperations(POST_DESCENT, 'delete /plans/{id}')).toEqual([
+      POST_DESCENT,
+      'delete /plans/{id}',
+    ]);
   });
 });
 
@@ -161,7 +158,7 @@ describe("another phone's unanswered filing", () => {
   beforeEach(() => {
     const notice = buildPlanNotice({ hasUnconfirmedFiling: true, noticeRevision: 1 });
     api.respond('get /plans/{id}', { ...buildPlanUpload(plan), ...notice });
-    api.respond(DESCENT, buildPlanNotice({ noticeState: 'descended', noticeRevision: 2 }));
+    api.respond(POST_DESCENT, buildPlanNotice({ noticeState: 'descended', noticeRevision: 2 }));
   });
 
   it('is shown as unconfirmed', async () => {
@@ -181,7 +178,7 @@ describe("another phone's unanswered filing", () => {
 
   it('gets its descent report after a retry from this phone has failed', async () => {
     await runtime.plans.restorePlan(plan.id);
-    api.respond(NOTICE, createApiError(503, 'notice_not_configured'));
+    api.respond(POST_NOTICE, createApiError(503, 'notice_not_configured'));
     await runtime.notices.filePlan(plan.id);
     await runtime.uploads.flushAll();
 

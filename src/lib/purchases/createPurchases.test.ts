@@ -1,21 +1,10 @@
 import { buildEntitlements } from '../../../test/builders/buildForecast';
-import { buildUser } from '../../../test/builders/buildUser';
 import { createApiError } from '../../../test/fakes/createFakeApi';
-import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { restartRuntime, startRuntime } from '../../../test/startRuntime';
-
-async function startWithStore() {
-  const billing = {
-    purchase: jest.fn(async () => ({ status: 'purchased', receipt: 'receipt' })),
-    restore: jest.fn(),
-  };
-  const services = await createFakeServices({ billing });
-  services.api.respond('get /entitlements', buildEntitlements());
-  return { ...services, runtime: await startRuntime({ services, user: buildUser() }) };
-}
+import { restartRuntime } from '../../../test/startRuntime';
+import { startStoreRuntime } from '../../../test/startStoreRuntime';
 
 it('sends a paid receipt after a restart when the server could not be reached', async () => {
-  const { api, runtime } = await startWithStore();
+  const { api, runtime } = await startStoreRuntime();
   expect(await runtime.purchases.purchaseProduct('adRemoval')).toBe('unconfirmed');
   expect(runtime.session.store.getState().user.adsRemoved).toBe(false);
 
@@ -27,7 +16,7 @@ it('sends a paid receipt after a restart when the server could not be reached', 
 });
 
 it('sends an accepted receipt once', async () => {
-  const { api, runtime } = await startWithStore();
+  const { api, runtime } = await startStoreRuntime();
   api.respond('post /purchases', buildEntitlements({ adsRemoved: true }));
 
   await runtime.purchases.purchaseProduct('adRemoval');
@@ -37,7 +26,7 @@ it('sends an accepted receipt once', async () => {
 });
 
 it('does not open the store for a product that the server cannot supply', async () => {
-  const { api, billing, runtime } = await startWithStore();
+  const { api, billing, runtime } = await startStoreRuntime();
   api.respond('get /entitlements', buildEntitlements({ purchasableProductIds: ['adRemoval'] }));
 
   expect(await runtime.purchases.purchaseProduct('forecastPlan')).toBe('unavailable');
@@ -45,7 +34,7 @@ it('does not open the store for a product that the server cannot supply', async 
 });
 
 it('restores the other purchases when one receipt is refused', async () => {
-  const { api, billing, runtime } = await startWithStore();
+  const { api, billing, runtime } = await startStoreRuntime();
   billing.restore.mockResolvedValue(['refused', 'accepted']);
   api.respond('post /purchases', ({ body }) => {
     if (body.receipt === 'refused') throw createApiError(422, 'receipt_refused');
@@ -56,7 +45,7 @@ it('restores the other purchases when one receipt is refused', async () => {
 });
 
 it('does not report an expired plan as restored', async () => {
-  const { api, billing, runtime } = await startWithStore();
+  const { api, billing, runtime } = await startStoreRuntime();
   billing.restore.mockResolvedValue(['expired']);
   api.respond('post /purchases', buildEntitlements());
 

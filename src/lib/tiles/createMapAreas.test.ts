@@ -42,14 +42,14 @@ function failDownloadsOf(failingPathPrefix) {
   });
 }
 
-async function waitThroughRetries() {
+async function waitForRetries() {
   await jest.advanceTimersByTimeAsync(30_000);
   await runtime.mapAreas.waitUntilIdle();
 }
 
 async function downloadLargeBox() {
   await runtime.mapAreas.downloadBox(LARGE_BOX, FULL_ZOOM_RANGE);
-  await waitThroughRetries();
+  await waitForRetries();
 }
 
 beforeEach(async () => {
@@ -177,7 +177,7 @@ describe('limits', () => {
     expect(getAreas()[0].savedFileCount).toBe(files.sizesByPath.size);
   });
 
-  it('no longer blames the storage once a retry has started and is cancelled', async () => {
+  it('clears the lowStorage failure once a retry has started and is cancelled', async () => {
     const restoreDownloads = interceptDownloads(() => (files.freeSpaceBytes = 499e6));
     await downloadLargeBox();
     restoreDownloads();
@@ -213,7 +213,7 @@ describe('failures', () => {
     expect(area.savedFileCount).toBe(2 * area.tileCount - 1);
   });
 
-  it('gives up after one batch an attempt when the server is down', async () => {
+  it('aborts each attempt after one batch when the server is down', async () => {
     failDownloadsOf('tiles/');
 
     await downloadLargeBox();
@@ -251,7 +251,7 @@ describe('failures', () => {
     expect(getAreas()[0].status).toBe('downloading');
 
     connectivity.setOnline(true);
-    await waitThroughRetries();
+    await waitForRetries();
 
     expect(getAreas()[0].status).toBe('ready');
   });
@@ -286,7 +286,7 @@ describe('cancelling and deleting', () => {
   it('keeps the tiles of a failed route when its second download is cancelled', async () => {
     failDownloadsOf('tiles/base/10/');
     await runtime.mapAreas.downloadRoute('plan', buildRoute());
-    await waitThroughRetries();
+    await waitForRetries();
     const savedPaths = getStoredPaths();
     runtime.services.connectivity.setOnline(false);
     await runtime.mapAreas.downloadRoute('plan', buildRoute());
@@ -310,7 +310,7 @@ describe('cancelling and deleting', () => {
     expect((await runtime.mapAreas.getStorageUsage()).usedBytes).toBe(sharedPaths.length * 100_000);
   });
 
-  it('finishes after a restart a deletion that was cut off', async () => {
+  it('finishes after a restart a deletion that was interrupted', async () => {
     const area = await saveMapArea(runtime, { bbox: LARGE_BOX, zoomRange: FULL_ZOOM_RANGE });
     jest.spyOn(files, 'deleteFiles').mockImplementationOnce(() => new Promise(() => {}));
     await runtime.mapAreas.deleteArea(area.id);

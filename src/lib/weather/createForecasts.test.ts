@@ -20,8 +20,6 @@ async function startWithSavedForecast() {
   return runtime;
 }
 
-beforeEach(() => AsyncStorage.clear());
-
 it("saves the forecast of a route's highest place, with its fetch time", async () => {
   const { forecasts } = await restartRuntime(await startWithSavedForecast());
 

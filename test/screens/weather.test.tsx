@@ -1,42 +1,32 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import PurchasesScreen from '../../app/settings/purchases';
 import WeatherAccountScreen from '../../app/settings/weather-account';
 import WeatherScreen from '../../app/weather/[placeId]';
-import { AdCard } from '../../src/components/purchases/AdCard';
 import { DAY_MS, HOUR_MS } from '../../src/domain/time/instant';
 import {
   buildEntitlements,
   buildForecastResponse,
   FORECAST_PLACE,
 } from '../builders/buildForecast';
-import { buildUser } from '../builders/buildUser';
 import { createApiError } from '../fakes/createFakeApi';
-import { createFakeServices, TEST_START_TIME } from '../fakes/createFakeServices';
-import { flushUpdates, renderComponent, renderRoutes } from '../renderRoutes';
-import { startRuntime } from '../startRuntime';
+import { TEST_START_TIME } from '../fakes/createFakeServices';
+import { renderRoutes } from '../renderRoutes';
+import { expectText, pressUniqueControl } from '../screenActions';
+import { startStoreRuntime } from '../startStoreRuntime';
 
 const GET_FORECAST = 'get /weather/{placeId}';
 const WEATHER_PATH = `/weather/${FORECAST_PLACE.id}`;
 const NOT_ENTITLED = createApiError(403, 'weather_not_entitled');
 const ROUTES = {
   'weather/[placeId]': WeatherScreen,
-  'settings/purchases': PurchasesScreen,
   'settings/weather-account': WeatherAccountScreen,
 };
 
-async function startApp({ user = buildUser(), hasStore = true } = {}) {
-  const billing = {
-    purchase: jest.fn(async () => ({ status: 'purchased', receipt: 'receipt' })),
-    restore: jest.fn(async () => []),
-  };
-  const services = await createFakeServices({ billing: hasStore ? billing : null });
-  services.api.respond(GET_FORECAST, buildForecastResponse());
-  services.api.respond('get /places/{id}', FORECAST_PLACE);
-  services.api.respond('get /entitlements', buildEntitlements());
-  const runtime = await startRuntime({ services, user });
-  return { ...services, runtime, openScreen: (path) => renderRoutes(runtime, ROUTES, path) };
+async function startApp(options = {}) {
+  const app = await startStoreRuntime(options);
+  app.api.respond(GET_FORECAST, buildForecastResponse());
+  app.api.respond('get /places/{id}', FORECAST_PLACE);
+  return { ...app, openScreen: (path) => renderRoutes(app.runtime, ROUTES, path) };
 }
 
 async function startAppWithSavedForecast() {
@@ -45,15 +35,6 @@ async function startAppWithSavedForecast() {
   return app;
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await flushUpdates();
-}
-
-const expectText = async (text) => expect(await screen.findByText(text)).toBeTruthy();
-
-beforeEach(() => AsyncStorage.clear());
-
 describe('the Weather screen', () => {
   it('shows a skeleton while loading', async () => {
     const { api, openScreen } = await startApp();
@@ -61,7 +42,7 @@ describe('the Weather screen', () => {
 
     await openScreen(WEATHER_PATH);
 
-    expect(screen.getByLabelText('Loading')).toBeTruthy();
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
   });
 
   it('shows three days with their index in words', async () => {
@@ -92,7 +73,7 @@ describe('the Weather screen', () => {
 
     api.respond('post /purchases', buildEntitlements({ weatherEntitled: true }));
     api.respond(GET_FORECAST, buildForecastResponse());
-    await pressButton('Buy a forecast plan');
+    await pressUniqueControl('Buy a forecast plan');
 
     await expectText('Good for climbing');
   });
@@ -171,7 +152,7 @@ describe('the Weather screen', () => {
     await expectText("Couldn't load the forecast");
 
     api.respond(GET_FORECAST, buildForecastResponse());
-    await pressButton('Try again');
+    await pressUniqueControl('Try again');
 
     await expectText('Good for climbing');
   });
@@ -185,10 +166,10 @@ describe('the weather membership screen', () => {
 
     fireEvent.changeText(await screen.findByLabelText('E-mail address'), 'a@example.com');
     fireEvent.changeText(screen.getByLabelText('Password'), 'wrong');
-    await pressButton('Link account');
+    await pressUniqueControl('Link account');
 
     await expectText(/didn't accept that e-mail address/);
-    expect(screen.getByDisplayValue('a@example.com')).toBeTruthy();
+    expect(screen.getByDisplayValue('a@example.com')).toBeOnTheScreen();
   });
 
   it.each([
@@ -203,109 +184,5 @@ describe('the weather membership screen', () => {
     await openScreen('/settings/weather-account');
 
     await expectText(expectedText);
-  });
-});
-
-describe('the Purchases screen', () => {
-  describe.each([
-    ['Remove ads', { adsRemoved: true }, 'Purchased'],
-    [
-      'Buy a forecast plan',
-      { weatherEntitled: true, forecastPlanExpiresAt: '2027-11-08T00:00:00Z' },
-      'Active until Mon 8 Nov 2027',
-    ],
-  ])('"%s"', (buttonName, granted, ownedLabel) => {
-    it.each([
-      ['cancelled', 'Purchase cancelled'],
-      ['failed', "The purchase didn't go through"],
-      ['pending', 'Waiting for the store'],
-    ])('grants nothing when %s', async (status, expectedText) => {
-      const { api, billing, openScreen } = await startApp();
-      billing.purchase.mockResolvedValue({ status });
-      await openScreen('/settings/purchases');
-
-      await pressButton(buttonName);
-
-      await expectText(expectedText);
-      expect(api.getRequests('post /purchases')).toEqual([]);
-    });
-
-    it.each([
-      [buttonName, 'Purchase complete'],
-      ['Restore purchases', 'Purchases restored'],
-    ])('is owned after "%s"', async (pressedName, expectedText) => {
-      const { api, billing, openScreen } = await startApp();
-      billing.restore.mockResolvedValue(['receipt']);
-      api.respond('post /purchases', buildEntitlements(granted));
-      await openScreen('/settings/purchases');
-
-      await pressButton(pressedName);
-
-      await expectText(expectedText);
-      await expectText(ownedLabel);
-    });
-  });
-
-  it.each([
-    [422, 'receipt_refused', "The store didn't confirm this purchase"],
-    [409, 'receipt_already_used', 'This purchase belongs to another account'],
-    [503, 'receipts_unavailable', 'Paid, and waiting to activate'],
-  ])('shows no purchase after %i %s', async (status, code, expectedText) => {
-    const { api, openScreen } = await startApp();
-    api.respond('post /purchases', createApiError(status, code));
-    await openScreen('/settings/purchases');
-
-    await pressButton('Remove ads');
-
-    await expectText(expectedText);
-    expect(screen.queryByText('Purchased')).toBeNull();
-  });
-
-  it('says when there is nothing to restore', async () => {
-    await (await startApp()).openScreen('/settings/purchases');
-
-    await pressButton('Restore purchases');
-
-    await expectText('Nothing to restore');
-  });
-
-  it.each([
-    ['a build without a store', { hasStore: false }, 'Purchases are unavailable'],
-    ['a signed-out user', { user: null }, /Sign in to buy/],
-  ])('sells nothing to %s', async (_, options, expectedText) => {
-    await (await startApp(options)).openScreen('/settings/purchases');
-
-    await expectText(expectedText);
-    expect(screen.queryByRole('button', { name: 'Remove ads' })).toBeNull();
-  });
-
-  it('shows what is owned while offline', async () => {
-    const { connectivity, openScreen } = await startApp({ user: buildUser({ adsRemoved: true }) });
-    connectivity.setOnline(false);
-
-    await openScreen('/settings/purchases');
-
-    await expectText('Purchased');
-    await expectText('Offline · buying needs a signal');
-  });
-});
-
-describe('the ad card', () => {
-  it('is marked as an ad, until ads are removed', async () => {
-    const { api, runtime } = await startApp();
-    await renderComponent(runtime, <AdCard />);
-    await expectText('Ad');
-
-    api.respond('post /purchases', buildEntitlements({ adsRemoved: true }));
-    await act(() => runtime.purchases.purchaseProduct('adRemoval'));
-
-    expect(screen.queryByText('Ad')).toBeNull();
-  });
-
-  it('advertises nothing that a build without a store cannot sell', async () => {
-    await renderComponent((await startApp({ hasStore: false })).runtime, <AdCard />);
-
-    await expectText('Let family follow your climb');
-    expect(screen.queryByText('Remove ads')).toBeNull();
   });
 });
