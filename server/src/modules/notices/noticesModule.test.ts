@@ -251,6 +251,21 @@ describe('a filing whose response was lost', () => {
 
     expect(getFilingState()).toBe('descended');
   });
+
+  it('is not left open when that overtaken retry also loses its response', async () => {
+    const { putFiling } = provider;
+    vi.spyOn(provider, 'putFiling').mockImplementationOnce(async (...parameters) => {
+      await reportDescent();
+      setMode('losingResponses');
+      return putFiling(...parameters);
+    });
+    await filePlan().expect(503);
+    setMode('accepting');
+
+    await filePlan().expect(200);
+
+    expect(getFilingState()).toBe('descended');
+  });
 });
 
 describe('cancellation', () => {

@@ -43,6 +43,20 @@ describe.each([
     expect((await climber.getWatchedClimb()).title).toBe('Next week');
   });
 
+  it('is replaced by the descent report of a plan that was filed in advance', async () => {
+    const climber = await createClimber(server);
+    await startTrip(climber);
+    const plan = await fileNextWeeksPlan(climber);
+    server.clock.setJapanTime('15:00', 7);
+
+    await climber.http.post(`/plans/${plan.id}/descent`).expect(200);
+
+    expect(await climber.getWatchedClimb()).toMatchObject({
+      title: 'Next week',
+      endedAt: getJapanTime('15:00', 7),
+    });
+  });
+
   it('does not return when the later plan has expired', async () => {
     const climber = await createClimber(server);
     await startTrip(climber);
