@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { ImageIcon } from 'phosphor-react-native/src/icons/Image';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -6,6 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, iconSizes, radii, spacing } from '../../constants/theme';
 import type { MediaView } from '../../domain/record/recordView';
 import { Touchable } from '../common/Touchable';
+import { MediaImage } from './MediaImage';
 
 interface MediaThumbnailProps {
   item: MediaView;
@@ -19,11 +19,7 @@ export function MediaThumbnail({ item, label, onPress, style }: MediaThumbnailPr
     <Touchable aria-label={label} onPress={() => onPress()} style={[styles.thumbnail, style]}>
       {item.kind === 'photo' && <ImageIcon size={iconSizes.lg} color={colors.textMuted} />}
       {item.thumbnailUri !== null && (
-        <Image
-          source={{ uri: item.thumbnailUri }}
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-        />
+        <MediaImage uri={item.thumbnailUri} accessibilityLabel="" style={StyleSheet.absoluteFill} />
       )}
       {item.kind === 'video' && (
         <View style={styles.playBadge}>

@@ -1,5 +1,4 @@
 import { useEventListener } from 'expo';
-import { Image } from 'expo-image';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { useState } from 'react';
@@ -10,6 +9,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 
 import type { MediaView } from '../../domain/record/recordView';
 import { EmptyState } from '../common/EmptyState';
+import { MediaImage } from './MediaImage';
 
 const MAX_ZOOM_SCALE = 5;
 
@@ -43,8 +43,8 @@ function ZoomablePhoto({ uri, label, onError }: PageProps) {
   return (
     <GestureDetector gesture={pinch} touchAction="pan-x">
       <Animated.View style={[styles.fill, zoomStyle]}>
-        <Image
-          source={{ uri }}
+        <MediaImage
+          uri={uri}
           accessible
           accessibilityLabel={label}
           contentFit="contain"

@@ -1,9 +1,9 @@
-import { Image } from 'expo-image';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { RidgePalette } from '../../constants/artwork';
 import type { RecordSummary } from '../../domain/record/recordView';
 import { RidgeArtwork } from '../common/RidgeArtwork';
+import { MediaImage } from './MediaImage';
 
 const PALETTES: RidgePalette[] = ['day', 'dawn', 'dusk'];
 
@@ -24,8 +24,8 @@ export function RecordCover({ record, groundColor, style }: RecordCoverProps) {
         style={StyleSheet.absoluteFill}
       />
       {record.coverUri !== null && (
-        <Image
-          source={{ uri: record.coverUri }}
+        <MediaImage
+          uri={record.coverUri}
           recyclingKey={record.id}
           accessibilityLabel=""
           style={StyleSheet.absoluteFill}

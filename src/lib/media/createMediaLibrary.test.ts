@@ -1,3 +1,5 @@
+import { Image } from 'expo-image';
+
 import { buildPickedMedia } from '../../../test/builders/buildRecord';
 import { buildCoordinate } from '../../../test/builders/buildRoute';
 import { createApiError } from '../../../test/fakes/createFakeApi';
@@ -230,6 +232,16 @@ describe('removing', () => {
     expect(earlyDeletions).toEqual([]);
     expect(api.getRequests('post /media')).toHaveLength(1);
     expect(api.getRequests('delete /media/{id}')).toMatchObject([{ path: { id: video.id } }]);
+  });
+
+  it('leaves no copy of a removed item in the image cache', async () => {
+    const { runtime, climbId } = await startOfflineClimb();
+    const video = await addVideo(runtime, climbId);
+    const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockClear();
+
+    await runtime.records.removeMedia(video.id);
+
+    expect(clearDiskCache).toHaveBeenCalled();
   });
 
   it("deletes an account's files with the account", async () => {

@@ -1,3 +1,5 @@
+import { Image } from 'expo-image';
+
 import type { MediaItem } from '../../domain/record/attachment';
 import type { FileStore } from '../../services/files';
 
@@ -11,4 +13,6 @@ export async function deleteMediaFiles(files: FileStore, media: MediaItem[]): Pr
   for (let index = 0; index < paths.length; index += BATCH_SIZE) {
     await files.deleteFiles(paths.slice(index, index + BATCH_SIZE));
   }
+  // The image cache keeps its own copy of each photo shown, and cannot drop a single one.
+  await Image.clearDiskCache();
 }

@@ -77,6 +77,7 @@ export function createRecordSync(dependencies: RecordDependencies) {
       ({ id }) => !isChanged(id) && !remote.media.some((item) => item.id === id),
     );
     for (const { id } of removedMedia) await deleteMediaRow(transaction, id);
+    if (removedMedia.length === 0) return;
     transaction.afterCommit(() =>
       runInBackground('Deleting media files', deleteMediaFiles(services.files, removedMedia)),
     );

@@ -31,7 +31,7 @@ export function describePublicMedia(item: MediaItem, queryString = ''): MediaIte
 
 /** Signs the URLs, because image and video views cannot always send a bearer token. */
 export function describeOwnMedia(item: MediaItem, now: Date): MediaItemView {
-  // The URL changes only once a day, so that it stays in the phone's image cache.
+  // The URL changes only once a day, so that a screen does not reload it at each sync.
   const expiresAt = (Math.floor(now.getTime() / millisecondsInDay) + 2) * millisecondsInDay;
   const signature = createSignature(item, expiresAt).toString('hex');
   return describePublicMedia(item, `?expiresAt=${expiresAt}&signature=${signature}`);
