@@ -87,6 +87,10 @@ test('downloads', async ({ page, phone, t, capture }) => {
   await expect(page.getByText(t('downloads.failures.lowStorage')).last()).toBeVisible();
   await phone.setAirplaneMode(true);
   await phone.relaunch();
+  await page
+    .getByText(/ used · |使用/)
+    .last()
+    .waitFor();
   await capture('picker-offline');
 
   await phone.launch('/settings/downloads');

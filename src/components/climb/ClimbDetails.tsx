@@ -48,16 +48,14 @@ export function ClimbDetails({ status, isCompact }: ClimbDetailsProps) {
         </AppText>
         <View>{guidance && <Badge label={describePace(status.paceFactor, t)} />}</View>
       </View>
-      {isCompact && <DaylightCard status={status} />}
+      {!isCompact && profile}
       {guidance ? (
-        <>
-          {!isCompact && profile}
-          <ClimbTimeline guidance={guidance} now={now} />
-          {isCompact && profile}
-        </>
+        <ClimbTimeline guidance={guidance} now={now} />
       ) : (
         <AppText tone="secondary">{t('climb.details.noRouteMessage')}</AppText>
       )}
+      {isCompact && <DaylightCard status={status} />}
+      {isCompact && profile}
       <ListGroup>
         <ListRow
           icon={ClockCountdownIcon}

@@ -41,7 +41,11 @@ export function ScreenHeader({ kind = 'stack', title, action, onBack }: ScreenHe
           {title}
         </AppText>
       ) : null}
-      <View style={[styles.side, styles.actions, styles.stackActions]}>{action}</View>
+      <View
+        style={[styles.side, action ? [styles.actions, styles.stackActions] : styles.emptySide]}
+      >
+        {action}
+      </View>
     </View>
   );
 }
@@ -68,6 +72,8 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xs,
   },
   side: { flexGrow: 1, minWidth: sizes.climbTarget },
+  // As wide as the back button and its margin, which centres the title.
+  emptySide: { flexBasis: sizes.touchTarget + spacing.xs },
   stackTitle: { flexShrink: 1 },
   stackActions: { justifyContent: 'flex-end', paddingRight: spacing.page },
 });

@@ -31,12 +31,18 @@ function Pin({ annotation: { kind, radiusPt, isSelected } }: { annotation: MapAn
 function HaloLabel({ annotation, side }: { annotation: MapAnnotation; side: LabelSide }) {
   const { title, detail, labelSize } = annotation;
   const centered = { textAnchor: 'middle', x: labelSize.width / 2 } as const;
+  const start = { textAnchor: 'start', x: HALO_WIDTH_PT } as const;
+  const end = { textAnchor: 'end', x: labelSize.width - HALO_WIDTH_PT } as const;
   const alignments = {
-    right: { textAnchor: 'start', x: HALO_WIDTH_PT },
-    left: { textAnchor: 'end', x: labelSize.width - HALO_WIDTH_PT },
+    right: start,
+    left: end,
     above: centered,
     below: centered,
-  } as const;
+    belowRight: start,
+    aboveRight: start,
+    belowLeft: end,
+    aboveLeft: end,
+  };
   const lines = [
     { text: title, font: mapTypography.name, fill: mapColors.text },
     { text: detail, font: mapTypography.detail, fill: mapColors.secondaryText },

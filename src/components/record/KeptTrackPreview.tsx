@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
-import { mapColors, mapTypography } from '../../constants/map';
+import { mapTypography } from '../../constants/map';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useTileSource } from '../../hooks/map/useTileSource';
 import type { KeptTrack } from '../../hooks/records/useKeptTrack';
@@ -41,12 +41,8 @@ const styles = StyleSheet.create({
   map: { borderRadius: radii.lg },
   credit: {
     ...mapTypography.credit,
-    position: 'absolute',
-    left: spacing.sm,
-    bottom: spacing.sm,
-    paddingHorizontal: spacing.xs,
-    borderRadius: radii.sm,
-    color: mapColors.text,
-    backgroundColor: mapColors.legendBackground,
+    alignSelf: 'flex-end',
+    marginTop: spacing.xs,
+    color: colors.textMuted,
   },
 });

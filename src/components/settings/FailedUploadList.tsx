@@ -23,7 +23,11 @@ export function FailedUploadList({ uploads }: { uploads: Upload[] }) {
             t(`settings.uploads.kinds.${oldestUpload.kind}`),
             groupedUploads.length > 1 && formatInteger(groupedUploads.length),
           )}
-          subtitle={formatErrorCode(oldestUpload.errorCode)}
+          subtitle={
+            oldestUpload.errorCode === 'validation_failed'
+              ? t('settings.uploads.refused')
+              : formatErrorCode(oldestUpload.errorCode)
+          }
           trailing={<RetryUploadButton uploads={groupedUploads} />}
         />
       ))}

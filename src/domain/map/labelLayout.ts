@@ -17,9 +17,10 @@ const WIDE_CHARACTERS = 'MWmw';
 const LINE_PROBE_FRACTIONS = [0.1, 0.3, 0.5, 0.7, 0.9];
 
 /** In order of preference. */
-const LABEL_SIDES = ['right', 'left', 'above', 'below'] as const;
+const CENTERED_SIDES = ['right', 'left', 'above', 'below'] as const;
+const CORNER_SIDES = ['belowRight', 'aboveRight', 'belowLeft', 'aboveLeft'] as const;
 
-export type LabelSide = (typeof LABEL_SIDES)[number];
+export type LabelSide = (typeof CENTERED_SIDES | typeof CORNER_SIDES)[number];
 
 export interface Rectangle extends ScreenPoint, Size {}
 
@@ -73,6 +74,10 @@ export function getLabelRectangle(side: LabelSide, size: Size, clearancePt: numb
     left: { x: -offsetPt - size.width, y: -size.height / 2 },
     above: { x: -size.width / 2, y: -offsetPt - size.height },
     below: { x: -size.width / 2, y: offsetPt },
+    belowRight: { x: -clearancePt, y: offsetPt },
+    aboveRight: { x: -clearancePt, y: -offsetPt - size.height },
+    belowLeft: { x: clearancePt - size.width, y: offsetPt },
+    aboveLeft: { x: clearancePt - size.width, y: -offsetPt - size.height },
   };
   return { ...origins[side], ...size };
 }
@@ -121,12 +126,16 @@ export function createLabelLayout(
   function reserveLabel(coordinate: Coordinate, size: Size, clearancePt: number): LabelSide | null {
     const { x, y } = projectCoordinate(coordinate);
     if (!containsRectangle(screen, { x, y, width: 0, height: 0 })) return null;
-    const [best] = LABEL_SIDES.flatMap((side) => {
-      const offset = getLabelRectangle(side, size, clearancePt);
-      const rectangle = { ...offset, x: x + offset.x, y: y + offset.y };
-      if (!isAvailable(rectangle)) return [];
-      return [{ side, rectangle, crossingCount: countLineCrossings(rectangle) }];
-    }).sort((first, second) => first.crossingCount - second.crossingCount);
+    const findBestSide = (sides: readonly LabelSide[]) =>
+      sides
+        .flatMap((side) => {
+          const offset = getLabelRectangle(side, size, clearancePt);
+          const rectangle = { ...offset, x: x + offset.x, y: y + offset.y };
+          if (!isAvailable(rectangle)) return [];
+          return [{ side, rectangle, crossingCount: countLineCrossings(rectangle) }];
+        })
+        .sort((first, second) => first.crossingCount - second.crossingCount)[0];
+    const best = findBestSide(CENTERED_SIDES) ?? findBestSide(CORNER_SIDES);
     if (!best) return null;
     occupiedRectangles.push(best.rectangle);
     return best.side;

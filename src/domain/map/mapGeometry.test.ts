@@ -129,6 +129,18 @@ describe('annotations', () => {
     expect(pin.labelSide).toBe('left');
   });
 
+  it('puts a label at a corner when no side is free', () => {
+    const { x, y } = projectToScreen(viewport, ORIGIN);
+    const obstacles = [
+      { x: 0, y: 0, width: x - 14, height: viewport.height },
+      { x: x + 14, y: 0, width: viewport.width, height: y + 14 },
+    ];
+
+    const [pin] = layOutAnnotations({ ...surface, obstacles }, [[buildPin(ORIGIN)]], []);
+
+    expect(pin.labelSide).toBe('belowRight');
+  });
+
   it('leaves out a pin that is partly under the header', () => {
     const insets = { ...NO_INSETS, top: 345 };
 

@@ -7,6 +7,8 @@ import type { StorageUsage } from '../../lib/tiles/createSavedTiles';
 import { useRuntime } from '../useRuntime';
 import { useTileSource } from './useTileSource';
 
+const STORAGE_REFRESH_INTERVAL_MS = 2000;
+
 export interface AreaProgress {
   isRunning: boolean;
   fraction: number;
@@ -35,8 +37,10 @@ export function useAreaProgress(area: MapArea | undefined): AreaProgress {
 export function useStorageUsage(): UseQueryResult<StorageUsage> {
   const { mapAreas } = useRuntime();
   const tileRevision = useStore(mapAreas.store, (state) => state.tileRevision);
+  const isDownloading = useStore(mapAreas.store, (state) => state.progress !== null);
   return useQuery({
     queryKey: ['mapStorage', tileRevision],
+    refetchInterval: isDownloading && STORAGE_REFRESH_INTERVAL_MS,
     queryFn: mapAreas.getStorageUsage,
     placeholderData: keepPreviousData,
   });

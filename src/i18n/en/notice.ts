@@ -26,7 +26,7 @@ export const notice = {
     outOfDate: 'The filed copy is out of date: rescuers still see the plan as it was.',
     updateQueued: 'Still filed. Your changes go out as soon as you have a signal.',
     descentQueued: 'Your descent report goes out as soon as you have a signal.',
-    descended: 'Your descent was reported. To climb this route again, duplicate the plan.',
+    descended: 'Your descent was reported. To file this route again, duplicate the plan.',
   },
   failures: {
     refused: 'The notification system refused it: {{reason}}',

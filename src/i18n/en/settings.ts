@@ -28,6 +28,7 @@ export const settings = {
     signedOutHint: 'These stay on this phone until you sign in.',
     waitingHint: 'These are safe on this phone, and go out by themselves when you have signal.',
     failedSection: "Couldn't be sent",
+    refused: "The server didn't accept this.",
     waitingSection: 'Waiting',
     since: 'Since {{time}}',
     sendNow: 'Send now',

@@ -28,7 +28,7 @@ export const notice: typeof english = {
     outOfDate: '提出した内容が古くなっています。救助機関には変更前の計画が見えています。',
     updateQueued: '提出済みです。変更は電波が届きしだい送信します。',
     descentQueued: '下山報告は電波が届きしだい送信します。',
-    descended: '下山を報告しました。同じルートに登るときは計画を複製してください。',
+    descended: '下山を報告しました。同じルートで登山届を出すときは、計画を複製してください。',
   },
   failures: {
     refused: '登山届が受理されませんでした：{{reason}}',

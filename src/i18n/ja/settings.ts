@@ -30,6 +30,7 @@ export const settings: typeof english = {
     signedOutHint: 'ログインするまで、この端末に保存されます。',
     waitingHint: 'この端末に保存されています。電波が入ると自動で送信します。',
     failedSection: '送信できなかったもの',
+    refused: 'サーバーに受け付けられませんでした。',
     waitingSection: '送信待ち',
     since: '{{time}} から',
     sendNow: '今すぐ送信',
