@@ -49,7 +49,7 @@ const ja: typeof en = {
   },
   noMatches: {
     title: '記録が見つかりません',
-    message: '名前を短くするか、漢字・かな・ローマ字を変えてお試しください。',
+    message: '名前を短くするか、別の表記でお試しください。',
   },
   missingRecord: {
     title: 'この記録は表示できません',

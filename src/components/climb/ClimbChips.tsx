@@ -7,10 +7,11 @@ import { spacing } from '../../constants/theme';
 import { getGpsSignal } from '../../domain/climb/gpsSignal';
 import type { ClimbStatus } from '../../hooks/climb/useClimbStatus';
 import { useIsPathSaved } from '../../hooks/map/useIsPathSaved';
+import { joinDetails } from '../../i18n/formatQuantity';
 import { Chip } from '../common/Chip';
 import { OfflineChip } from '../common/OfflineChip';
 import { SharingChip } from '../sharing/SharingChip';
-import { describeDaylight } from './describeDaylight';
+import { describeDaylight, needsSunsetNote } from './describeDaylight';
 
 interface ClimbChipsProps {
   status: ClimbStatus;
@@ -27,7 +28,14 @@ export function ClimbChips({ status, showsDaylight }: ClimbChipsProps) {
   return (
     <View style={styles.chips}>
       {showsDaylight && daylight && daylight.level !== 'ample' && (
-        <Chip icon={SunHorizonIcon} tone="warning" label={describeDaylight(daylight, now, t)} />
+        <Chip
+          icon={SunHorizonIcon}
+          tone="warning"
+          label={joinDetails(
+            needsSunsetNote(daylight) && t('climb.daylight.afterSunsetShort'),
+            describeDaylight(daylight, now, t),
+          )}
+        />
       )}
       {!pauseReason && getGpsSignal(climb, now) === 'waiting' && (
         <Chip icon={GpsIcon} tone="warning" label={t('climb.status.waitingForGps')} />

@@ -53,7 +53,10 @@ function describeNextPoint(next: NextPoint, status: ClimbStatus, t: TFunction): 
     timeNote: stay
       ? formatDay(next.eta, status.now)
       : t('climb.summary.timeLeft', {
-          duration: formatDuration((next.eta - status.now) / MINUTE_MS),
+          // Whole clock minutes, so that it agrees with the two times on screen.
+          duration: formatDuration(
+            Math.floor(next.eta / MINUTE_MS) - Math.floor(status.now / MINUTE_MS),
+          ),
         }),
     timeTone: status.pauseReason ? 'secondary' : 'primary',
   };

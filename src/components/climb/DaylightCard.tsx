@@ -9,7 +9,7 @@ import { formatClockTime } from '../../i18n/formatTime';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { DaylightBar } from './DaylightBar';
-import { describeDaylight } from './describeDaylight';
+import { describeDaylight, needsSunsetNote } from './describeDaylight';
 
 export function DaylightCard({ status }: { status: ClimbStatus }) {
   const { t } = useTranslation();
@@ -18,7 +18,6 @@ export function DaylightCard({ status }: { status: ClimbStatus }) {
 
   const { daylight, destination, finishEta, lateFinishEta } = guidance;
   const tone = daylight.level === 'ample' ? 'default' : 'warning';
-  const hasSunsetNote = daylight.level === 'afterSunset' && daylight.turnBackAt !== null;
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -34,7 +33,7 @@ export function DaylightCard({ status }: { status: ClimbStatus }) {
       </View>
       <DaylightBar {...guidance} daylight={daylight} startedAt={stageStartedAt} now={now} />
       <View>
-        {hasSunsetNote && (
+        {needsSunsetNote(daylight) && (
           <AppText variant="captionStrong" tone="warning">
             {t('climb.daylight.afterSunset')}
           </AppText>

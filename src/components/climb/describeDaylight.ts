@@ -16,3 +16,8 @@ export function describeDaylight(daylight: Daylight, now: Instant, t: TFunction)
     ? t('climb.daylight.spare', { duration: formatDuration(spareMs / MINUTE_MS) })
     : t(`climb.daylight.${level}`);
 }
+
+/** True when `describeDaylight` gives the turn-back time, and so leaves out the sunset warning. */
+export function needsSunsetNote({ level, turnBackAt }: Daylight): boolean {
+  return level === 'afterSunset' && turnBackAt !== null;
+}

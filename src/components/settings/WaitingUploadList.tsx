@@ -9,7 +9,7 @@ import { formatTimeFromNow } from '../../i18n/formatTime';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 
-/** One row for each kind among `uploads` (oldest first), with its count. */
+/** One row for each kind among `uploads` (oldest first), with its count when there are several. */
 export function WaitingUploadList({ uploads }: { uploads: Upload[] }) {
   const { t } = useTranslation();
   const now = useRuntime().services.clock.now();
@@ -24,7 +24,7 @@ export function WaitingUploadList({ uploads }: { uploads: Upload[] }) {
             tone="warning"
             title={t(`settings.uploads.kinds.${kind}`)}
             subtitle={t('settings.uploads.since', { time: formatTimeFromNow(createdAt, now) })}
-            value={formatInteger(groupedUploads.length)}
+            value={groupedUploads.length > 1 ? formatInteger(groupedUploads.length) : undefined}
           />
         ),
       )}

@@ -115,6 +115,7 @@ export const climb = {
     spare: '{{duration}} of daylight to spare',
     tight: 'Daylight is tight',
     afterSunset: 'You will finish after sunset',
+    afterSunsetShort: 'Ends after dark',
     night: 'You will finish in the dark',
     turnBackBy: 'Turn back by {{time}}',
     turnBackDue: 'Time to turn back',
@@ -188,6 +189,7 @@ export const climb = {
     backOnRoute: { title: 'Back on route', body: 'You are on your planned route again.' },
     sunset: {
       title: 'You will finish after sunset',
+      afterSunsetShort: 'Ends after dark',
       body: 'At this pace you reach {{name}} at {{finish}}. Sunset is at {{sunset}}.',
     },
     turnBack: {

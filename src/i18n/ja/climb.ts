@@ -56,7 +56,7 @@ export const climb: typeof english = {
       turnOn: '共有する',
     },
     daylight: {
-      finish: '到着予定 {{time}}',
+      finish: '標準ペースで {{time}} 着',
       firstDayFinish: '宿泊地に {{time}} 到着',
       ample: '日没 {{sunset}}',
       tight: '日没 {{sunset}}。休憩込みでは {{late}} ごろ',
@@ -114,13 +114,14 @@ export const climb: typeof english = {
     spare: '日没まで{{duration}}の余裕',
     tight: '日没まで余裕がありません',
     afterSunset: '到着は日没後になります',
-    night: '到着まで夜間です',
+    afterSunsetShort: '到着は日没後',
+    night: '到着まで夜間行動です',
     turnBackBy: '{{time}} までに引き返す',
     turnBackDue: '引き返す時刻です',
     sunset: '日没 {{time}}',
     sunrise: '日の出 {{time}}',
-    finish: '到着 {{finish}}、休憩込みで遅くて {{late}}',
-    stageFinish: '{{name}}に {{finish}}、休憩込みで遅くて {{late}}',
+    finish: '到着 {{finish}}、休憩込みでは {{late}} ごろ',
+    stageFinish: '{{name}}に {{finish}}、休憩込みでは {{late}} ごろ',
   },
   details: {
     title: '到着予想',
@@ -172,7 +173,7 @@ export const climb: typeof english = {
       title: '乗車中のため一時停止',
       message: 'この移動は記録も共有もされません。',
     },
-    turnBackDue: 'この先は、帰りが日没後になるおそれ',
+    turnBackDue: '進むと日没までに戻れない恐れ',
     turnedBack: '{{name}}へ引き返し中',
     undo: '取り消す',
   },
@@ -190,6 +191,7 @@ export const climb: typeof english = {
     backOnRoute: { title: 'ルートに戻りました', body: '計画したルート上にいます。' },
     sunset: {
       title: '到着は日没後になります',
+      afterSunsetShort: '到着は日没後',
       body: 'このペースでは{{name}}に{{finish}}着です。日没は{{sunset}}です。',
     },
     turnBack: {

@@ -12,7 +12,7 @@ export const map: typeof english = {
   arrivalAt: '{{name}}に{{time}}到着予定',
   courseTime: 'コースタイム {{time}}',
   followPosition: '現在地を追従',
-  footprints: 'みんなの足あと',
+  footprints: 'みんなの足跡',
   downloadArea: '地図をダウンロード',
   addToPlan: '計画に追加',
   weather: '天気',

@@ -19,7 +19,7 @@ export const notice: typeof english = {
     descended: '下山済み',
   },
   statuses: {
-    draft: '未提出です。この計画は救助機関に伝わっていません。',
+    draft: 'この計画は救助機関に伝わっていません。',
     filingQueued: 'まだ提出されていません。送信できしだい提出します。',
     unconfirmed:
       '送信しましたが応答がなく、受理されている可能性があります。登山前なら再試行し、下山済みなら下山を報告してください。',
@@ -65,7 +65,7 @@ export const notice: typeof english = {
       '登山届を終了し、緊急連絡先に無事を知らせます。下山したとき、または登山を中止したときだけ報告してください。',
     waitingTitle: '下山報告は送信待ちです',
     waitingMessage: '電波のある場所でアプリを開いてください。',
-    failedTitle: '下山報告を送信できていません',
+    failedTitle: '下山報告が未送信です',
     signedOutMessage: '登山届を提出したアカウントでログインしてください。',
     failedMessage: '届くまで再送を続けます。',
     lateMessage: 'ご家族に直接、無事を伝えてください。下山遅れの通知が届くおそれがあります。',

@@ -58,7 +58,7 @@ export const weather: typeof english = {
   offer: {
     title: '山の天気を3日分チェック',
     message: '山岳専門の予報会社による風速・気温・登山指数。圏外でも読めます。',
-    link: '予報会社の会員と連携',
+    link: '予報会社のアカウントを連携',
   },
   account: {
     title: '天気予報の会員連携',
