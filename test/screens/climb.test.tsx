@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import ClimbScreen from '../../app/(tabs)/climb';
 import GpsTipsScreen from '../../app/settings/gps-tips';
@@ -94,6 +95,15 @@ describe('during the climb', () => {
 
     expect(screen.queryByText(/daylight to spare/)).toBeNull();
     expect(screen.getAllByText('You will finish in the dark')[0]).toBeVisible();
+  });
+
+  it('keeps the sunset warning in a chip on a small phone', async () => {
+    const window = { width: 320, height: 568, scale: 2, fontScale: 1 };
+    jest.spyOn(Dimensions, 'get').mockReturnValue(window);
+
+    await openClimb({ startTime: '14:45', walk: { toM: 100, durationMin: 6 } });
+
+    expect(screen.getByText(/^Ends after dark · Turn back by/)).toBeVisible();
   });
 
   it('counts down to the turn-back time, and then notifies', async () => {

@@ -56,7 +56,7 @@ export const climb: typeof english = {
       turnOn: '共有する',
     },
     daylight: {
-      finish: '標準ペースで {{time}} 着',
+      finish: '標準なら {{time}} 着',
       firstDayFinish: '宿泊地に {{time}} 到着',
       ample: '日没 {{sunset}}',
       tight: '日没 {{sunset}}。休憩込みでは {{late}} ごろ',

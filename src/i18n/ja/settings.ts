@@ -73,7 +73,7 @@ export const settings: typeof english = {
     title: 'アカウントの削除',
     message:
       '計画・記録・写真・動画・位置情報がサーバーとこの端末から削除され、見守りリンクも使えなくなります。元には戻せません。',
-    filingsTitle: '提出済みの登山届は取り消されます',
+    filingsTitle: '登山届も取り消されます',
     filingsMessage: '救助の際に計画を参照できなくなります。',
     climbTitle: '記録中の登山も削除されます',
     climbMessage: 'ナビとGPSログが止まります。',
