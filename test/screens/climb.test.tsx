@@ -98,7 +98,8 @@ describe('during the climb', () => {
   });
 
   it('keeps the sunset warning in a chip on a small phone', async () => {
-    const window = { width: 320, height: 568, scale: 2, fontScale: 1 };
+    // Jest runs no layout, so the window has the size of the area above the tab bar.
+    const window = { width: 320, height: 512, scale: 2, fontScale: 1 };
     jest.spyOn(Dimensions, 'get').mockReturnValue(window);
 
     await openClimb({ startTime: '14:45', walk: { toM: 100, durationMin: 6 } });
