@@ -41,10 +41,8 @@ export function ScreenHeader({ kind = 'stack', title, action, onBack }: ScreenHe
           {title}
         </AppText>
       ) : null}
-      <View
-        style={[styles.side, action ? [styles.actions, styles.stackActions] : styles.emptySide]}
-      >
-        {action}
+      <View style={styles.side}>
+        <View style={[styles.actions, styles.stackActions]}>{action}</View>
       </View>
     </View>
   );
@@ -72,8 +70,11 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xs,
   },
   side: { flexGrow: 1, minWidth: sizes.climbTarget },
-  // As wide as the back button and its margin, which centres the title.
-  emptySide: { flexBasis: sizes.touchTarget + spacing.xs },
   stackTitle: { flexShrink: 1 },
-  stackActions: { justifyContent: 'flex-end', paddingRight: spacing.page },
+  stackActions: {
+    // Without an action it matches the back button and its margin, which centres the title.
+    minWidth: sizes.touchTarget + spacing.xs,
+    justifyContent: 'flex-end',
+    paddingRight: spacing.page,
+  },
 });
