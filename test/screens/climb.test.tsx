@@ -9,6 +9,7 @@ import { buildPlan } from '../builders/buildPlan';
 import { buildRoute, buildTwoDayRoute } from '../builders/buildRoute';
 import { getOpenClimb, listNotificationTitles } from '../climbQueries';
 import { driveAway } from '../recordClimb';
+import { parseJapanTime } from '../parseJapanTime';
 import { flushUpdates, renderRoutes } from '../renderRoutes';
 import { pressControl } from '../screenActions';
 import { deliverFix, leaveRoute, startClimb, walkRoute } from '../startClimb';
@@ -22,8 +23,6 @@ const ROUTES = {
 
 let runtime;
 let router;
-
-const parseTime = (time) => Date.parse(`2027-10-09T${time}:00+09:00`);
 
 async function openScreen(url = '/climb') {
   router = await renderRoutes(runtime, ROUTES, url);
@@ -45,7 +44,7 @@ afterEach(() => jest.restoreAllMocks());
 describe('during the climb', () => {
   async function openClimb({ startTime = '05:30', walk = undefined, ...options } = {}) {
     runtime = await startSharingRuntime({ shareEnabled: true });
-    runtime.services.clock.set(parseTime(startTime));
+    runtime.services.clock.set(parseJapanTime(startTime));
     await startClimb(runtime, options);
     if (walk) await walkRoute(runtime, { intervalMs: 30_000, ...walk });
     await openScreen();
@@ -172,7 +171,7 @@ describe('during the climb', () => {
   it('ends the day at an overnight stop, and resumes with the next day', async () => {
     await openClimb({
       route: buildTwoDayRoute(),
-      plannedDescentAt: parseTime('16:00') + 24 * HOUR_MS,
+      plannedDescentAt: parseJapanTime('16:00') + 24 * HOUR_MS,
       walk: { toM: 1000, durationMin: 60 },
     });
     expect(screen.getByText('Staying at Hut')).toBeVisible();
@@ -247,7 +246,7 @@ describe('during the climb', () => {
 
   describe('when overdue', () => {
     beforeEach(async () => {
-      await openClimb({ plannedDescentAt: parseTime('06:00') });
+      await openClimb({ plannedDescentAt: parseJapanTime('06:00') });
       await advanceTime(31 * MINUTE_MS);
     });
 
@@ -263,7 +262,7 @@ describe('during the climb', () => {
       await pressControl('+30 min');
       await pressControl('Save new time');
 
-      const expectedAt = parseTime('11:30');
+      const expectedAt = parseJapanTime('11:30');
       expect(screen.queryByText(/^Planned descent has passed/)).toBeNull();
       expect((await runtime.plans.getPlan(getOpenClimb(runtime).planId)).plannedDescentAt).toBe(
         expectedAt,

@@ -7,6 +7,7 @@ import { buildPlan } from '../builders/buildPlan';
 import { buildOutAndBackRoute } from '../builders/buildRoute';
 import { getOpenClimb } from '../climbQueries';
 import { createFakeServices } from '../fakes/createFakeServices';
+import { parseJapanTime } from '../parseJapanTime';
 import { flushUpdates, renderRoutes } from '../renderRoutes';
 import { pressControl } from '../screenActions';
 import { startRuntime } from '../startRuntime';
@@ -23,8 +24,6 @@ const ROUTES = {
 
 let runtime;
 let router;
-
-const parseTime = (time) => Date.parse(`2027-10-09T${time}:00+09:00`);
 
 async function openScreen(url = '/climb') {
   router = await renderRoutes(runtime, ROUTES, url);
@@ -63,7 +62,7 @@ describe('Ready to climb?', () => {
       isOptimizationOn: true,
     });
     notifications.permission = 'denied';
-    clock.set(parseTime('15:30'));
+    clock.set(parseJapanTime('15:30'));
   }
 
   it('starts the plan with the late estimate as its descent time', async () => {
@@ -75,7 +74,7 @@ describe('Ready to climb?', () => {
     // 175 standard minutes from 05:30, with rests, end at 10:10.
     expect(getOpenClimb(runtime)).toMatchObject({
       planId: plan.id,
-      plannedDescentAt: parseTime('10:30'),
+      plannedDescentAt: parseJapanTime('10:30'),
     });
     expect(router.getPathname()).toBe('/climb');
   });
@@ -84,7 +83,7 @@ describe('Ready to climb?', () => {
     await openReadyScreen();
     await pressControl('Start climb');
     await pressControl(/^Descent time/);
-    fireEvent(screen.getByTestId('date-time-picker'), 'confirm', parseTime('05:00'));
+    fireEvent(screen.getByTestId('date-time-picker'), 'confirm', parseJapanTime('05:00'));
 
     await pressControl('Start now');
 
